@@ -1,0 +1,16 @@
+export interface Emitter<Event = void> {
+  /** Returns the function that removes the listener. */
+  addListener: (listener: (event: Event) => void) => () => void
+  emitEvent: (event: Event) => void
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>()
+  return {
+    addListener: listener => {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    emitEvent: event => listeners.forEach(listener => listener(event)),
+  }
+}

@@ -1,0 +1,7 @@
+export * from "./attachments"
+export * from "./memos"
+export * from "./money"
+export * from "./revisions"
+export * from "./schedules"
+export * from "./settings"
+export * from "./tags"

@@ -1,0 +1,11 @@
+import { expect, it } from "vitest"
+
+import { createDateFormatter } from "./dateFormatter"
+
+it("uses the Gregorian calendar in a region that defaults to another", () => {
+  expect(createDateFormatter("th-TH", true).formatDate("2027-05-01", "year")).toContain("2027")
+})
+
+it("follows the phone's clock format over the region's", () => {
+  expect(createDateFormatter("en-US", true).formatTime(20 * 60 + 5)).toBe("20:05")
+})

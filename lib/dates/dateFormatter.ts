@@ -1,0 +1,59 @@
+import type { IsoDate } from "./isoDate"
+
+const DATE_STYLES = {
+  /** April 14, 2027 */
+  long: { year: "numeric", month: "long", day: "numeric" },
+  /** Apr 14, 2027 */
+  medium: { year: "numeric", month: "short", day: "numeric" },
+  /** Apr 14 */
+  monthDay: { month: "short", day: "numeric" },
+  /** April 2027 */
+  monthYear: { year: "numeric", month: "long" },
+  /** Wednesday, April 14 */
+  weekdayMonthDay: { weekday: "long", month: "long", day: "numeric" },
+  year: { year: "numeric" },
+  month: { month: "long" },
+  monthShort: { month: "short" },
+  monthNarrow: { month: "narrow" },
+  weekday: { weekday: "long" },
+  weekdayShort: { weekday: "short" },
+  weekdayNarrow: { weekday: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type DateStyle = keyof typeof DATE_STYLES
+
+export interface DateFormatter {
+  formatDate: (date: IsoDate, style: DateStyle) => string
+  formatTime: (minuteOfDay: number) => string
+  /** Weekday 0 is Sunday. */
+  formatWeekday: (weekday: number, style?: "weekday" | "weekdayShort" | "weekdayNarrow") => string
+}
+
+export function createDateFormatter(locale: string, uses24HourClock: boolean): DateFormatter {
+  // Constructing a format is slow in Hermes, so each one is created once, on first use.
+  const formatsByName = new Map<string, Intl.DateTimeFormat>()
+
+  function getFormat(name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const format =
+      formatsByName.get(name) ??
+      new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: "UTC" })
+    formatsByName.set(name, format)
+    return format
+  }
+
+  function formatDate(date: IsoDate, style: DateStyle): string {
+    return getFormat(style, DATE_STYLES[style]).format(Date.parse(date))
+  }
+
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
+    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" }
+
+  return {
+    formatDate,
+    formatTime: minuteOfDay =>
+      getFormat("time", timeOptions).format(Date.UTC(2000, 0, 1, 0, minuteOfDay)),
+    // 2023-01-01 was a Sunday.
+    formatWeekday: (weekday, style = "weekday") => formatDate(`2023-01-0${weekday + 1}`, style),
+  }
+}

@@ -1,0 +1,95 @@
+import { and, gte, inArray, lte, sql, type SQL } from "drizzle-orm"
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core"
+
+import type { Database } from "@/lib/database/database"
+import { memos } from "@/lib/database/schema"
+import { isInList } from "@/lib/database/sqlLists"
+import { parseSearchTerms } from "@/lib/search/normalization"
+import {
+  containsAllTerms,
+  selectShortTermCandidates,
+  selectTrigramCandidates,
+} from "@/lib/search/searchSql"
+
+import type { DateRange, MemoFilter } from "./memoFilter"
+
+/** Up to this many candidates, sorting them is faster than scanning the list-order index. */
+const MAX_SORTED_CANDIDATES = 300
+
+export interface ResolvedFilter {
+  /** A condition on a row of `memos`. Undefined when the filter is empty. */
+  condition: SQL | undefined
+  /** True when `condition` starts from a short list of keys. */
+  hasFewCandidates: boolean
+}
+
+export function isInDateRange(column: SQLiteColumn, dateRange: DateRange): SQL | undefined {
+  const { startDate, endDate } = dateRange
+  return and(
+    startDate ? gte(column, startDate) : undefined,
+    endDate ? lte(column, endDate) : undefined,
+  )
+}
+
+function selectSubtreeTagIds(tagIds: string[]): SQL {
+  return sql`with recursive subtree(id) as (
+      select value from json_each(${JSON.stringify(tagIds)})
+      union select tags.id from tags join subtree on tags.parent_id = subtree.id)
+    select id from subtree`
+}
+
+function selectTaggedCandidates(tagIds: string[]): SQL | null {
+  if (tagIds.length === 0) return null
+  return sql`select memo_key from memo_tags where tag_id in (${selectSubtreeTagIds(tagIds)})`
+}
+
+function hasAnyTag(tagIds: string[]): SQL {
+  // The unary plus makes SQLite read the memo's few links instead of seeking each subtree tag.
+  return sql`exists (select 1 from memo_tags
+    where memo_key = memos.key and +tag_id in (${selectSubtreeTagIds(tagIds)}))`
+}
+
+/** Returns the keys of the first of `candidateQueries` that selects few memos, or null. */
+async function findFewCandidates(
+  database: Database,
+  candidateQueries: (SQL | null)[],
+): Promise<number[] | null> {
+  for (const query of candidateQueries) {
+    if (!query) continue
+    const rows = await database.values<[number]>(sql`${query} limit ${MAX_SORTED_CANDIDATES + 1}`)
+    if (rows.length <= MAX_SORTED_CANDIDATES) return rows.flat()
+  }
+  return null
+}
+
+/** Translates `filter` to SQL for any query that reads or joins `memos`. */
+export async function resolveMemoFilter(
+  database: Database,
+  filter: MemoFilter,
+): Promise<ResolvedFilter> {
+  const terms = parseSearchTerms(filter.query)
+  const exactCondition = and(
+    filter.templates.length > 0 ? inArray(memos.template, filter.templates) : undefined,
+    isInDateRange(memos.eventDate, filter.dateRange),
+    filter.hasAmount
+      ? sql`exists (select 1 from money_entries where memo_key = memos.key)`
+      : undefined,
+    filter.tagIds.length > 0 ? hasAnyTag(filter.tagIds) : undefined,
+    terms.length > 0 ? containsAllTerms(terms) : undefined,
+  )
+
+  const trigramCandidates = selectTrigramCandidates(terms)
+  const candidateKeys = await findFewCandidates(database, [
+    trigramCandidates,
+    selectTaggedCandidates(filter.tagIds),
+    ...selectShortTermCandidates(terms),
+  ])
+  if (candidateKeys) {
+    return {
+      condition: and(isInList(memos.key, candidateKeys), exactCondition),
+      hasFewCandidates: true,
+    }
+  }
+  const isCandidate = trigramCandidates ? sql`+memos.key in (${trigramCandidates})` : undefined
+  return { condition: and(isCandidate, exactCondition), hasFewCandidates: false }
+}

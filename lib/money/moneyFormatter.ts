@@ -1,0 +1,64 @@
+import type { DeviceLocale } from "@/lib/services/coreServices"
+
+import { toDecimalText, type Money } from "./amounts"
+
+const MINUS_SIGN = "−"
+
+export interface MoneyFormatter {
+  formatInteger: (value: number) => string
+  /** Formats decimal text with a point, complete or as far as it is typed ("18."). */
+  formatDecimalText: (decimalText: string, currency: string) => string
+  /** Shows a sign on negative amounts only. */
+  formatMoney: (money: Money) => string
+  /** Shows a sign on every amount but zero. */
+  formatSignedMoney: (money: Money) => string
+}
+
+export function createMoneyFormatter(
+  locale: string,
+  separators: Pick<DeviceLocale, "decimalSeparator" | "groupingSeparator">,
+): MoneyFormatter {
+  const integerFormat = new Intl.NumberFormat(locale)
+  const patternsByCurrency = new Map<string, string>()
+
+  /** Returns one unit of `currency`, such as "$1". Hermes on iOS has no `formatToParts`. */
+  function getCurrencyPattern(currency: string): string {
+    const pattern =
+      patternsByCurrency.get(currency) ??
+      new Intl.NumberFormat(locale, {
+        style: "currency",
+        currency,
+        minimumFractionDigits: 0,
+        maximumFractionDigits: 0,
+      }).format(1)
+    patternsByCurrency.set(currency, pattern)
+    return pattern
+  }
+
+  function formatInteger(value: number): string {
+    // The phone's number format can differ from the default of its region.
+    return integerFormat.format(value).replace(/(?<=\d)\D/g, separators.groupingSeparator)
+  }
+
+  function formatDecimalText(decimalText: string, currency: string): string {
+    const [integerPart, fractionPart] = decimalText.split(".")
+    const fractionText =
+      fractionPart === undefined ? "" : separators.decimalSeparator + fractionPart
+    return getCurrencyPattern(currency).replace(
+      "1",
+      formatInteger(Number(integerPart)) + fractionText,
+    )
+  }
+
+  function formatMoney(money: Money): string {
+    const sign = money.amountMinor < 0 ? MINUS_SIGN : ""
+    return sign + formatDecimalText(toDecimalText(money), money.currency)
+  }
+
+  return {
+    formatInteger,
+    formatDecimalText,
+    formatMoney,
+    formatSignedMoney: money => (money.amountMinor > 0 ? "+" : "") + formatMoney(money),
+  }
+}

@@ -1,0 +1,17 @@
+import { expect, it } from "vitest"
+
+import { findPassage } from "./passage"
+
+const EMPTY_FIELDS = { title: "", content: "", placeLabel: "", moneyText: "", recognizedText: "" }
+
+it("starts at a word shortly before a match deep in the Content", () => {
+  const content = `${"Straße ".repeat(500)}then the lighthouse appeared`
+
+  expect(findPassage({ ...EMPTY_FIELDS, content }, ["lighthouse"])?.text).toBe(
+    "…Straße then the lighthouse appeared",
+  )
+})
+
+it("returns null when only the title matches", () => {
+  expect(findPassage({ ...EMPTY_FIELDS, title: "Tea", content: "Hot" }, ["tea"])).toBeNull()
+})

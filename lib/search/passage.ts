@@ -1,0 +1,47 @@
+import { takeCharacters } from "@/lib/text/characters"
+
+import { findSourceOffset } from "./highlighting"
+import { normalizeSearchText } from "./normalization"
+import type { SearchableFields } from "./searchIndex"
+
+/** The title is left out because a row always shows it. */
+const PASSAGE_FIELDS = ["content", "placeLabel", "moneyText", "recognizedText"] as const
+/** Short enough for the match to stay within a row's two lines, in wide scripts too. */
+const LEADING_CHARACTER_COUNT = 20
+const TRAILING_CHARACTER_COUNT = 140
+
+export interface Passage {
+  field: (typeof PASSAGE_FIELDS)[number]
+  text: string
+}
+
+function findFirstMatchOffset(text: string, terms: string[]): number | null {
+  const normalizedText = normalizeSearchText(text)
+  const offsets = terms.map(term => normalizedText.indexOf(term)).filter(offset => offset !== -1)
+  return offsets.length === 0 ? null : findSourceOffset(text, Math.min(...offsets))
+}
+
+function extractLeadingText(text: string, matchOffset: number): string {
+  if (matchOffset <= LEADING_CHARACTER_COUNT) return text.slice(0, matchOffset)
+  const precedingText = text.slice(
+    Math.max(0, matchOffset - 2 * LEADING_CHARACTER_COUNT),
+    matchOffset,
+  )
+  const leadingText = Array.from(precedingText).slice(-LEADING_CHARACTER_COUNT).join("")
+  return `…${leadingText.replace(/^\S*\s+/, "")}`
+}
+
+/** Returns the text around the first match of `terms` outside the title. */
+export function findPassage(fields: SearchableFields, terms: string[]): Passage | null {
+  for (const field of PASSAGE_FIELDS) {
+    const text = fields[field]
+    const matchOffset = findFirstMatchOffset(text, terms)
+    if (matchOffset === null) continue
+    const passageText =
+      extractLeadingText(text, matchOffset) +
+      takeCharacters(text.slice(matchOffset), TRAILING_CHARACTER_COUNT)
+    const lineSeparator = field === "moneyText" ? " · " : " "
+    return { field, text: passageText.trim().replace(/\s*\n\s*/g, lineSeparator) }
+  }
+  return null
+}

@@ -1,0 +1,14 @@
+const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
+
+/** Counts code points, as SQLite's `length()` does. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0)
+}
+
+/** Returns the first `characterCount` code points of `text`. */
+export function takeCharacters(text: string, characterCount: number): string {
+  if (text.length <= characterCount) return text
+  return Array.from(text.slice(0, characterCount * 2))
+    .slice(0, characterCount)
+    .join("")
+}

@@ -1,0 +1,6 @@
+import { beforeEach } from "vitest"
+
+import { setTimeZone } from "../timeZone"
+
+setTimeZone("UTC")
+beforeEach(() => setTimeZone("UTC"))

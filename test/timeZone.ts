@@ -1,0 +1,4 @@
+/** Moves the phone to another time zone. Each test starts in UTC. */
+export function setTimeZone(timeZone: string) {
+  process.env.TZ = timeZone
+}
