@@ -1,0 +1,43 @@
+import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
+
+import { ErrorState } from "@/components/ui/ErrorState"
+import { Screen } from "@/components/ui/Screen"
+import { Text } from "@/components/ui/Text"
+import { getRootCause } from "@/lib/errors/errorMessage"
+import { useServices } from "@/lib/services/servicesContext"
+
+interface FailureScreenProps {
+  kind: "openFailed" | "newerSchema" | "renderFailed"
+  error: unknown
+  onRetry: () => void
+}
+
+/** Replaces the whole app when it cannot start or continue. */
+export function FailureScreen({ kind, error, onRetry }: FailureScreenProps) {
+  const { t } = useTranslation()
+  const { systemUi } = useServices()
+  useEffect(() => systemUi.hideSplashScreen(), [systemUi])
+
+  return (
+    <Screen>
+      <ErrorState
+        title={t(`failures.${kind}.title`)}
+        message={t(`failures.${kind}.message`)}
+        onRetry={onRetry}
+      >
+        {kind !== "newerSchema" && (
+          <Text
+            selectable
+            variant="caption"
+            color="secondary"
+            numberOfLines={6}
+            className="max-w-72 pt-3 text-center"
+          >
+            {t("failures.details", { details: String(getRootCause(error)) })}
+          </Text>
+        )}
+      </ErrorState>
+    </Screen>
+  )
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next"
+
+import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { AppearanceSettings } from "@/components/settings/AppearanceSettings"
+import { MemoSettings } from "@/components/settings/MemoSettings"
+import { Screen, ScreenScrollView } from "@/components/ui/Screen"
+
+export function SettingsScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <ScreenHeader title={t("settings.title")} tipsScreenId="settings" />
+      <ScreenScrollView>
+        <MemoSettings />
+        <AppearanceSettings />
+      </ScreenScrollView>
+    </Screen>
+  )
+}

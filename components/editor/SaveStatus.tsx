@@ -1,0 +1,44 @@
+import Check from "lucide-react-native/icons/check"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Banner } from "@/components/ui/Banner"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import type { MemoDraft } from "@/lib/drafts/memoDraft"
+import { useSaveState } from "@/lib/drafts/useMemoDraft"
+import { getErrorMessage } from "@/lib/errors/errorMessage"
+
+export function SaveStatus({ draft }: { draft: MemoDraft }) {
+  const { t } = useTranslation()
+  const { status } = useSaveState(draft)
+  return (
+    <View className="flex-row items-center gap-1 px-1">
+      {status === "saved" && <Icon icon={Check} size={15} color="secondary" />}
+      <Text
+        variant="label"
+        color={status === "failed" ? "red-text" : "secondary"}
+        maxFontSizeMultiplier={1.3}
+      >
+        {t(`editor.saveStatuses.${status}`)}
+      </Text>
+    </View>
+  )
+}
+
+export function SaveFailureBanner({ draft }: { draft: MemoDraft }) {
+  const { t } = useTranslation()
+  const saveState = useSaveState(draft)
+  if (saveState.status !== "failed") return null
+  return (
+    <View className="px-4 pb-2">
+      <Banner
+        isError
+        icon={TriangleAlert}
+        message={t("editor.saveFailed", { reason: getErrorMessage(saveState.error, t) })}
+        action={{ label: t("common.retry"), onPress: () => void draft.flushChanges() }}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from "react-i18next"
+
+import type { DateRange } from "@/lib/filter/memoFilter"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+
+export function useDateRangeLabel({ startDate, endDate }: DateRange): string {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatter()
+  const start = startDate && formatDate(startDate, "medium")
+  const end = endDate && formatDate(endDate, "medium")
+
+  if (start && end) return start === end ? start : t("filter.dateRange", { start, end })
+  if (start) return t("filter.fromDate", { date: start })
+  if (end) return t("filter.untilDate", { date: end })
+  return t("filter.presets.anyTime")
+}

@@ -1,0 +1,59 @@
+import { useScrollToTop } from "@react-navigation/native"
+import { useAtomValue, useSetAtom } from "jotai"
+import { useRef } from "react"
+import { useTranslation } from "react-i18next"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { getListGroupId, isMemoPinned } from "@/lib/memos/memoGroups"
+import type { MemoSummary } from "@/lib/memos/memoSummary"
+import { memoSelectionAtom, toggleMemoSelectionAtom } from "@/lib/memos/selectionState"
+import { useServices } from "@/lib/services/servicesContext"
+
+import { MemoRow } from "./MemoRow"
+import { PagedMemoList, type ScrollableList } from "./PagedMemoList"
+
+function SelectableMemoRow({ memo, query }: { memo: MemoSummary; query: string }) {
+  const navigation = useRootNavigation()
+  const { haptics } = useServices()
+  const isSelected = useAtomValue(memoSelectionAtom)?.has(memo.key)
+  const toggleSelection = useSetAtom(toggleMemoSelectionAtom)
+
+  return (
+    <MemoRow
+      memo={memo}
+      query={query}
+      isSelected={isSelected}
+      onPress={() =>
+        isSelected === undefined
+          ? navigation.navigate("Editor", { memoKey: memo.key })
+          : toggleSelection(memo.key)
+      }
+      onLongPress={() => {
+        haptics.playSelection()
+        toggleSelection(memo.key)
+      }}
+    />
+  )
+}
+
+export function MainList() {
+  const { t } = useTranslation()
+  const { formatDate } = useFormatter()
+  const filter = useAtomValue(memoFilterAtom)
+  const listRef = useRef<ScrollableList>(null)
+  useScrollToTop(listRef)
+
+  return (
+    <PagedMemoList
+      ref={listRef}
+      filter={filter}
+      getGroupId={getListGroupId}
+      getGroupTitle={memo =>
+        isMemoPinned(memo) ? t("memos.pinned") : formatDate(memo.eventDate, "monthYear")
+      }
+      renderRow={memo => <SelectableMemoRow memo={memo} query={filter.query} />}
+    />
+  )
+}

@@ -1,0 +1,49 @@
+import type { TFunction } from "i18next"
+import { useTranslation } from "react-i18next"
+
+import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { useShowToast } from "@/components/ui/Toast"
+import type { DependentCounts } from "@/lib/workflows/deleteMemos"
+import { useCountDependents, useDeleteMemos } from "@/lib/workflows/memoWorkflowQueries"
+
+function describeDeletion(counts: DependentCounts, t: TFunction): string {
+  const items = [
+    counts.attachmentCount > 0 && t("memos.attachmentCount", { count: counts.attachmentCount }),
+    counts.moneyEntryCount > 0 && t("memos.moneyEntryCount", { count: counts.moneyEntryCount }),
+    counts.scheduleCount > 0 && t("memos.scheduleCount", { count: counts.scheduleCount }),
+  ].filter(Boolean)
+  return items.length === 0
+    ? t("memos.deleteMessage")
+    : t("memos.deleteMessageWithItems", { items: items.join(t("common.listSeparator")) })
+}
+
+/** Returns a function that deletes memos after a dialog that says what goes with them. */
+export function useConfirmMemoDeletion(): (memoKeys: number[], onDeleted: () => void) => void {
+  const { t } = useTranslation()
+  const requestConfirmation = useRequestConfirmation()
+  const showToast = useShowToast()
+  const countDependents = useCountDependents()
+  const deleteMemos = useDeleteMemos()
+
+  return (memoKeys, onDeleted) => {
+    const count = memoKeys.length
+
+    async function confirmDeletion(counts: DependentCounts): Promise<void> {
+      const isConfirmed = await requestConfirmation({
+        title: t("memos.deleteTitle", { count }),
+        message: describeDeletion(counts, t),
+        confirmLabel: t("common.delete"),
+        isDestructive: true,
+      })
+      if (!isConfirmed) return
+      deleteMemos.mutate(memoKeys, {
+        onSuccess: () => {
+          showToast({ message: t("memos.deleted", { count }) })
+          onDeleted()
+        },
+      })
+    }
+
+    countDependents.mutate(memoKeys, { onSuccess: counts => void confirmDeletion(counts) })
+  }
+}

@@ -1,0 +1,124 @@
+import Trash from "lucide-react-native/icons/trash"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
+
+import { TipsButton } from "@/components/tips/TipsButton"
+import { Button } from "@/components/ui/Button"
+import { FieldError } from "@/components/ui/FieldError"
+import { IconButton } from "@/components/ui/IconButton"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { SheetBody } from "@/components/ui/SheetBody"
+import { TextField } from "@/components/ui/TextField"
+import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
+import { getErrorMessage } from "@/lib/errors/errorMessage"
+import type { Memo } from "@/lib/memos/memoRepository"
+import { getCurrency } from "@/lib/money/currencies"
+import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
+import { useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
+
+import { AmountDisplay } from "./AmountDisplay"
+import { CategoryChips } from "./CategoryChips"
+import { EntryDateChip } from "./EntryDateChip"
+import { Keypad } from "./Keypad"
+import { useAmountForm } from "./useAmountForm"
+import { useConfirmEntryDeletion } from "./useConfirmEntryDeletion"
+
+interface AmountFormProps {
+  memo: Pick<Memo, "key" | "eventDate">
+  /** The entry to edit. Without it, the form adds one. */
+  entryId?: string
+  initialFields: MoneyEntryFields
+  onDone: () => void
+}
+
+/** The body of the amount sheet. */
+export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormProps) {
+  const { t } = useTranslation()
+  const { values, isDirty, updateValues, pressKey, parseFields } = useAmountForm(initialFields)
+  const [failure, setFailure] = useState<{ error: unknown; values: typeof values } | null>(null)
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible)
+  const saveMoneyEntry = useSaveMoneyEntry()
+  const confirmDeletion = useConfirmEntryDeletion()
+
+  async function submitEntry(): Promise<void> {
+    try {
+      await saveMoneyEntry.mutateAsync({ memoKey: memo.key, entryId, fields: parseFields() })
+      onDone()
+    } catch (error) {
+      setFailure({ error, values })
+    }
+  }
+
+  return (
+    <SheetBody
+      title={t("money.amount")}
+      titleAction={
+        <>
+          {entryId !== undefined && (
+            <IconButton
+              icon={Trash}
+              color="red-text"
+              label={t("money.deleteAmount")}
+              onPress={() => void confirmDeletion(entryId, onDone)}
+            />
+          )}
+          <TipsButton screenId="amount" />
+        </>
+      }
+      hasUnsavedInput={isDirty && values.decimalText + values.note !== ""}
+      footer={
+        <>
+          <FieldError
+            message={failure?.values === values ? getErrorMessage(failure.error, t) : null}
+          />
+          <Button
+            label={entryId ? t("common.save") : t(`money.add.${values.direction}`)}
+            disabled={saveMoneyEntry.isPending}
+            onPress={() => void submitEntry()}
+          />
+        </>
+      }
+    >
+      <SegmentedControl
+        label={t("money.direction")}
+        segments={DIRECTIONS.map(value => ({ value, label: t(`money.directions.${value}`) }))}
+        value={values.direction}
+        onChange={direction => updateValues({ direction })}
+      />
+      <AmountDisplay
+        decimalText={values.decimalText}
+        currency={values.currency}
+        onChangeCurrency={currency => updateValues({ currency })}
+      />
+      <CategoryChips
+        direction={values.direction}
+        category={values.category}
+        onChange={category => updateValues({ category })}
+      />
+      <View className="flex-row items-start gap-2">
+        <EntryDateChip
+          date={values.customDate ?? memo.eventDate}
+          onChange={customDate => updateValues({ customDate })}
+        />
+        <TextField
+          label={t("money.note")}
+          placeholder={t("money.notePlaceholder")}
+          initialText={values.note}
+          characterLimit={MAX_NOTE_LENGTH}
+          enterKeyHint="done"
+          onChangeText={note => updateValues({ note })}
+          className="flex-1"
+        />
+      </View>
+      {!isKeyboardVisible && (
+        <Keypad
+          allowsDecimals={getCurrency(values.currency).exponent > 0}
+          onPressKey={pressKey}
+          onClear={() => updateValues({ decimalText: "" })}
+        />
+      )}
+    </SheetBody>
+  )
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { IconTile } from "@/components/ui/IconTile"
+import { Text } from "@/components/ui/Text"
+import { Touchable } from "@/components/ui/Touchable"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { toSignedMoney } from "@/lib/money/amounts"
+import type { MoneyEntry } from "@/lib/money/moneyEntry"
+
+import { getCategoryAppearance } from "./categoryAppearance"
+
+interface MoneyEntryRowProps {
+  entry: Pick<MoneyEntry, "direction" | "amountMinor" | "currency" | "category">
+  /** Defaults to the category, or to the direction of an entry that has none. */
+  title?: string
+  subtitle: string
+  onPress: () => void
+}
+
+export function MoneyEntryRow({ entry, title, subtitle, onPress }: MoneyEntryRowProps) {
+  const { t } = useTranslation()
+  const amountText = useFormatter().formatSignedMoney(toSignedMoney(entry))
+  const titleText = title ?? (entry.category || t(`money.directions.${entry.direction}`))
+
+  return (
+    <Touchable
+      aria-label={[titleText, amountText, subtitle].filter(Boolean).join(", ")}
+      onPress={() => onPress()}
+      className="min-h-14 flex-row items-center gap-3 px-3.5 py-1.5"
+    >
+      <IconTile isRound {...getCategoryAppearance(entry.category, t)} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={1}>
+          {titleText}
+        </Text>
+        {subtitle !== "" && (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <Text
+        isTabular
+        weight="semibold"
+        color={entry.direction === "income" ? "green-text" : "foreground"}
+      >
+        {amountText}
+      </Text>
+    </Touchable>
+  )
+}

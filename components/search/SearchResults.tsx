@@ -1,0 +1,34 @@
+import { useAtomValue } from "jotai"
+import { useTranslation } from "react-i18next"
+import { useKeyboardState } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { MemoRow } from "@/components/memos/MemoRow"
+import { PagedMemoList } from "@/components/memos/PagedMemoList"
+import { useRootNavigation } from "@/components/navigation/routes"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { isFilterActive } from "@/lib/filter/memoFilter"
+
+export function SearchResults() {
+  const { t } = useTranslation()
+  const navigation = useRootNavigation()
+  const filter = useAtomValue(memoFilterAtom)
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => state.height)
+
+  return (
+    <PagedMemoList
+      filter={filter}
+      bottomInset={Math.max(insets.bottom, keyboardHeight)}
+      getGroupId={() => "results"}
+      getGroupTitle={() => t(isFilterActive(filter) ? "filter.results" : "filter.allMemos")}
+      renderRow={memo => (
+        <MemoRow
+          memo={memo}
+          query={filter.query}
+          onPress={() => navigation.navigate("Editor", { memoKey: memo.key })}
+        />
+      )}
+    />
+  )
+}

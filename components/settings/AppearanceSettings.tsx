@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next"
+
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { THEMES } from "@/lib/database/schema"
+import { useSettings, useUpdateSettings } from "@/lib/settings/settingsQueries"
+
+export function AppearanceSettings() {
+  const { t } = useTranslation()
+  const settings = useSettings()
+  const updateSettings = useUpdateSettings()
+
+  return (
+    <>
+      <SectionHeader title={t("settings.appearance")} />
+      <ListGroup>
+        <ListRow
+          title={t("settings.theme")}
+          trailing={
+            <SegmentedControl
+              label={t("settings.theme")}
+              segments={THEMES.map(value => ({ value, label: t(`settings.themes.${value}`) }))}
+              value={settings.theme}
+              onChange={theme => updateSettings.mutate({ theme })}
+            />
+          }
+        />
+      </ListGroup>
+    </>
+  )
+}

@@ -1,0 +1,81 @@
+import { useSetAtom } from "jotai"
+import CornerDownRight from "lucide-react-native/icons/corner-down-right"
+import NotebookText from "lucide-react-native/icons/notebook-text"
+import Pencil from "lucide-react-native/icons/pencil"
+import Plus from "lucide-react-native/icons/plus"
+import Trash from "lucide-react-native/icons/trash"
+import { useTranslation } from "react-i18next"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { MenuRow } from "@/components/ui/MenuRow"
+import { SheetBody } from "@/components/ui/SheetBody"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { EMPTY_FILTER } from "@/lib/filter/memoFilter"
+import { useDeleteTag } from "@/lib/tags/tagQueries"
+import { formatTagPath, type TagNode } from "@/lib/tags/tagTree"
+
+export type TagAction =
+  { type: "create"; parent: TagNode | null } | { type: "menu" | "rename" | "move"; node: TagNode }
+
+interface TagMenuProps {
+  node: TagNode
+  onChangeAction: (action: TagAction | null) => void
+}
+
+export function TagMenu({ node, onChangeAction }: TagMenuProps) {
+  const { t } = useTranslation()
+  const navigation = useRootNavigation()
+  const requestConfirmation = useRequestConfirmation()
+  const setFilter = useSetAtom(memoFilterAtom)
+  const deleteTag = useDeleteTag()
+
+  function showTaggedMemos(): void {
+    onChangeAction(null)
+    setFilter({ ...EMPTY_FILTER, tagIds: [node.id] })
+    navigation.navigate("Tabs", { screen: "Memos" }, { pop: true })
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    onChangeAction(null)
+    const isConfirmed = await requestConfirmation({
+      title: t("tags.deleteTitle", { name: node.name }),
+      message: t(
+        node.children.length > 0 ? "tags.deleteMessageWithChildren" : "tags.deleteMessage",
+      ),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    })
+    if (isConfirmed) deleteTag.mutate(node.id)
+  }
+
+  return (
+    <SheetBody title={formatTagPath(node)}>
+      <ListGroup>
+        <MenuRow icon={NotebookText} title={t("tags.showMemos")} onPress={showTaggedMemos} />
+        <MenuRow
+          icon={Plus}
+          title={t("tags.addChild")}
+          onPress={() => onChangeAction({ type: "create", parent: node })}
+        />
+        <MenuRow
+          icon={Pencil}
+          title={t("tags.rename")}
+          onPress={() => onChangeAction({ type: "rename", node })}
+        />
+        <MenuRow
+          icon={CornerDownRight}
+          title={t("tags.move")}
+          onPress={() => onChangeAction({ type: "move", node })}
+        />
+        <MenuRow
+          isDestructive
+          icon={Trash}
+          title={t("common.delete")}
+          onPress={() => void confirmDeletion()}
+        />
+      </ListGroup>
+    </SheetBody>
+  )
+}

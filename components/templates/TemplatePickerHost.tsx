@@ -1,0 +1,58 @@
+import { atom, useAtom, useSetAtom } from "jotai"
+import { useTranslation } from "react-i18next"
+
+import { TipsButton } from "@/components/tips/TipsButton"
+import { Badge } from "@/components/ui/Badge"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { Sheet } from "@/components/ui/Sheet"
+import { SheetBody } from "@/components/ui/SheetBody"
+import type { IsoDate } from "@/lib/dates/isoDate"
+import { useSettings } from "@/lib/settings/settingsQueries"
+
+import { TEMPLATE_APPEARANCES, TEMPLATE_DISPLAY_ORDER } from "./templateAppearance"
+import { useOpenNewMemo } from "./useOpenNewMemo"
+
+const templatePickerAtom = atom<{ eventDate?: IsoDate } | null>(null)
+
+/** Returns a function that opens the Template Picker for a memo on `eventDate`, or today. */
+export function useOpenTemplatePicker(): (eventDate?: IsoDate) => void {
+  const setRequest = useSetAtom(templatePickerAtom)
+  return eventDate => setRequest({ eventDate })
+}
+
+export function TemplatePickerHost() {
+  const [request, setRequest] = useAtom(templatePickerAtom)
+  const { t } = useTranslation()
+  const { defaultTemplate } = useSettings()
+  const openNewMemo = useOpenNewMemo()
+  const templates = [...new Set([defaultTemplate, ...TEMPLATE_DISPLAY_ORDER])]
+
+  return (
+    <Sheet isOpen={request !== null} onClose={() => setRequest(null)}>
+      <SheetBody title={t("memos.newMemo")} titleAction={<TipsButton screenId="templatePicker" />}>
+        <ListGroup hasIconRows>
+          {templates.map(template => (
+            <ListRow
+              key={template}
+              isEmphasized
+              title={t(`memos.templates.${template}.name`)}
+              subtitle={t(`memos.templates.${template}.description`)}
+              leading={<IconTile {...TEMPLATE_APPEARANCES[template]} />}
+              trailing={
+                template === defaultTemplate && (
+                  <Badge hue="brand" label={t("memos.defaultTemplate")} />
+                )
+              }
+              onPress={() => {
+                setRequest(null)
+                openNewMemo({ template, ...request })
+              }}
+            />
+          ))}
+        </ListGroup>
+      </SheetBody>
+    </Sheet>
+  )
+}

@@ -1,0 +1,24 @@
+import { useRef } from "react"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import type { TemplateInput } from "@/lib/workflows/createMemoFromTemplate"
+import { useCreateMemoFromTemplate } from "@/lib/workflows/memoWorkflowQueries"
+
+/** Returns a function that creates a memo with its template's defaults and opens the editor. */
+export function useOpenNewMemo(): (input: TemplateInput) => void {
+  const navigation = useRootNavigation()
+  const createMemo = useCreateMemoFromTemplate()
+  // A double tap must not create two memos.
+  const isCreatingRef = useRef(false)
+
+  return input => {
+    if (isCreatingRef.current) return
+    isCreatingRef.current = true
+    createMemo.mutate(input, {
+      onSuccess: memo => navigation.navigate("Editor", { memoKey: memo.key, isNew: true }),
+      onSettled: () => {
+        isCreatingRef.current = false
+      },
+    })
+  }
+}

@@ -1,0 +1,63 @@
+import type { PropsWithChildren } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import type { ColorToken } from "@/lib/theme/colors"
+
+import { Icon, type IconComponent } from "./Icon"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+/** Five labels must fit side by side, as in the system's own tab bars. */
+const MAX_LABEL_SCALE = 1.2
+
+export function BottomBar({ children }: PropsWithChildren) {
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      className="items-center border-t border-border bg-card"
+      style={{ paddingBottom: Math.max(insets.bottom - 6, 4) }}
+    >
+      <View className="w-full max-w-140 flex-row items-center px-2">{children}</View>
+    </View>
+  )
+}
+
+interface BottomBarItemProps {
+  icon: IconComponent
+  label: string
+  color?: ColorToken
+  isSelected?: boolean
+  disabled?: boolean
+  onPress: () => void
+}
+
+export function BottomBarItem({
+  icon,
+  label,
+  color,
+  isSelected,
+  disabled,
+  onPress,
+}: BottomBarItemProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityState={{ selected: isSelected }}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1"
+    >
+      <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
+      <Text
+        variant="caption"
+        color={color}
+        weight={isSelected ? "semibold" : "normal"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  )
+}

@@ -1,0 +1,41 @@
+import Check from "lucide-react-native/icons/check"
+import Minus from "lucide-react-native/icons/minus"
+import { View } from "react-native"
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
+
+import { SPRING_CONFIG } from "@/lib/theme/motion"
+
+import { mergeClassNames } from "./classNames"
+import { Icon } from "./Icon"
+
+export type CheckState = boolean | "mixed"
+
+interface CheckmarkProps {
+  state: CheckState
+  isRound?: boolean
+  isDimmed?: boolean
+}
+
+/** The drawing of a checkbox. The enclosing row carries the role and the state. */
+export function Checkmark({ state, isRound, isDimmed }: CheckmarkProps) {
+  const isMarked = state !== false
+  const markStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withSpring(isMarked ? 1 : 0.3, SPRING_CONFIG) }],
+  }))
+  return (
+    <View
+      className={mergeClassNames(
+        "size-6 items-center justify-center",
+        isRound ? "rounded-full" : "rounded-chip",
+        isMarked ? "bg-foreground" : "border-2 border-secondary opacity-75",
+        isDimmed && "opacity-40",
+      )}
+    >
+      <Animated.View style={markStyle}>
+        {isMarked && (
+          <Icon icon={state === "mixed" ? Minus : Check} size={16} strokeWidth={3} color="card" />
+        )}
+      </Animated.View>
+    </View>
+  )
+}

@@ -1,0 +1,152 @@
+import BottomSheet from "@gorhom/bottom-sheet"
+import { memo, useEffect, useRef, useState, type PropsWithChildren } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, Pressable, StyleSheet, View } from "react-native"
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { SPRING_CONFIG } from "@/lib/theme/motion"
+
+import { useRequestConfirmation } from "./ConfirmDialog"
+import { Overlay } from "./Overlay"
+import { SheetContext } from "./sheetContext"
+
+const CLOSE_ANIMATION_MS = 300
+const MAX_SHEET_WIDTH = 560
+const FULL_HEIGHT_SNAP_POINTS = ["100%"]
+const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
+/** Leaves short and horizontal drags to the controls inside the sheet. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-16, 16]
+
+export interface SheetState {
+  isOpen: boolean
+  onClose: () => void
+}
+
+interface SheetProps extends SheetState, PropsWithChildren {
+  /** For content whose height changes as the user types. Other sheets fit their content. */
+  isFullHeight?: boolean
+}
+
+/** Keeps the last content on screen while the sheet animates out. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: PropsWithChildren<{ isRetained: boolean }>) {
+    return children
+  },
+  (_, nextProps) => nextProps.isRetained,
+)
+
+function SheetHandle() {
+  return (
+    <View className="items-center py-2">
+      <View className="h-[5px] w-9 rounded-full bg-muted" />
+    </View>
+  )
+}
+
+function SheetBackground() {
+  return <View className="absolute inset-0 rounded-t-sheet bg-card" />
+}
+
+function MountedSheet({ isOpen, onClose, isFullHeight, children }: SheetProps) {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  const { width } = useSafeAreaFrame()
+  const requestConfirmation = useRequestConfirmation()
+  const sheetRef = useRef<BottomSheet>(null)
+  const isClosedByOwnerRef = useRef(false)
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false)
+  const snapIndex = useSharedValue(-1)
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, snapIndex.get() + 1) }))
+
+  useEffect(() => {
+    if (isOpen) return
+    isClosedByOwnerRef.current = true
+    Keyboard.dismiss()
+    sheetRef.current?.forceClose()
+  }, [isOpen])
+
+  function handleClosed(): void {
+    // An owner that closed this sheet may have opened another one, which `onClose` would close.
+    if (!isClosedByOwnerRef.current) onClose()
+  }
+
+  async function requestClose(): Promise<void> {
+    const canClose =
+      !hasUnsavedInput ||
+      (await requestConfirmation({
+        title: t("common.discardTitle"),
+        message: t("common.discardMessage"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("common.keepEditing"),
+        isDestructive: true,
+      }))
+    if (canClose) onClose()
+  }
+
+  return (
+    <Overlay isActive={isOpen} onDismiss={() => void requestClose()}>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={() => void requestClose()}
+          className="flex-1 bg-backdrop"
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        // By default VoiceOver reads the whole sheet as one element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={snapIndex}
+        animationConfigs={SHEET_SPRING_CONFIG}
+        activeOffsetY={DRAG_ACTIVATION_OFFSETS}
+        enablePanDownToClose={!hasUnsavedInput}
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + 12}
+        keyboardBlurBehavior="restore"
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+        onClose={handleClosed}
+      >
+        <SheetContext value={{ setHasUnsavedInput }}>
+          <RetainedContent isRetained={!isOpen}>{children}</RetainedContent>
+        </SheetContext>
+      </BottomSheet>
+    </Overlay>
+  )
+}
+
+/**
+ * A bottom sheet whose child renders a `SheetBody`. The child mounts anew on each opening, in
+ * the overlay host: it sees the app's providers, but no context of the screen.
+ */
+export function Sheet(props: SheetProps) {
+  const { isOpen } = props
+  const [presence, setPresence] = useState({ isOpen, isMounted: isOpen, openCount: 0 })
+  if (presence.isOpen !== isOpen) {
+    setPresence({ isOpen, isMounted: true, openCount: presence.openCount + (isOpen ? 1 : 0) })
+  }
+
+  const isClosing = presence.isMounted && !isOpen
+  useEffect(() => {
+    if (!isClosing) return
+    const timer = setTimeout(
+      () => setPresence(current => ({ ...current, isMounted: false })),
+      CLOSE_ANIMATION_MS,
+    )
+    return () => clearTimeout(timer)
+  }, [isClosing])
+
+  return presence.isMounted ? <MountedSheet key={presence.openCount} {...props} /> : null
+}
+
+/** Returns the props of a `Sheet` and the function that opens it. */
+export function useSheet(isInitiallyOpen = false): [state: SheetState, openSheet: () => void] {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen)
+  return [{ isOpen, onClose: () => setIsOpen(false) }, () => setIsOpen(true)]
+}

@@ -1,0 +1,70 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet"
+import { useContext, useEffect, useState, type PropsWithChildren, type ReactNode } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { SheetContext } from "./sheetContext"
+import { Text } from "./Text"
+
+interface SheetBodyProps extends PropsWithChildren {
+  title: string
+  /** Shown beside the title, usually a `TipsButton`. */
+  titleAction?: ReactNode
+  /** Stays below the title while the content scrolls. */
+  header?: ReactNode
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode
+  /** Makes the sheet ask before a dismissal would drop what the user entered. */
+  hasUnsavedInput?: boolean
+}
+
+export function SheetBody({
+  title,
+  titleAction,
+  header,
+  footer,
+  hasUnsavedInput = false,
+  children,
+}: SheetBodyProps) {
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, 16)
+  const setHasUnsavedInput = useContext(SheetContext)?.setHasUnsavedInput
+  const [headerHeight, setHeaderHeight] = useState(52)
+  const [footerHeight, setFooterHeight] = useState(bottomInset + 64)
+
+  useEffect(() => setHasUnsavedInput?.(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput])
+
+  // The sheet sizes itself by the scroll content, so the fixed parts overlay its padding.
+  return (
+    <View role="dialog" aria-label={title} className="flex-1">
+      <View
+        className="absolute inset-x-0 top-0 z-10 gap-2 rounded-t-card bg-card px-4 pb-2"
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <View className="-mr-2 min-h-11 flex-row items-center pl-1">
+          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          {titleAction}
+        </View>
+        {header}
+      </View>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          className="gap-3 px-4"
+          style={{ paddingTop: headerHeight, paddingBottom: footer ? footerHeight : bottomInset }}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          className="absolute inset-x-0 bottom-0 gap-2 bg-card px-4 pt-3"
+          style={{ paddingBottom: bottomInset }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  )
+}
