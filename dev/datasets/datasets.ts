@@ -1,0 +1,43 @@
+import type { Database } from "@/lib/database/database"
+import { openDatabase } from "@/lib/database/openDatabase"
+import { settings } from "@/lib/database/schema"
+import type { Services } from "@/lib/services/services"
+import type { SqlConnection } from "@/lib/services/sqlConnection"
+import { initializeSettings } from "@/lib/settings/settingsRepository"
+
+import { seedLargeLibrary } from "./largeLibrary"
+import { seedSampleLibrary } from "./sampleLibrary"
+
+type DatasetName = "sample" | "empty" | "large"
+
+export function parseDatasetName(parameter: string | null): DatasetName {
+  return parameter === "empty" || parameter === "large" ? parameter : "sample"
+}
+
+async function seedOnce(
+  transaction: Database,
+  services: Services,
+  datasetName: DatasetName,
+): Promise<void> {
+  // Settings exist from the first start on, even after every memo has been deleted.
+  if ((await transaction.$count(settings)) > 0) return
+  await initializeSettings(transaction, { ...services.getDeviceLocale(), currencyCode: "USD" })
+  await (datasetName === "large" ? seedLargeLibrary(transaction) : seedSampleLibrary(transaction))
+}
+
+/** Returns `services` with a connection whose database holds the dataset. */
+export function addDatasetSeeding(services: Services, datasetName: DatasetName): Services {
+  if (datasetName === "empty") return services
+
+  async function openSqlConnection(): Promise<SqlConnection> {
+    const connection = await services.openSqlConnection()
+    const database = await openDatabase({
+      ...services,
+      openSqlConnection: () => Promise.resolve(connection),
+    })
+    await database.runTransaction(transaction => seedOnce(transaction, services, datasetName))
+    return connection
+  }
+
+  return { ...services, openSqlConnection }
+}

@@ -1,0 +1,27 @@
+import type { CoreServices } from "@/lib/services/coreServices"
+import { version } from "@/package.json"
+import { getDeviceLocale } from "@/platform/core/deviceLocale"
+
+import { BrowserDatePicker } from "./BrowserDatePicker"
+import { PhoneSafeAreaProvider } from "./PhoneSafeAreaProvider"
+import { openWorkerConnection } from "./sqlConnection"
+
+const ignoreCall = (): void => undefined
+
+export function createCoreServices(storageName: string): CoreServices {
+  return {
+    appVersion: version,
+    clock: { getCurrentTime: () => Date.now() },
+    createId: () => crypto.randomUUID(),
+    datePicker: { presentation: "inline", View: BrowserDatePicker },
+    getDeviceLocale,
+    haptics: { playSelection: ignoreCall, playImpact: ignoreCall, playSuccess: ignoreCall },
+    openSqlConnection: () => openWorkerConnection(storageName),
+    SafeAreaProvider: PhoneSafeAreaProvider,
+    systemUi: {
+      setBackgroundColor: ignoreCall,
+      hideSplashScreen: ignoreCall,
+      openAppSettings: () => Promise.resolve(),
+    },
+  }
+}

@@ -1,0 +1,43 @@
+// Checks what a phone build would contain, without compiling native code.
+import assert from "node:assert/strict"
+
+import { exportNativeBundles, listShippedPackages } from "./nativeBundles.mts"
+import { readPrebuiltPermissions } from "./nativePermissions.mts"
+import licenses from "../assets/licenses.json" with { type: "json" }
+
+const UNSHIPPED_SOURCE_PATTERN =
+  /^(dev|test|e2e|benchmarks|scripts)\/|^(?!node_modules).*\.test\.tsx?$/
+
+const EXPECTED_IOS_PERMISSIONS: string[] = []
+const EXPECTED_ANDROID_PERMISSIONS = ["INTERNET", "VIBRATE"].map(
+  name => `android.permission.${name}`,
+)
+
+const { iosUsageDescriptions, iosCapabilities, androidPermissions } = readPrebuiltPermissions()
+assert.deepEqual(Object.keys(iosUsageDescriptions).sort(), EXPECTED_IOS_PERMISSIONS)
+assert.deepEqual(iosCapabilities, [])
+assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS)
+for (const [key, description] of Object.entries(iosUsageDescriptions)) {
+  assert.match(description, /^Sheaf /, `${key} has a library's default text: ${description}`)
+}
+console.log("Permissions match the expected lists.")
+
+const bundles = exportNativeBundles()
+for (const { platform, byteCount, sourcePaths } of bundles) {
+  assert.deepEqual(
+    sourcePaths.filter(sourcePath => UNSHIPPED_SOURCE_PATTERN.test(sourcePath)),
+    [],
+  )
+  console.log(
+    `${platform}: ${(byteCount / 1e6).toFixed(1)} MB of Hermes bytecode, without development code.`,
+  )
+}
+
+const unlistedPackages = listShippedPackages(bundles).filter(
+  name => !licenses.some(entry => entry.name === name),
+)
+assert.deepEqual(
+  unlistedPackages,
+  [],
+  `assets/licenses.json lacks ${unlistedPackages.join(", ")}: run npm run generate:licenses`,
+)

@@ -1,0 +1,3 @@
+import { runExpo } from "./expoCli.mts"
+
+runExpo(process.argv.slice(2))
