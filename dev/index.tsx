@@ -15,7 +15,10 @@ Object.assign(TextInput.State, {
 
 async function startPreview(): Promise<void> {
   const datasetName = parseDatasetName(new URLSearchParams(location.search).get("dataset"))
-  const services = addDatasetSeeding(createPreviewServices(`sheaf-${datasetName}`), datasetName)
+  const services = addDatasetSeeding(
+    await createPreviewServices(`sheaf-${datasetName}`),
+    datasetName,
+  )
   await loadFonts()
   registerRootComponent(() => <App services={services} />)
 }

@@ -8,10 +8,31 @@ import licenses from "../assets/licenses.json" with { type: "json" }
 const UNSHIPPED_SOURCE_PATTERN =
   /^(dev|test|e2e|benchmarks|scripts)\/|^(?!node_modules).*\.test\.tsx?$/
 
-const EXPECTED_IOS_PERMISSIONS: string[] = []
-const EXPECTED_ANDROID_PERMISSIONS = ["INTERNET", "VIBRATE"].map(
-  name => `android.permission.${name}`,
-)
+const EXPECTED_IOS_PERMISSIONS = [
+  "Camera",
+  "FaceID",
+  "LocationWhenInUse",
+  "Microphone",
+  "PhotoLibrary",
+  "SpeechRecognition",
+].map(name => `NS${name}UsageDescription`)
+const EXPECTED_ANDROID_PERMISSIONS = [
+  "ACCESS_COARSE_LOCATION",
+  "ACCESS_FINE_LOCATION",
+  "ACCESS_NETWORK_STATE",
+  "CAMERA",
+  "DETECT_SCREEN_CAPTURE",
+  "INTERNET",
+  "MODIFY_AUDIO_SETTINGS",
+  "POST_NOTIFICATIONS",
+  "RECEIVE_BOOT_COMPLETED",
+  "RECORD_AUDIO",
+  "SCHEDULE_EXACT_ALARM",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+  "VIBRATE",
+  "WAKE_LOCK",
+].map(name => `android.permission.${name}`)
 
 const { iosUsageDescriptions, iosCapabilities, androidPermissions } = readPrebuiltPermissions()
 assert.deepEqual(Object.keys(iosUsageDescriptions).sort(), EXPECTED_IOS_PERMISSIONS)

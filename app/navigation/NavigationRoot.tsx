@@ -2,6 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { StatusBar } from "expo-status-bar"
 import { useEffect } from "react"
 
+import { AttachmentHost } from "@/components/attachments/AttachmentHost"
+import { LockGate } from "@/components/lock/LockGate"
+import { RecognitionHost } from "@/components/recognition/RecognitionHost"
+import { ReminderHost } from "@/components/schedules/ReminderHost"
 import { TemplatePickerHost } from "@/components/templates/TemplatePickerHost"
 import { ConfirmDialogHost } from "@/components/ui/ConfirmDialog"
 import { DatePickerHost } from "@/components/ui/DatePickerHost"
@@ -29,13 +33,18 @@ export function NavigationRoot() {
       onReady={systemUi.hideSplashScreen}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
-      <OverlayHost>
-        <RootStack />
-      </OverlayHost>
-      <TemplatePickerHost />
-      <DatePickerHost />
-      <ConfirmDialogHost />
-      <ToastHost />
+      <LockGate>
+        <OverlayHost>
+          <RootStack />
+        </OverlayHost>
+        <TemplatePickerHost />
+        <DatePickerHost />
+        <ConfirmDialogHost />
+        <AttachmentHost />
+        <RecognitionHost />
+        <ReminderHost />
+        <ToastHost />
+      </LockGate>
     </NavigationContainer>
   )
 }

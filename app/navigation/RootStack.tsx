@@ -1,3 +1,4 @@
+import { ViewerScreen } from "../screens/ViewerScreen"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
 import type { RootStackParams } from "@/components/navigation/routes"
@@ -5,10 +6,20 @@ import type { RootStackParams } from "@/components/navigation/routes"
 import { renderScreenLayout } from "./ScreenFocusProvider"
 import { Tabs } from "./Tabs"
 import { AboutScreen } from "../screens/AboutScreen"
+import { BackupScreen } from "../screens/BackupScreen"
+import { BudgetsScreen } from "../screens/BudgetsScreen"
+import { CompareScreen } from "../screens/CompareScreen"
+import { DrawingScreen } from "../screens/DrawingScreen"
 import { EditorScreen } from "../screens/EditorScreen"
+import { ExportScreen } from "../screens/ExportScreen"
+import { ImportScreen } from "../screens/ImportScreen"
 import { LicensesScreen } from "../screens/LicensesScreen"
+import { LocationPickerScreen } from "../screens/LocationPickerScreen"
+import { MoneyEntriesScreen } from "../screens/MoneyEntriesScreen"
+import { PdfBuilderScreen } from "../screens/PdfBuilderScreen"
 import { SearchScreen } from "../screens/SearchScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
+import { StorageScreen } from "../screens/StorageScreen"
 import { TagsScreen } from "../screens/TagsScreen"
 
 const Stack = createNativeStackNavigator<RootStackParams>()
@@ -20,6 +31,25 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: "fade" }} />
+      <Stack.Screen
+        name="Drawing"
+        component={DrawingScreen}
+        options={{ animation: "slide_from_bottom", gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="LocationPicker"
+        component={LocationPickerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="MoneyEntries" component={MoneyEntriesScreen} />
+      <Stack.Screen name="Budgets" component={BudgetsScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="PdfBuilder" component={PdfBuilderScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Storage" component={StorageScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -4,7 +4,9 @@ import type { TabParams } from "@/components/navigation/routes"
 import { TabBar } from "@/components/navigation/TabBar"
 
 import { renderScreenLayout } from "./ScreenFocusProvider"
+import { HabitsScreen } from "../screens/HabitsScreen"
 import { MemosScreen } from "../screens/MemosScreen"
+import { MoneyScreen } from "../screens/MoneyScreen"
 import { MoreScreen } from "../screens/MoreScreen"
 
 const Tab = createBottomTabNavigator<TabParams>()
@@ -17,6 +19,8 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Memos" component={MemosScreen} />
+      <Tab.Screen name="Money" component={MoneyScreen} />
+      <Tab.Screen name="Habits" component={HabitsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   )

@@ -1,5 +1,8 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import MapIcon from "lucide-react-native/icons/map"
 import Scale from "lucide-react-native/icons/scale"
+import ScanText from "lucide-react-native/icons/scan-text"
+import Share from "lucide-react-native/icons/share"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -14,7 +17,12 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Text } from "@/components/ui/Text"
 import { useServices } from "@/lib/services/servicesContext"
 
-const DISCLOSURES = [{ id: "systemBackup", icon: CloudUpload, hue: "blue" }] as const
+const DISCLOSURES = [
+  { id: "mapTiles", icon: MapIcon, hue: "green" },
+  { id: "recognitionMetrics", icon: ScanText, hue: "orange" },
+  { id: "systemBackup", icon: CloudUpload, hue: "blue" },
+  { id: "sharing", icon: Share, hue: "violet" },
+] as const
 
 export function AboutScreen({ navigation }: RootScreenProps<"About">) {
   const { t } = useTranslation()

@@ -1,18 +1,24 @@
 import { useAtomValue } from "jotai"
 
+import { CalendarView } from "@/components/calendar/CalendarView"
+import { MemoMap } from "@/components/map/MemoMap"
 import { MainList } from "@/components/memos/MainList"
 import { MemosHeader } from "@/components/memos/MemosHeader"
 import { SelectionBar } from "@/components/selection/SelectionBar"
 import { SelectionHeader } from "@/components/selection/SelectionHeader"
 import { Screen } from "@/components/ui/Screen"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
+import { memoViewAtom } from "@/lib/memos/viewState"
 
 export function MemosScreen() {
   const isSelectionMode = useAtomValue(isSelectionModeAtom)
+  const view = useAtomValue(memoViewAtom)
   return (
-    <Screen bottomBar={isSelectionMode && <SelectionBar />}>
+    <Screen isWide={view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
       {isSelectionMode ? <SelectionHeader /> : <MemosHeader />}
-      <MainList />
+      {view === "list" && <MainList />}
+      {view === "calendar" && <CalendarView />}
+      {view === "map" && <MemoMap />}
     </Screen>
   )
 }

@@ -1,9 +1,14 @@
+import Columns2 from "lucide-react-native/icons/columns-2"
+import FileDown from "lucide-react-native/icons/file-down"
 import Info from "lucide-react-native/icons/info"
 import Settings from "lucide-react-native/icons/settings"
 import Tags from "lucide-react-native/icons/tags"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
+import { DataSection } from "@/components/backup/DataSection"
 import { LibraryFooter } from "@/components/more/LibraryFooter"
+import { ToolTile } from "@/components/more/ToolTile"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { IconTile } from "@/components/ui/IconTile"
@@ -18,14 +23,27 @@ export function MoreScreen() {
     <Screen>
       <ScreenHeader isTab title={t("common.tabs.More")} tipsScreenId="more" />
       <ScreenScrollView>
-        <ListGroup hasIconRows>
-          <ListRow
-            hasChevron
-            title={t("tags.title")}
-            leading={<IconTile icon={Tags} hue="teal" />}
+        <View className="flex-row flex-wrap gap-2">
+          <ToolTile
+            icon={Tags}
+            hue="teal"
+            label={t("tags.title")}
             onPress={() => navigation.navigate("Tags")}
           />
-        </ListGroup>
+          <ToolTile
+            icon={Columns2}
+            hue="blue"
+            label={t("more.compare")}
+            onPress={() => navigation.navigate("Compare", { memoKeys: [] })}
+          />
+          <ToolTile
+            icon={FileDown}
+            hue="pink"
+            label={t("more.makePdf")}
+            onPress={() => navigation.navigate("PdfBuilder", { memoKeys: [] })}
+          />
+        </View>
+        <DataSection />
         <ListGroup hasIconRows className="mt-4">
           <ListRow
             hasChevron

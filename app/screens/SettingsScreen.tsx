@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next"
 
+import { LockSettings } from "@/components/lock/LockSettings"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { ReminderSettings } from "@/components/schedules/ReminderSettings"
 import { AppearanceSettings } from "@/components/settings/AppearanceSettings"
 import { MemoSettings } from "@/components/settings/MemoSettings"
 import { Screen, ScreenScrollView } from "@/components/ui/Screen"
@@ -13,6 +15,8 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <MemoSettings />
         <AppearanceSettings />
+        <ReminderSettings />
+        <LockSettings />
       </ScreenScrollView>
     </Screen>
   )

@@ -15,7 +15,7 @@ export function EditorToolbar({ children }: PropsWithChildren) {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom - TOOLBAR_MARGIN }}
-      style={{ position: "absolute", bottom, alignSelf: "center", maxWidth: "100%" }}
+      style={{ position: "absolute", bottom, alignSelf: "center", width: "92%", maxWidth: 420 }}
     >
       <View
         role="toolbar"

@@ -1,10 +1,20 @@
+import Bell from "lucide-react-native/icons/bell"
 import Banknote from "lucide-react-native/icons/banknote"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type TextInputInstance } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-
+import { AttachmentStrip } from "@/components/attachments/AttachmentStrip"
+import { CameraButton } from "@/components/attachments/CameraButton"
+import { FileButton } from "@/components/attachments/FileButton"
+import { LibraryButton } from "@/components/attachments/LibraryButton"
+import { DrawingButton } from "@/components/drawing/DrawingButton"
+import { LocationChip } from "@/components/location/LocationChip"
+import { PhotoMetadataSuggestion } from "@/components/location/PhotoMetadataSuggestion"
+import type { CaptureAction } from "@/components/navigation/routes"
+import { RecorderButton } from "@/components/recorder/RecorderButton"
+import { SchedulesSection } from "@/components/schedules/SchedulesSection"
 import { IconButton } from "@/components/ui/IconButton"
 import type { Template } from "@/lib/database/schema"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
@@ -31,16 +41,18 @@ interface MemoEditorProps {
   memo: Memo
   draft: MemoDraft
   isNew: boolean
+  captureAction?: CaptureAction
 }
 
-export function MemoEditor({ memo, draft, isNew }: MemoEditorProps) {
+export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const contentRef = useRef<TextInputInstance>(null)
-  const initialFocus = isNew ? INITIAL_FOCUS_BY_TEMPLATE[memo.template] : null
+  const initialFocus = isNew && !captureAction ? INITIAL_FOCUS_BY_TEMPLATE[memo.template] : null
   const [editedEntry, setEditedEntry] = useState<EditedEntry>(
     initialFocus === "amount" ? "new" : null,
   )
+  const [isAddingSchedule, setIsAddingSchedule] = useState(false)
 
   return (
     <>
@@ -60,6 +72,7 @@ export function MemoEditor({ memo, draft, isNew }: MemoEditorProps) {
         />
         <View className="flex-row flex-wrap gap-2 px-5 pt-1.5">
           <EventTimeChip memo={memo} />
+          <LocationChip memo={memo} />
           <TagChips memoKey={memo.key} />
         </View>
         <ContentSection
@@ -68,13 +81,30 @@ export function MemoEditor({ memo, draft, isNew }: MemoEditorProps) {
           placeholder={t(`editor.contentPlaceholders.${memo.template}`)}
           autoFocus={initialFocus === "content"}
         />
+        <AttachmentStrip memoKey={memo.key} />
+        <PhotoMetadataSuggestion memo={memo} />
         <AmountsSection memo={memo} editedEntry={editedEntry} onEditEntry={setEditedEntry} />
+        <SchedulesSection
+          memo={memo}
+          isAdding={isAddingSchedule}
+          onChangeAdding={setIsAddingSchedule}
+        />
       </KeyboardAwareScrollView>
       <EditorToolbar>
+        <LibraryButton memoKey={memo.key} />
+        <CameraButton memoKey={memo.key} startsOnMount={captureAction === "photo"} />
+        <DrawingButton memoKey={memo.key} />
+        <RecorderButton memoKey={memo.key} startsOnMount={captureAction === "voice"} />
+        <FileButton memoKey={memo.key} />
         <IconButton
           icon={Banknote}
           label={t("money.addAmount")}
           onPress={() => setEditedEntry("new")}
+        />
+        <IconButton
+          icon={Bell}
+          label={t("editor.addReminder")}
+          onPress={() => setIsAddingSchedule(true)}
         />
       </EditorToolbar>
     </>

@@ -1,5 +1,8 @@
-import { useSetAtom } from "jotai"
+import { useAtom, useSetAtom } from "jotai"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import List from "lucide-react-native/icons/list"
 import ListChecks from "lucide-react-native/icons/list-checks"
+import MapIcon from "lucide-react-native/icons/map"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -8,12 +11,17 @@ import { FilterPills } from "@/components/filter/FilterPills"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { SearchButton } from "@/components/search/SearchButton"
 import { IconButton } from "@/components/ui/IconButton"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { memoSelectionAtom } from "@/lib/memos/selectionState"
+import { MEMO_VIEWS, memoViewAtom } from "@/lib/memos/viewState"
 import { useServices } from "@/lib/services/servicesContext"
+
+const VIEW_ICONS = { list: List, calendar: CalendarDays, map: MapIcon }
 
 export function MemosHeader() {
   const { t } = useTranslation()
   const { haptics } = useServices()
+  const [view, setView] = useAtom(memoViewAtom)
   const setSelection = useSetAtom(memoSelectionAtom)
 
   function startSelection(): void {
@@ -23,18 +31,32 @@ export function MemosHeader() {
 
   return (
     <>
-      <ScreenHeader isTab title={t("common.tabs.Memos")} tipsScreenId="list" />
+      <ScreenHeader isTab title={t("common.tabs.Memos")} tipsScreenId={view}>
+        <SegmentedControl
+          label={t("memos.view")}
+          segments={MEMO_VIEWS.map(value => ({
+            value,
+            label: t(`memos.views.${value}`),
+            icon: VIEW_ICONS[value],
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </ScreenHeader>
       <View className="flex-row items-center gap-2 px-4 pb-1">
         <SearchButton />
         <FilterButton hasBackground />
-        <IconButton
-          hasBackground
-          icon={ListChecks}
-          label={t("selection.select")}
-          onPress={startSelection}
-        />
+        {view === "list" && (
+          <IconButton
+            hasBackground
+            icon={ListChecks}
+            label={t("selection.select")}
+            onPress={startSelection}
+          />
+        )}
       </View>
-      <FilterPills />
+      {/* The map floats the pills over its own surface. */}
+      {view !== "map" && <FilterPills />}
     </>
   )
 }

@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import { useAtomValue } from "jotai"
+import ChartColumn from "lucide-react-native/icons/chart-column"
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big"
 import LayoutGrid from "lucide-react-native/icons/layout-grid"
 import NotebookText from "lucide-react-native/icons/notebook-text"
 import { useTranslation } from "react-i18next"
@@ -13,6 +15,8 @@ import type { TabParams } from "./routes"
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Memos: NotebookText,
+  Money: ChartColumn,
+  Habits: CircleCheckBig,
   More: LayoutGrid,
 }
 

@@ -4,15 +4,33 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack"
 
+import type { EntryScope } from "@/lib/statistics/entryScope"
+
+/** What a shortcut in the Template Picker starts once the new memo is open. */
+export type CaptureAction = "photo" | "voice"
+
 export type TabParams = {
   Memos: undefined
+  Money: undefined
+  Habits: undefined
   More: undefined
 }
 
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   /** `isNew` opens the memo ready to type. */
-  Editor: { memoKey: number; isNew?: boolean }
+  Editor: { memoKey: number; isNew?: boolean; captureAction?: CaptureAction }
+  Viewer: { memoKey: number; attachmentId: string }
+  Drawing: { memoKey: number }
+  LocationPicker: { memoKey: number }
+  MoneyEntries: EntryScope
+  Budgets: undefined
+  Compare: { memoKeys: number[] }
+  PdfBuilder: { memoKeys: number[] }
+  Backup: undefined
+  Export: undefined
+  Storage: undefined
+  Import: undefined
   Search: undefined
   Tags: undefined
   Settings: undefined

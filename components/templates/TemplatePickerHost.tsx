@@ -1,6 +1,7 @@
 import { atom, useAtom, useSetAtom } from "jotai"
 import { useTranslation } from "react-i18next"
 
+import type { CaptureAction } from "@/components/navigation/routes"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Badge } from "@/components/ui/Badge"
 import { IconTile } from "@/components/ui/IconTile"
@@ -8,9 +9,11 @@ import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { Sheet } from "@/components/ui/Sheet"
 import { SheetBody } from "@/components/ui/SheetBody"
+import type { Template } from "@/lib/database/schema"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
+import { CaptureShortcuts } from "./CaptureShortcuts"
 import { TEMPLATE_APPEARANCES, TEMPLATE_DISPLAY_ORDER } from "./templateAppearance"
 import { useOpenNewMemo } from "./useOpenNewMemo"
 
@@ -29,6 +32,11 @@ export function TemplatePickerHost() {
   const openNewMemo = useOpenNewMemo()
   const templates = [...new Set([defaultTemplate, ...TEMPLATE_DISPLAY_ORDER])]
 
+  function selectTemplate(template: Template, captureAction?: CaptureAction): void {
+    setRequest(null)
+    openNewMemo({ template, ...request }, captureAction)
+  }
+
   return (
     <Sheet isOpen={request !== null} onClose={() => setRequest(null)}>
       <SheetBody title={t("memos.newMemo")} titleAction={<TipsButton screenId="templatePicker" />}>
@@ -45,13 +53,11 @@ export function TemplatePickerHost() {
                   <Badge hue="brand" label={t("memos.defaultTemplate")} />
                 )
               }
-              onPress={() => {
-                setRequest(null)
-                openNewMemo({ template, ...request })
-              }}
+              onPress={() => selectTemplate(template)}
             />
           ))}
         </ListGroup>
+        <CaptureShortcuts onSelect={action => selectTemplate("general", action)} />
       </SheetBody>
     </Sheet>
   )

@@ -22,7 +22,9 @@ async function seedOnce(
   // Settings exist from the first start on, even after every memo has been deleted.
   if ((await transaction.$count(settings)) > 0) return
   await initializeSettings(transaction, { ...services.getDeviceLocale(), currencyCode: "USD" })
-  await (datasetName === "large" ? seedLargeLibrary(transaction) : seedSampleLibrary(transaction))
+  await (datasetName === "large"
+    ? seedLargeLibrary(transaction)
+    : seedSampleLibrary(transaction, services))
 }
 
 /** Returns `services` with a connection whose database holds the dataset. */

@@ -1,5 +1,7 @@
 import { sql } from "drizzle-orm"
-import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core"
+import { check, index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core"
+
+import type { RecognizedLine } from "@/lib/services/textRecognizer"
 
 import { isOneOf } from "./constraints"
 import { defineMemoKeyColumn } from "./memos"
@@ -25,7 +27,14 @@ export const attachments = sqliteTable(
     durationMs: integer("duration_ms"),
     sortIndex: integer("sort_index").notNull(),
     createdAt: integer("created_at").notNull(),
-    recognizedLines: text("recognized_lines", { mode: "json" }).$type<{ text: string }[]>(),
+    recognizedLines: text("recognized_lines", { mode: "json" }).$type<RecognizedLine[]>(),
+    // The full-size photo, kept only until its text is recognized.
+    originalUri: text("original_uri"),
+    // From EXIF, which the stored image no longer has. The time is a local YYYY-MM-DDTHH:MM:SS.
+    capturedAt: text("captured_at"),
+    capturedUtcOffsetMinutes: integer("captured_utc_offset_minutes"),
+    capturedLat: real("captured_lat"),
+    capturedLng: real("captured_lng"),
   },
   table => [
     index("attachments_memo").on(table.memoKey, table.sortIndex),

@@ -1,4 +1,5 @@
 export const editor = {
+  addReminder: "Add reminder",
   addTag: "Add tag",
   content: "Content",
   contentContinued_one: "The rest of the text continues in a second memo",
@@ -38,7 +39,7 @@ export const editorTips = {
     },
     {
       title: "Add what belongs to it",
-      body: "The bar at the bottom adds amounts. Tap an amount to change or delete it.",
+      body: "The bar at the bottom adds photos, drawings, recordings, files, amounts and reminders.",
     },
     {
       title: "Find it again",

@@ -1,9 +1,21 @@
+import { attachments, attachmentErrors, attachmentTips } from "./attachments"
+import { calendar, calendarErrors, calendarTips } from "./calendar"
+import { drawing, recorder, recognition, captureErrors, captureTips } from "./capture"
+import { backup, storage, backupErrors, backupTips } from "./backup"
 import { common, commonErrors, failures } from "./common"
+import { compare, revisions, compareErrors, compareTips } from "./compare"
 import { editor, editorTips } from "./editor"
+import { exporting, exportErrors, exportTips } from "./exporting"
 import { filter, filterTips } from "./filter"
+import { importing, importErrors, importTips } from "./importing"
+import { location, map, locationErrors, locationTips } from "./location"
+import { lock, lockErrors, lockTips } from "./lock"
 import { memos, memoTips, selection } from "./memos"
 import { money, moneyErrors, moneyTips } from "./money"
 import { about, moreTips, more, settings } from "./more"
+import { pdf, pdfErrors, pdfTips } from "./pdf"
+import { reminders, habits, reminderErrors, reminderTips } from "./reminders"
+import { statistics, statisticsErrors, statisticsTips } from "./statistics"
 import { tagErrors, tags, tagTips } from "./tags"
 
 export const en = {
@@ -18,10 +30,40 @@ export const en = {
   selection,
   settings,
   tags,
+  attachments,
+  drawing,
+  recorder,
+  recognition,
+  calendar,
+  statistics,
+  location,
+  map,
+  lock,
+  reminders,
+  habits,
+  compare,
+  revisions,
+  pdf,
+  backup,
+  storage,
+  exporting,
+  importing,
   /** Keyed by the code of a `ValidationError`. */
   errors: {
     ...commonErrors,
     ...moneyErrors,
+    ...attachmentErrors,
+    ...captureErrors,
+    ...calendarErrors,
+    ...statisticsErrors,
+    ...locationErrors,
+    ...lockErrors,
+    ...reminderErrors,
+    ...compareErrors,
+    ...pdfErrors,
+    ...backupErrors,
+    ...exportErrors,
+    ...importErrors,
     ...tagErrors,
   },
   /** Keyed by screen id. */
@@ -31,6 +73,18 @@ export const en = {
     ...filterTips,
     ...memoTips,
     ...moneyTips,
+    ...attachmentTips,
+    ...captureTips,
+    ...calendarTips,
+    ...statisticsTips,
+    ...locationTips,
+    ...lockTips,
+    ...reminderTips,
+    ...compareTips,
+    ...pdfTips,
+    ...backupTips,
+    ...exportTips,
+    ...importTips,
     ...tagTips,
   },
 }

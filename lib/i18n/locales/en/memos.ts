@@ -1,6 +1,7 @@
 export const memos = {
   attachmentCount_one: "{{count, number}} attachment",
   attachmentCount_other: "{{count, number}} attachments",
+  captureActions: { photo: "Photo", voice: "Voice" },
   createMemo: "Create a memo",
   defaultTemplate: "Default",
   deleteMessage: "This can’t be undone.",
@@ -28,6 +29,8 @@ export const memos = {
     idea: { name: "Idea", shortName: "Idea", description: "Catch it before it goes" },
   },
   unpin: "Unpin",
+  view: "View",
+  views: { calendar: "Calendar", list: "List", map: "Map" },
 }
 
 export const selection = {

@@ -1,4 +1,6 @@
 export const more = {
+  compare: "Compare",
+  makePdf: "Make a PDF",
   librarySummary_one: "{{count, number}} memo since {{month}}",
   librarySummary_other: "{{count, number}} memos since {{month}}",
 }
@@ -14,6 +16,18 @@ export const settings = {
 
 export const about = {
   disclosures: {
+    mapTiles: {
+      title: "Map requests",
+      body: "The map asks Apple or Google for the area that you are looking at.",
+    },
+    recognitionMetrics: {
+      title: "Usage metrics on Android",
+      body: "Google’s ML Kit reads text in photos on the phone, and sends Google metrics about its use.",
+    },
+    sharing: {
+      title: "What you share",
+      body: "Backups, exports and shared files go where you send them.",
+    },
     systemBackup: {
       title: "Your phone’s own backup",
       body: "If iCloud or Android backup is on, it can include your memos.",

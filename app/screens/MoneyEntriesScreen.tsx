@@ -1,0 +1,3 @@
+export function MoneyEntriesScreen() {
+  return null
+}

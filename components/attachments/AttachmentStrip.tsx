@@ -1,0 +1,3 @@
+export function AttachmentStrip(_props: { memoKey: number }) {
+  return null
+}

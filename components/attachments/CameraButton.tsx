@@ -1,0 +1,3 @@
+export function CameraButton(_props: { memoKey: number; startsOnMount: boolean }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function FileButton(_props: { memoKey: number }) {
+  return null
+}

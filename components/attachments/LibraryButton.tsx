@@ -1,0 +1,3 @@
+export function LibraryButton(_props: { memoKey: number }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function DrawingButton(_props: { memoKey: number }) {
+  return null
+}

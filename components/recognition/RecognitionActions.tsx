@@ -1,0 +1,5 @@
+import type { attachments } from "@/lib/database/schema"
+
+export function RecognitionActions(_props: { attachment: typeof attachments.$inferSelect }) {
+  return null
+}

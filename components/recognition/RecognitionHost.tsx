@@ -1,0 +1,3 @@
+export function RecognitionHost() {
+  return null
+}

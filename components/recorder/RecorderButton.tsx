@@ -1,0 +1,3 @@
+export function RecorderButton(_props: { memoKey: number; startsOnMount: boolean }) {
+  return null
+}

@@ -1,0 +1,9 @@
+import type { Memo } from "@/lib/memos/memoRepository"
+
+export function SchedulesSection(_props: {
+  memo: Memo
+  isAdding: boolean
+  onChangeAdding: (isAdding: boolean) => void
+}) {
+  return null
+}

@@ -1,0 +1,31 @@
+import Camera from "lucide-react-native/icons/camera"
+import Mic from "lucide-react-native/icons/mic"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import type { CaptureAction } from "@/components/navigation/routes"
+import { Button } from "@/components/ui/Button"
+
+const SHORTCUTS = [
+  { action: "photo", icon: Camera },
+  { action: "voice", icon: Mic },
+] as const
+
+export function CaptureShortcuts({ onSelect }: { onSelect: (action: CaptureAction) => void }) {
+  const { t } = useTranslation()
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {SHORTCUTS.map(({ action, icon }) => (
+        <Button
+          key={action}
+          isCompact
+          variant="secondary"
+          icon={icon}
+          label={t(`memos.captureActions.${action}`)}
+          onPress={() => onSelect(action)}
+          className="min-h-12 grow bg-field"
+        />
+      ))}
+    </View>
+  )
+}

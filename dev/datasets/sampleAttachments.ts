@@ -1,0 +1,3 @@
+import type { SampleContext } from "./sampleContext"
+
+export async function seedSampleAttachments(_context: SampleContext): Promise<void> {}

@@ -1,0 +1,9 @@
+import type { CoreServices } from "@/lib/services/coreServices"
+import type { FileServices } from "@/lib/services/fileServices"
+import type { ReminderServices } from "@/lib/services/reminderServices"
+
+export function createReminderServices(
+  _baseServices: CoreServices & FileServices,
+): ReminderServices {
+  return {}
+}

@@ -1,0 +1,5 @@
+export const attachments = {}
+
+export const attachmentErrors = {}
+
+export const attachmentTips = {}

@@ -1,0 +1,7 @@
+export const backup = {}
+
+export const storage = {}
+
+export const backupErrors = {}
+
+export const backupTips = {}

@@ -1,0 +1,5 @@
+export const calendar = {}
+
+export const calendarErrors = {}
+
+export const calendarTips = { calendar: [{ title: "", body: "" }] }

@@ -1,0 +1,9 @@
+export const drawing = {}
+
+export const recorder = {}
+
+export const recognition = {}
+
+export const captureErrors = {}
+
+export const captureTips = {}

@@ -1,0 +1,7 @@
+export const compare = {}
+
+export const revisions = {}
+
+export const compareErrors = {}
+
+export const compareTips = {}

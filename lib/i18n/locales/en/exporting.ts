@@ -1,0 +1,5 @@
+export const exporting = {}
+
+export const exportErrors = {}
+
+export const exportTips = {}

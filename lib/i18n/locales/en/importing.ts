@@ -1,0 +1,5 @@
+export const importing = {}
+
+export const importErrors = {}
+
+export const importTips = {}

@@ -1,0 +1,5 @@
+export const lock = {}
+
+export const lockErrors = {}
+
+export const lockTips = {}

@@ -1,0 +1,5 @@
+export const pdf = {}
+
+export const pdfErrors = {}
+
+export const pdfTips = {}

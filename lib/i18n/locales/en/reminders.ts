@@ -1,0 +1,7 @@
+export const reminders = {}
+
+export const habits = {}
+
+export const reminderErrors = {}
+
+export const reminderTips = {}

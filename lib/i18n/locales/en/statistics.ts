@@ -1,0 +1,5 @@
+export const statistics = {}
+
+export const statisticsErrors = {}
+
+export const statisticsTips = {}

@@ -1,0 +1,3 @@
+export interface EntryScope {
+  currency: string
+}

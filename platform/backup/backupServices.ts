@@ -1,0 +1,5 @@
+import type { BackupServices } from "@/lib/services/backupServices"
+
+export function createBackupServices(): BackupServices {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { CaptureServices } from "@/lib/services/captureServices"
+
+export function createCaptureServices(): CaptureServices {
+  return {}
+}

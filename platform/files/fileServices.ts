@@ -1,0 +1,5 @@
+import type { FileServices } from "@/lib/services/fileServices"
+
+export function createFileServices(): FileServices {
+  return {} as FileServices
+}

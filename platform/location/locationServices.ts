@@ -1,0 +1,5 @@
+import type { LocationServices } from "@/lib/services/locationServices"
+
+export function createLocationServices(): LocationServices {
+  return {}
+}

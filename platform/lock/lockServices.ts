@@ -1,0 +1,5 @@
+import type { LockServices } from "@/lib/services/lockServices"
+
+export function createLockServices(): LockServices {
+  return {}
+}

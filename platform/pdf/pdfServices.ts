@@ -1,0 +1,5 @@
+import type { PdfServices } from "@/lib/services/pdfServices"
+
+export function createPdfServices(): PdfServices {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from "@/lib/services/reminderServices"
+
+export function createReminderServices(): ReminderServices {
+  return {}
+}

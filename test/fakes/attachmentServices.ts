@@ -1,0 +1,7 @@
+import type { AttachmentServices } from "@/lib/services/attachmentServices"
+import type { CoreServices } from "@/lib/services/coreServices"
+import type { FileServices } from "@/lib/services/fileServices"
+
+export function createFakeAttachmentServices(_baseServices: CoreServices & FileServices) {
+  return {} satisfies AttachmentServices
+}
