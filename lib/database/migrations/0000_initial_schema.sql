@@ -127,6 +127,15 @@ CREATE TABLE `cycle_completions` (
 	CONSTRAINT "cycle_completions_done_on_format" CHECK("cycle_completions"."done_on" is date("cycle_completions"."done_on"))
 );
 --> statement-breakpoint
+CREATE TABLE `recurrence_snapshots` (
+	`memo_key` integer NOT NULL,
+	`replaced_on` text NOT NULL,
+	`recurrences` text NOT NULL,
+	PRIMARY KEY(`memo_key`, `replaced_on`),
+	FOREIGN KEY (`memo_key`) REFERENCES `memos`(`key`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "recurrence_snapshots_replaced_on_format" CHECK("recurrence_snapshots"."replaced_on" is date("recurrence_snapshots"."replaced_on"))
+);
+--> statement-breakpoint
 CREATE TABLE `schedules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`memo_key` integer NOT NULL,
@@ -146,6 +155,8 @@ CREATE TABLE `schedules` (
 );
 --> statement-breakpoint
 CREATE INDEX `schedules_memo` ON `schedules` (`memo_key`);--> statement-breakpoint
+CREATE INDEX `schedules_upcoming` ON `schedules` (`repeat`,`fire_at`);--> statement-breakpoint
+CREATE INDEX `schedules_pending` ON `schedules` (`id`) WHERE notification_ids <> '[]';--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` integer PRIMARY KEY NOT NULL,
 	`currency` text NOT NULL,
