@@ -85,7 +85,7 @@ function MountedSheet({ isOpen, onClose, isFullHeight, children }: SheetProps) {
   }
 
   return (
-    <Overlay isActive={isOpen} onDismiss={() => void requestClose()}>
+    <Overlay isOpen={isOpen} onDismiss={() => void requestClose()}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"

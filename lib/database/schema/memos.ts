@@ -52,6 +52,9 @@ export const memos = sqliteTable(
     index("memos_coordinates")
       .on(table.lat, table.lng, table.template)
       .where(sql`lat is not null`),
+    index("memos_cycle")
+      .on(table.template)
+      .where(sql`template = 'cycle'`),
     index("memos_provisional")
       .on(table.isProvisional)
       .where(sql`is_provisional = 1`),
