@@ -70,6 +70,7 @@ CREATE UNIQUE INDEX `memos_id_unique` ON `memos` (`id`);--> statement-breakpoint
 CREATE INDEX `memos_list_order` ON `memos` (`pinned_at`,`event_at`,`key`,`event_date`,`template`);--> statement-breakpoint
 CREATE INDEX `memos_event_date` ON `memos` (`event_date`,`template`);--> statement-breakpoint
 CREATE INDEX `memos_coordinates` ON `memos` (`lat`,`lng`,`template`) WHERE lat is not null;--> statement-breakpoint
+CREATE INDEX `memos_cycle` ON `memos` (`template`) WHERE template = 'cycle';--> statement-breakpoint
 CREATE INDEX `memos_provisional` ON `memos` (`is_provisional`) WHERE is_provisional = 1;--> statement-breakpoint
 CREATE UNIQUE INDEX `memos_import_key` ON `memos` (`import_key`) WHERE import_key is not null;--> statement-breakpoint
 CREATE TABLE `budgets` (
