@@ -1,5 +1,5 @@
 import type { AttachmentServices } from "@/lib/services/attachmentServices"
 
 export function createAttachmentServices(): AttachmentServices {
-  return {}
+  return {} as AttachmentServices
 }

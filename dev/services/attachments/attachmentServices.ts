@@ -5,5 +5,5 @@ import type { FileServices } from "@/lib/services/fileServices"
 export function createAttachmentServices(
   _baseServices: CoreServices & FileServices,
 ): AttachmentServices {
-  return {}
+  return {} as AttachmentServices
 }

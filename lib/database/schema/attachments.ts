@@ -9,6 +9,8 @@ import { defineMemoKeyColumn } from "./memos"
 export const ATTACHMENT_KINDS = ["image", "drawing", "video", "audio", "pdf", "usdz"] as const
 export const ATTACHMENT_STATUSES = ["writing", "ready", "failed"] as const
 
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number]
+
 export const attachments = sqliteTable(
   "attachments",
   {
@@ -18,6 +20,8 @@ export const attachments = sqliteTable(
     status: text("status", { enum: ATTACHMENT_STATUSES }).notNull(),
     // Relative to the document directory, which iOS moves when the app is updated.
     fileUri: text("file_uri").notNull(),
+    posterUri: text("poster_uri"),
+    // What Retry copies from, until the status is `ready`.
     sourceUri: text("source_uri"),
     fileName: text("file_name"),
     mime: text("mime").notNull(),
@@ -39,8 +43,16 @@ export const attachments = sqliteTable(
   table => [
     index("attachments_memo").on(table.memoKey, table.sortIndex),
     index("attachments_status").on(table.status),
+    index("attachments_original")
+      .on(table.createdAt)
+      .where(sql`original_uri is not null`),
     check("attachments_kind", isOneOf(table.kind, ATTACHMENT_KINDS)),
     check("attachments_status", isOneOf(table.status, ATTACHMENT_STATUSES)),
     check("attachments_bytes_range", sql`${table.bytes} >= 0`),
   ],
 )
+
+/** Triggers add the paths of a deleted attachment, in the transaction that deletes its row. */
+export const pendingFileDeletions = sqliteTable("pending_file_deletions", {
+  path: text("path").primaryKey(),
+})
