@@ -4,6 +4,7 @@ CREATE TABLE `attachments` (
 	`kind` text NOT NULL,
 	`status` text NOT NULL,
 	`file_uri` text NOT NULL,
+	`poster_uri` text,
 	`source_uri` text,
 	`file_name` text,
 	`mime` text NOT NULL,
@@ -27,6 +28,11 @@ CREATE TABLE `attachments` (
 --> statement-breakpoint
 CREATE INDEX `attachments_memo` ON `attachments` (`memo_key`,`sort_index`);--> statement-breakpoint
 CREATE INDEX `attachments_status` ON `attachments` (`status`);--> statement-breakpoint
+CREATE INDEX `attachments_original` ON `attachments` (`created_at`) WHERE original_uri is not null;--> statement-breakpoint
+CREATE TABLE `pending_file_deletions` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `memo_contents` (
 	`memo_key` integer PRIMARY KEY NOT NULL,
 	`content` text NOT NULL,
@@ -216,4 +222,19 @@ END;
 --> statement-breakpoint
 CREATE TRIGGER `memo_search_texts_delete` AFTER DELETE ON `memo_search_texts` BEGIN
 	DELETE FROM memo_search_index WHERE rowid = old.memo_key;
+END;
+--> statement-breakpoint
+CREATE TRIGGER `attachments_delete` AFTER DELETE ON `attachments` BEGIN
+	INSERT OR IGNORE INTO pending_file_deletions (path)
+	SELECT path FROM (SELECT old.file_uri AS path UNION SELECT old.poster_uri UNION SELECT old.original_uri)
+	WHERE path IS NOT NULL;
+END;
+--> statement-breakpoint
+CREATE TRIGGER `attachments_release_original` AFTER UPDATE OF original_uri ON `attachments`
+WHEN old.original_uri IS NOT NULL AND new.original_uri IS NULL BEGIN
+	INSERT OR IGNORE INTO pending_file_deletions (path) VALUES (old.original_uri);
+END;
+--> statement-breakpoint
+CREATE TRIGGER `attachments_insert` AFTER INSERT ON `attachments` BEGIN
+	DELETE FROM pending_file_deletions WHERE path IN (new.file_uri, new.poster_uri, new.original_uri);
 END;
