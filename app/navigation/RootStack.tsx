@@ -17,6 +17,7 @@ import { LicensesScreen } from "../screens/LicensesScreen"
 import { LocationPickerScreen } from "../screens/LocationPickerScreen"
 import { MoneyEntriesScreen } from "../screens/MoneyEntriesScreen"
 import { PdfBuilderScreen } from "../screens/PdfBuilderScreen"
+import { PdfPreviewScreen } from "../screens/PdfPreviewScreen"
 import { SearchScreen } from "../screens/SearchScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
 import { StorageScreen } from "../screens/StorageScreen"
@@ -46,6 +47,7 @@ export function RootStack() {
       <Stack.Screen name="Budgets" component={BudgetsScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="PdfBuilder" component={PdfBuilderScreen} />
+      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Storage" component={StorageScreen} />

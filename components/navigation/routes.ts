@@ -27,6 +27,7 @@ export type RootStackParams = {
   Budgets: undefined
   Compare: { memoKeys: number[] }
   PdfBuilder: { memoKeys: number[] }
+  PdfPreview: { uri: string }
   Backup: undefined
   Export: undefined
   Storage: undefined

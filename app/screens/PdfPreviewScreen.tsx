@@ -1,0 +1,3 @@
+export function PdfPreviewScreen() {
+  return null
+}
