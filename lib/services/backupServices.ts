@@ -1,1 +1,5 @@
-export type BackupServices = object
+import type { Archiver } from "./archiver"
+
+export interface BackupServices {
+  archiver: Archiver
+}

@@ -1,5 +1,7 @@
 import type { BackupServices } from "@/lib/services/backupServices"
 
+import { archiver } from "./archiver"
+
 export function createBackupServices(): BackupServices {
-  return {}
+  return { archiver }
 }

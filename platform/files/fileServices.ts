@@ -1,5 +1,9 @@
 import type { FileServices } from "@/lib/services/fileServices"
 
+import { documentPicker } from "./documentPicker"
+import { createFileStore } from "./fileStore"
+import { shareSheet } from "./shareSheet"
+
 export function createFileServices(): FileServices {
-  return {} as FileServices
+  return { documentPicker, fileStore: createFileStore(), shareSheet }
 }

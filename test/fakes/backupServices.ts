@@ -1,7 +1,8 @@
 import type { BackupServices } from "@/lib/services/backupServices"
-import type { CoreServices } from "@/lib/services/coreServices"
 import type { FileServices } from "@/lib/services/fileServices"
 
-export function createFakeBackupServices(_baseServices: CoreServices & FileServices) {
-  return {} satisfies BackupServices
+import { createZipArchiver } from "../node/archiver"
+
+export function createFakeBackupServices({ fileStore }: FileServices) {
+  return { archiver: createZipArchiver(fileStore) } satisfies BackupServices
 }

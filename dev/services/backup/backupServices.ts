@@ -1,7 +1,7 @@
 import type { BackupServices } from "@/lib/services/backupServices"
-import type { CoreServices } from "@/lib/services/coreServices"
 import type { FileServices } from "@/lib/services/fileServices"
+import { createZipArchiver } from "@/test/node/archiver"
 
-export function createBackupServices(_baseServices: CoreServices & FileServices): BackupServices {
-  return {}
+export function createBackupServices({ fileStore }: FileServices): BackupServices {
+  return { archiver: createZipArchiver(fileStore) }
 }

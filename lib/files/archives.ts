@@ -1,0 +1,69 @@
+import { ValidationError, type ErrorCode } from "@/lib/errors/validationError"
+import {
+  ArchiveError,
+  type ArchiveEntry,
+  type ArchiveErrorReason,
+  type ExtractOptions,
+} from "@/lib/services/archiver"
+import type { FileStore } from "@/lib/services/fileServices"
+import type { Services } from "@/lib/services/services"
+
+import { assertFreeSpace } from "./freeSpace"
+
+type ArchiveServices = Pick<Services, "archiver" | "fileStore">
+
+const ERROR_CODES: Record<ArchiveErrorReason, ErrorCode> = {
+  unreadable: "archiveUnreadable",
+  unsafePath: "archiveUnsafePath",
+  wrongPassword: "archiveWrongPassword",
+}
+
+/** An absolute path, or one with a ".." segment. */
+const UNSAFE_PATH_PATTERN = /^([a-z]:)?[/\\]|(^|[/\\])\.\.([/\\]|$)/i
+
+function rethrowArchiveError(error: unknown): never {
+  throw error instanceof ArchiveError
+    ? new ValidationError(ERROR_CODES[error.reason], error.message)
+    : error
+}
+
+export function sumByteCounts(entries: { byteCount: number }[]): number {
+  return entries.reduce((sum, entry) => sum + entry.byteCount, 0)
+}
+
+/** The archiver opens local files only, so a provider's document is copied into `directoryUri`. */
+export async function ensureLocalArchive(
+  fileStore: FileStore,
+  sourceUri: string,
+  directoryUri: string,
+): Promise<string> {
+  if (sourceUri.startsWith("file:")) return sourceUri
+  await assertFreeSpace(fileStore, (await fileStore.getFileSize(sourceUri)) ?? 0)
+  const localUri = `${directoryUri}source.zip`
+  await fileStore.copyFile(sourceUri, localUri)
+  return localUri
+}
+
+/** Lists an untrusted archive. Refuses it if a path is unsafe or it expands past free space. */
+export async function inspectArchive(
+  { archiver, fileStore }: ArchiveServices,
+  archiveUri: string,
+): Promise<ArchiveEntry[]> {
+  const entries = await archiver.listEntries(archiveUri).catch(rethrowArchiveError)
+  const unsafeEntry = entries.find(entry => UNSAFE_PATH_PATTERN.test(entry.path))
+  if (unsafeEntry) {
+    throw new ValidationError("archiveUnsafePath", `Unsafe entry path: ${unsafeEntry.path}`)
+  }
+  await assertFreeSpace(fileStore, sumByteCounts(entries))
+  return entries
+}
+
+/** Extracts an archive that has passed `inspectArchive`. */
+export function extractArchive(
+  { archiver }: ArchiveServices,
+  archiveUri: string,
+  directoryUri: string,
+  options?: ExtractOptions,
+): Promise<void> {
+  return archiver.extractArchive(archiveUri, directoryUri, options).catch(rethrowArchiveError)
+}

@@ -1,0 +1,17 @@
+import { ValidationError } from "@/lib/errors/validationError"
+import type { FileStore } from "@/lib/services/fileServices"
+
+const BYTES_PER_MEGABYTE = 1_000_000
+
+export async function assertFreeSpace(
+  fileStore: FileStore,
+  requiredByteCount: number,
+): Promise<void> {
+  const freeByteCount = await fileStore.getFreeByteCount()
+  if (freeByteCount === null || requiredByteCount <= freeByteCount) return
+  throw new ValidationError(
+    "freeSpaceInsufficient",
+    `requiredByteCount ${requiredByteCount} exceeds freeByteCount ${freeByteCount}`,
+    { megabytes: Math.ceil((requiredByteCount - freeByteCount) / BYTES_PER_MEGABYTE) },
+  )
+}
