@@ -30,6 +30,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        "Sheaf saves a photo or video to your library when you choose that in the share sheet.",
+    },
   },
   android: {
     package: APPLICATION_ID,

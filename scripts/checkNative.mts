@@ -13,6 +13,7 @@ const EXPECTED_IOS_PERMISSIONS = [
   "FaceID",
   "LocationWhenInUse",
   "Microphone",
+  "PhotoLibraryAdd",
   "PhotoLibrary",
   "SpeechRecognition",
 ].map(name => `NS${name}UsageDescription`)

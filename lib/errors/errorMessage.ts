@@ -2,7 +2,8 @@ import type { TFunction } from "i18next"
 
 import { ValidationError } from "./validationError"
 
-const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left/i
+const STORAGE_FULL_PATTERN =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i
 
 /** Returns the innermost cause. Drizzle's wrapper quotes the bound parameters, which are memo text. */
 export function getRootCause(error: unknown): unknown {
