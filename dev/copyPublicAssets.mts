@@ -4,6 +4,7 @@ import path from "node:path"
 
 const STATIC_FILES = [
   "assets/icon.svg",
+  "node_modules/unpdf/dist/pdfjs.mjs",
   "node_modules/@sqlite.org/sqlite-wasm/dist/index.mjs",
   "node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm",
 ]
