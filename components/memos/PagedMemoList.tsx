@@ -6,6 +6,7 @@ import { NoResultsState } from "@/components/filter/NoResultsState"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 import { isFilterActive, type MemoFilter } from "@/lib/filter/memoFilter"
 import { groupMemos, type GroupedMemo } from "@/lib/memos/memoGroups"
 import { useMemoList } from "@/lib/memos/memoQueries"
@@ -42,14 +43,6 @@ export function PagedMemoList({
   }))
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter])
 
-  async function loadNextPage(): Promise<void> {
-    // A running refetch must finish first: replacing it would leave the earlier pages stale.
-    const result = await query.fetchNextPage({ cancelRefetch: false })
-    if (result.data?.length === query.data?.length && result.hasNextPage && !result.isError) {
-      await query.fetchNextPage({ cancelRefetch: false })
-    }
-  }
-
   return (
     <View className="flex-1">
       <QueryBoundary query={query}>
@@ -73,7 +66,7 @@ export function PagedMemoList({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom: bottomInset + 16 }}
               onEndReachedThreshold={2}
-              onEndReached={query.hasNextPage ? () => void loadNextPage() : undefined}
+              onEndReached={query.hasNextPage ? () => void loadNextPage(query) : undefined}
               renderItem={({ item: { memo, ...position } }) => (
                 <GroupedListItem
                   {...position}

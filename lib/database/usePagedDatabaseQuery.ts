@@ -38,3 +38,11 @@ export function usePagedDatabaseQuery<Item, Cursor>(
     placeholderData: keepPreviousData,
   })
 }
+
+export async function loadNextPage<Item>(query: UseInfiniteQueryResult<Item[]>): Promise<void> {
+  // A running refetch must finish first: replacing it would leave the earlier pages stale.
+  const result = await query.fetchNextPage({ cancelRefetch: false })
+  if (result.data?.length === query.data?.length && result.hasNextPage && !result.isError) {
+    await query.fetchNextPage({ cancelRefetch: false })
+  }
+}

@@ -9,6 +9,8 @@ const DATE_STYLES = {
   monthDay: { month: "short", day: "numeric" },
   /** April 2027 */
   monthYear: { year: "numeric", month: "long" },
+  /** Apr 2027 */
+  monthYearShort: { year: "numeric", month: "short" },
   /** Wednesday, April 14 */
   weekdayMonthDay: { weekday: "long", month: "long", day: "numeric" },
   year: { year: "numeric" },

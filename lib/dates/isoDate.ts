@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays"
+import { addMonths } from "date-fns/addMonths"
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
 import { lightFormat } from "date-fns/lightFormat"
 
@@ -26,6 +27,11 @@ export function toLocalDate(date: IsoDate, minuteOfDay = 12 * 60): Date {
 
 export function addDaysToIsoDate(date: IsoDate, dayCount: number): IsoDate {
   return toIsoDate(addDays(toLocalDate(date), dayCount))
+}
+
+/** A day that the resulting month lacks becomes that month's last day. */
+export function addMonthsToIsoDate(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(toLocalDate(date), monthCount))
 }
 
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {

@@ -1,6 +1,5 @@
-import { endOfMonth } from "date-fns/endOfMonth"
-
-import { addDaysToIsoDate, toIsoDate, toLocalDate, type IsoDate } from "@/lib/dates/isoDate"
+import { addDaysToIsoDate, type IsoDate } from "@/lib/dates/isoDate"
+import { getMonthPeriod, getYearPeriod } from "@/lib/dates/period"
 
 import { UNBOUNDED_DATE_RANGE, type DateRange } from "./memoFilter"
 
@@ -24,12 +23,9 @@ export function getPresetDateRange(
     case "last30Days":
       return { startDate: addDaysToIsoDate(today, -29), endDate: today }
     case "thisMonth":
-      return {
-        startDate: `${today.slice(0, 7)}-01`,
-        endDate: toIsoDate(endOfMonth(toLocalDate(today))),
-      }
+      return getMonthPeriod(today)
     case "thisYear":
-      return { startDate: `${today.slice(0, 4)}-01-01`, endDate: `${today.slice(0, 4)}-12-31` }
+      return getYearPeriod(today)
   }
 }
 
