@@ -18,10 +18,17 @@ interface CategoryChipsProps {
   direction: Direction
   /** Empty for no category. */
   category: string
+  /** Adds a leading chip that selects no category. */
+  noCategoryLabel?: string
   onChange: (category: string) => void
 }
 
-export function CategoryChips({ direction, category, onChange }: CategoryChipsProps) {
+export function CategoryChips({
+  direction,
+  category,
+  noCategoryLabel,
+  onChange,
+}: CategoryChipsProps) {
   const { t } = useTranslation()
   const [nameSheet, openNameSheet] = useSheet()
   // The stored or typed category leads the row, so that it is visible without scrolling.
@@ -38,6 +45,14 @@ export function CategoryChips({ direction, category, onChange }: CategoryChipsPr
   return (
     <View className="-mx-4 -my-1">
       <ChipRow key={leadingCategory}>
+        {noCategoryLabel !== undefined && (
+          <Chip
+            role="radio"
+            label={noCategoryLabel}
+            isSelected={category === ""}
+            onPress={() => onChange("")}
+          />
+        )}
         {suggestions.map(suggestion => {
           const isSelected = normalizeName(suggestion) === normalizeName(category)
           return (

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next"
 import { NewMemoButton } from "@/components/templates/NewMemoButton"
 import { BottomBar, BottomBarItem } from "@/components/ui/BottomBar"
 import type { IconComponent } from "@/components/ui/Icon"
+import { newMemoDateAtom } from "@/lib/calendar/calendarState"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
 
 import type { TabParams } from "./routes"
@@ -22,6 +23,7 @@ const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation()
+  const newMemoDate = useAtomValue(newMemoDateAtom)
   // Selection mode shows its own bar.
   if (useAtomValue(isSelectionModeAtom)) return null
 
@@ -42,12 +44,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       />
     )
   })
+  const isMemosTab = state.routes[state.index]?.name === "Memos"
   const middleIndex = tabs.length / 2
 
   return (
     <BottomBar>
       {tabs.slice(0, middleIndex)}
-      <NewMemoButton />
+      <NewMemoButton eventDate={isMemosTab ? newMemoDate : undefined} />
       {tabs.slice(middleIndex)}
     </BottomBar>
   )

@@ -1,0 +1,55 @@
+import { useAtomValue } from "jotai"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { useBudgetUsages } from "@/lib/budgets/budgetQueries"
+import type { Period } from "@/lib/dates/period"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { isFilterActive } from "@/lib/filter/memoFilter"
+
+import { BudgetRow, OVERALL_BUDGET_APPEARANCE } from "./BudgetRow"
+
+/** The budgets on the Money tab. Each row opens the Budgets screen. */
+export function BudgetsSection({ month }: { month: Period }) {
+  const { t } = useTranslation()
+  const navigation = useRootNavigation()
+  const isFiltered = isFilterActive(useAtomValue(memoFilterAtom))
+  const query = useBudgetUsages(month)
+  const openBudgets = (): void => navigation.navigate("Budgets")
+
+  return (
+    <QueryBoundary query={query}>
+      {budgets => (
+        <View className="px-4">
+          <SectionHeader
+            title={t("statistics.budgets.title")}
+            detail={
+              isFiltered && budgets.length > 0 ? t("statistics.budgets.unfiltered") : undefined
+            }
+          />
+          <ListGroup hasIconRows>
+            {budgets.map(budget => (
+              <BudgetRow key={budget.id} budget={budget} month={month} onPress={openBudgets} />
+            ))}
+            {budgets.length === 0 && (
+              <ListRow
+                hasChevron
+                isEmphasized
+                title={t("statistics.budgets.set")}
+                subtitle={t("statistics.budgets.setHint")}
+                leading={<IconTile isRound {...OVERALL_BUDGET_APPEARANCE} />}
+                onPress={openBudgets}
+              />
+            )}
+          </ListGroup>
+        </View>
+      )}
+    </QueryBoundary>
+  )
+}

@@ -1,0 +1,25 @@
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+
+import { getCategoryAppearance } from "@/components/money/categoryAppearance"
+import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
+
+import { OVERALL_BUDGET_APPEARANCE } from "./BudgetRow"
+
+export function NoBudgetsState({ onAddBudget }: { onAddBudget: () => void }) {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      illustration={{
+        left: getCategoryAppearance(t("money.categories.food"), t),
+        center: OVERALL_BUDGET_APPEARANCE,
+        right: getCategoryAppearance(t("money.categories.shopping"), t),
+      }}
+      title={t("statistics.budgets.emptyTitle")}
+      message={t("statistics.budgets.emptyMessage")}
+    >
+      <Button icon={Plus} label={t("statistics.budgets.set")} onPress={onAddBudget} />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,67 @@
+import { FlashList } from "@shopify/flash-list"
+import { useAtomValue } from "jotai"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+
+import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
+import { Button } from "@/components/ui/Button"
+import { GroupedListItem } from "@/components/ui/GroupedListItem"
+import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { useDayMemos } from "@/lib/calendar/calendarQueries"
+import type { IsoDate } from "@/lib/dates/isoDate"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { usePagedListProps } from "@/components/periods/usePagedListProps"
+
+import { DayHeader } from "./DayHeader"
+import { DayMemoRow } from "./DayMemoRow"
+import { EmptyDayCard } from "./EmptyDayCard"
+import { TODAY_BUTTON_CLEARANCE } from "./TodayButton"
+
+interface DayAgendaProps {
+  date: IsoDate
+  /** Scrolls with the list. */
+  header: ReactNode
+}
+
+export function DayAgenda({ date, header }: DayAgendaProps) {
+  const { t } = useTranslation()
+  const openTemplatePicker = useOpenTemplatePicker()
+  const query = useDayMemos(date, useAtomValue(memoFilterAtom))
+  // A grid in the header must not move under the finger that selects a day in it.
+  const listProps = usePagedListProps(query, header ? null : date)
+
+  return (
+    <FlashList
+      {...listProps}
+      contentContainerStyle={{ paddingBottom: TODAY_BUTTON_CLEARANCE }}
+      ListHeaderComponent={
+        <>
+          {header}
+          <DayHeader date={date} />
+        </>
+      }
+      ListEmptyComponent={
+        <QueryBoundary query={query}>
+          {() => (
+            <EmptyDayCard>
+              <Button
+                isCompact
+                variant="secondary"
+                label={t("memos.createMemo")}
+                onPress={() => openTemplatePicker(date)}
+              />
+            </EmptyDayCard>
+          )}
+        </QueryBoundary>
+      }
+      renderItem={({ item, index }) => (
+        <GroupedListItem
+          isFirstInGroup={index === 0}
+          isLastInGroup={index === listProps.data.length - 1}
+        >
+          <DayMemoRow memo={item} />
+        </GroupedListItem>
+      )}
+    />
+  )
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { mergeClassNames } from "@/components/ui/classNames"
+import { Text } from "@/components/ui/Text"
+import { Touchable } from "@/components/ui/Touchable"
+import type { DayMarker } from "@/lib/calendar/calendarRepository"
+import type { IsoDate } from "@/lib/dates/isoDate"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import type { ColorToken } from "@/lib/theme/colors"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+/** Seven columns must fit side by side. */
+export const MAX_GRID_TEXT_SCALE = 1.4
+
+interface DayState {
+  isSelected: boolean
+  isToday: boolean
+  isOutsidePeriod: boolean
+}
+
+interface DayCellProps extends DayState {
+  date: IsoDate
+  marker: DayMarker | undefined
+  onSelect: (date: IsoDate) => void
+}
+
+function getNumberColor({ isSelected, isToday, isOutsidePeriod }: DayState): ColorToken {
+  if (isSelected) return "on-brand"
+  if (isToday) return "brand-text"
+  return isOutsidePeriod ? "secondary" : "foreground"
+}
+
+export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
+  const { t } = useTranslation()
+  const colors = useThemeColors()
+  const dateText = useFormatter().formatDate(date, "weekdayMonthDay")
+  const dateLabel = state.isToday ? t("calendar.todayLabel", { date: dateText }) : dateText
+
+  return (
+    <Touchable
+      aria-label={
+        marker ? t("calendar.dayLabel", { date: dateLabel, count: marker.memoCount }) : dateLabel
+      }
+      accessibilityState={{ selected: state.isSelected }}
+      onPress={() => onSelect(date)}
+      className="min-h-11.5 flex-1 items-center gap-0.75 pt-0.5"
+    >
+      <View
+        collapsable={false}
+        className={mergeClassNames(
+          "size-8 items-center justify-center rounded-full",
+          state.isToday && "bg-brand-tint",
+          state.isSelected && "bg-brand",
+        )}
+      >
+        <Text
+          variant="label"
+          weight={state.isOutsidePeriod ? "normal" : "semibold"}
+          color={getNumberColor(state)}
+          maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+        >
+          {Number(date.slice(8))}
+        </Text>
+      </View>
+      <View className="flex-row gap-0.5">
+        {marker?.templates.map(template => (
+          <View
+            key={template}
+            className="size-1.25 rounded-full"
+            style={{ backgroundColor: colors[`${TEMPLATE_APPEARANCES[template].hue}-solid`] }}
+          />
+        ))}
+      </View>
+    </Touchable>
+  )
+}

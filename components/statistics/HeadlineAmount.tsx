@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/Text"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { getMeasure, type Measure, type Totals } from "@/lib/statistics/totals"
+
+interface HeadlineAmountProps {
+  totals: Totals
+  measure: Measure
+  caption: string | null
+}
+
+export function HeadlineAmount({ totals, measure, caption }: HeadlineAmountProps) {
+  const { t } = useTranslation()
+  const { formatMoney, formatSignedMoney } = useFormatter()
+  const money = getMeasure(totals, measure)
+  const title = measure === "net" ? t("statistics.net") : t(`money.directions.${measure}`)
+  const amountText = measure === "net" ? formatSignedMoney(money) : formatMoney(money)
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[title, amountText, caption].filter(Boolean).join(", ")}
+    >
+      <Text variant="label" color="secondary">
+        {title}
+      </Text>
+      <Text
+        isTabular
+        variant="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {amountText}
+      </Text>
+      {caption !== null && (
+        <Text variant="label" color="secondary">
+          {caption}
+        </Text>
+      )}
+    </View>
+  )
+}

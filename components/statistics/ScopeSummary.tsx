@@ -1,0 +1,63 @@
+import { useAtomValue } from "jotai"
+import { useTranslation } from "react-i18next"
+
+import { useDateRangeLabel } from "@/components/filter/useDateRangeLabel"
+import { Card } from "@/components/ui/Card"
+import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { DIRECTIONS } from "@/lib/database/schema"
+import { memoFilterAtom } from "@/lib/filter/filterState"
+import { isDateRangeBounded } from "@/lib/filter/memoFilter"
+import type { EntryScope } from "@/lib/statistics/entryScope"
+import { useCategoryTotals, useCurrencyTotals } from "@/lib/statistics/statisticsQueries"
+import { createZeroTotals } from "@/lib/statistics/totals"
+
+import { CategoryBreakdown } from "./CategoryBreakdown"
+import { DirectionTotals } from "./DirectionTotals"
+import { HeadlineAmount } from "./HeadlineAmount"
+
+interface ScopeSummaryProps {
+  scope: EntryScope
+  onOpenScope: (scope: EntryScope) => void
+}
+
+function ScopeCategories({ scope, onOpenScope }: ScopeSummaryProps) {
+  const categories = useCategoryTotals(scope, useAtomValue(memoFilterAtom)).data ?? []
+  return DIRECTIONS.map(direction => (
+    <CategoryBreakdown
+      key={direction}
+      categories={categories}
+      direction={direction}
+      currency={scope.currency}
+      onOpenCategory={category => onOpenScope({ ...scope, direction, category })}
+    />
+  ))
+}
+
+/** The totals of `scope`, and its categories unless it is one category. */
+export function ScopeSummary({ scope, onOpenScope }: ScopeSummaryProps) {
+  const { t } = useTranslation()
+  const totalsQuery = useCurrencyTotals(scope, useAtomValue(memoFilterAtom))
+  const dateRangeLabel = useDateRangeLabel(scope.dateRange)
+  const caption = isDateRangeBounded(scope.dateRange) ? dateRangeLabel : t("statistics.allTime")
+
+  return (
+    <>
+      <QueryBoundary query={totalsQuery}>
+        {currencyTotals => {
+          const totals = currencyTotals[0] ?? createZeroTotals(scope.currency)
+          return (
+            <Card className="mx-4 mt-1 p-4">
+              <HeadlineAmount
+                totals={totals}
+                measure={scope.direction ?? "net"}
+                caption={caption}
+              />
+              {scope.direction === undefined && <DirectionTotals totals={totals} />}
+            </Card>
+          )
+        }}
+      </QueryBoundary>
+      {scope.category === undefined && <ScopeCategories scope={scope} onOpenScope={onOpenScope} />}
+    </>
+  )
+}

@@ -1,0 +1,37 @@
+import { Card } from "@/components/ui/Card"
+import type { Direction } from "@/lib/database/schema"
+import type { IsoDate } from "@/lib/dates/isoDate"
+import type { PeriodStatistics } from "@/lib/statistics/periodStatistics"
+
+import { DirectionSelector } from "./DirectionTotals"
+import { HeadlineAmount } from "./HeadlineAmount"
+import { PeriodChart } from "./PeriodChart"
+import { useChangeLabel } from "./useChangeLabel"
+
+interface SummaryCardProps {
+  statistics: PeriodStatistics
+  direction: Direction
+  onSelectDirection: (direction: Direction) => void
+  onOpenBar: (date: IsoDate) => void
+}
+
+export function SummaryCard({
+  statistics,
+  direction,
+  onSelectDirection,
+  onOpenBar,
+}: SummaryCardProps) {
+  const { totals } = statistics
+  const changeLabel = useChangeLabel(statistics, "net")
+  return (
+    <Card className="mx-4 gap-1 px-4 pt-4 pb-3">
+      <HeadlineAmount totals={totals} measure="net" caption={changeLabel} />
+      <DirectionSelector
+        totals={totals}
+        selectedDirection={direction}
+        onSelect={onSelectDirection}
+      />
+      <PeriodChart statistics={statistics} direction={direction} onOpenBar={onOpenBar} />
+    </Card>
+  )
+}

@@ -1,0 +1,11 @@
+import { createElement, type PropsWithChildren } from "react"
+import { vi } from "vitest"
+
+// The preset lacks the hook API. A test plays a gesture by firing its events on any descendant
+// of the detector: `fireEvent(element, "deactivate", event)` calls `onDeactivate`.
+vi.mock("react-native-gesture-handler", async importOriginal => ({
+  ...(await importOriginal<object>()),
+  usePanGesture: (config: object) => config,
+  GestureDetector: ({ gesture, children }: PropsWithChildren<{ gesture: object }>) =>
+    createElement("View", gesture, children),
+}))
