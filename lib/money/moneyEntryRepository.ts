@@ -29,7 +29,7 @@ export async function listMoneyEntries(database: Database, memoKey: number): Pro
 }
 
 /** Returns the spelling that other entries use for `category`, so that it reads as one. */
-async function resolveCategorySpelling(
+export async function resolveCategorySpelling(
   database: Database,
   category: string,
   entryId: string,
