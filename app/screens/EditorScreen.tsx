@@ -12,14 +12,20 @@ import { useStoredMemo } from "@/lib/memos/memoQueries"
 
 export function EditorScreen({ route }: RootScreenProps<"Editor">) {
   const { t } = useTranslation()
-  const { memoKey, isNew = false } = route.params
+  const { memoKey, isNew = false, captureAction } = route.params
   const memoQuery = useStoredMemo(memoKey)
   const draftQuery = useMemoDraft(memoKey)
 
   if (memoQuery.data && draftQuery.data) {
     return (
       <Screen surface="card">
-        <MemoEditor key={memoKey} memo={memoQuery.data} draft={draftQuery.data} isNew={isNew} />
+        <MemoEditor
+          key={memoKey}
+          memo={memoQuery.data}
+          draft={draftQuery.data}
+          isNew={isNew}
+          captureAction={captureAction}
+        />
       </Screen>
     )
   }

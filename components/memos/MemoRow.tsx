@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MemoThumbnail } from "@/components/attachments/MemoThumbnail"
 import { HighlightedText } from "@/components/search/HighlightedText"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { Checkmark } from "@/components/ui/Checkmark"
@@ -79,6 +80,7 @@ export function MemoRow({
               />
             )}
           </View>
+          <MemoThumbnail memo={memo} />
         </View>
         <MemoRowDetails memo={memo} dateLabel={dateLabel} />
       </View>

@@ -1,4 +1,5 @@
-import { ValidationError } from "@/lib/errors/validationError"
+import { assertFreeSpace } from "@/lib/files/freeSpace"
+import type { FileStore } from "@/lib/services/fileServices"
 import type { Services } from "@/lib/services/services"
 
 import { createPosterPath, decodeSourceUri, resolveStoredPath } from "./attachmentPaths"
@@ -9,36 +10,45 @@ import { calculateStoredSize, MAX_IMAGE_SIDE_PX } from "./imageSizing"
 export type ImportServices = Pick<Services, "fileStore" | "imageProcessor" | "mediaInspector">
 
 const JPEG_QUALITY = 0.85
+/** Checked beforehand, because Android's encoder leaves a truncated file on a full disk. */
+const ENCODING_BYTE_COUNT = 5_000_000
 
-/**
- * Brings the source into the document directory: an image to `originalUri`, any other kind to
- * `fileUri`. It does nothing if an interrupted attempt got that far.
- */
+/** Where the source goes first: an image to `originalUri`, any other kind to `fileUri`. */
+function getStagedUri(fileStore: FileStore, attachment: Attachment): string {
+  return resolveStoredPath(fileStore, attachment.originalUri ?? attachment.fileUri)
+}
+
+/** Finds a complete source of a row that is not ready. An earlier attempt may have staged it. */
+export async function findSourceUri(
+  fileStore: FileStore,
+  attachment: Attachment,
+): Promise<string | null> {
+  if (attachment.sourceUri === null) return null
+  const sourceUri = decodeSourceUri(fileStore, attachment.sourceUri)
+  for (const uri of [getStagedUri(fileStore, attachment), sourceUri]) {
+    // Android throws once the grant for a picked document has expired.
+    const byteCount = await fileStore.getFileSize(uri).catch(() => null)
+    if (byteCount === attachment.bytes) return uri
+  }
+  return null
+}
+
 async function stageSource(
-  { fileStore }: ImportServices,
+  fileStore: FileStore,
   attachment: Attachment,
   movesSource: boolean,
 ): Promise<string> {
-  const stagedUri = resolveStoredPath(fileStore, attachment.originalUri ?? attachment.fileUri)
-  if ((await fileStore.getFileSize(stagedUri)) === attachment.bytes) return stagedUri
-
-  const sourceUri = attachment.sourceUri && decodeSourceUri(fileStore, attachment.sourceUri)
-  // Android throws once the grant for a picked document has expired.
-  const sourceSize = sourceUri && (await fileStore.getFileSize(sourceUri).catch(() => null))
-  if (!sourceUri || sourceSize !== attachment.bytes) throw createMissingSourceError(sourceUri)
+  const stagedUri = getStagedUri(fileStore, attachment)
+  const sourceUri = await findSourceUri(fileStore, attachment)
+  if (sourceUri === null) throw createMissingSourceError(attachment.sourceUri)
+  if (sourceUri === stagedUri) return stagedUri
 
   if (movesSource) {
     await fileStore.moveFile(sourceUri, stagedUri)
-    return stagedUri
+  } else {
+    await assertFreeSpace(fileStore, attachment.bytes)
+    await fileStore.copyFile(sourceUri, stagedUri)
   }
-  // A partial copy would count against the free space.
-  await fileStore.deleteEntry(stagedUri)
-  const freeByteCount = (await fileStore.getFreeByteCount()) ?? Infinity
-  if (freeByteCount < attachment.bytes) {
-    const message = `bytes ${attachment.bytes} exceeds freeByteCount ${freeByteCount}`
-    throw new ValidationError("storageFull", message)
-  }
-  await fileStore.copyFile(sourceUri, stagedUri)
   return stagedUri
 }
 
@@ -47,6 +57,7 @@ async function writeImage(
   attachment: Attachment,
   originalUri: string,
 ): Promise<Partial<Attachment>> {
+  await assertFreeSpace(fileStore, ENCODING_BYTE_COUNT)
   const isPhoto = attachment.kind === "image"
   const image = await imageProcessor.encodeImage(originalUri, {
     format: isPhoto ? "jpeg" : "png",
@@ -71,6 +82,7 @@ async function writePoster(
   attachment: Attachment,
   videoUri: string,
 ): Promise<Partial<Attachment>> {
+  await assertFreeSpace(fileStore, ENCODING_BYTE_COUNT)
   const video = await mediaInspector.inspectVideo(videoUri, MAX_IMAGE_SIDE_PX)
   if (!video) throw createDamagedFileError(videoUri)
 
@@ -87,7 +99,7 @@ export async function writeAttachmentFiles(
   attachment: Attachment,
   movesSource: boolean,
 ): Promise<Partial<Attachment>> {
-  const stagedUri = await stageSource(services, attachment, movesSource)
+  const stagedUri = await stageSource(services.fileStore, attachment, movesSource)
   switch (attachment.kind) {
     case "image":
     case "drawing":

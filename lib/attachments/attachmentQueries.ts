@@ -2,7 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query"
 
 import { useDatabaseMutation, type Mutation } from "@/lib/database/useDatabaseMutation"
 import { useDatabaseQuery } from "@/lib/database/useDatabaseQuery"
+import { useServices } from "@/lib/services/servicesContext"
 
+import { resolveStoredPath } from "./attachmentPaths"
 import {
   deleteAttachment,
   listAttachments,
@@ -13,6 +15,15 @@ import {
 
 export function useAttachments(memoKey: number): UseQueryResult<Attachment[]> {
   return useDatabaseQuery(["attachments", memoKey], database => listAttachments(database, memoKey))
+}
+
+export function useIsFileMissing({ fileUri }: Attachment): boolean {
+  const { fileStore } = useServices()
+  // A database query, because the commit of a restore can bring the file back.
+  const fileSize = useDatabaseQuery(["attachmentFileSize", fileUri], () =>
+    fileStore.getFileSize(resolveStoredPath(fileStore, fileUri)),
+  )
+  return fileSize.data === null
 }
 
 export function useDeleteAttachment(): Mutation<string> {

@@ -34,6 +34,8 @@ export interface AttachmentSource {
   kind?: AttachmentKind
   /** The file is Sheaf's own copy, so the import moves it instead of copying it. */
   isTemporary?: boolean
+  /** The user has the file nowhere else, so no failure may delete it. */
+  isOnlyCopy?: boolean
   /** Of audio. Without it, the duration is read from the file. */
   durationMs?: number
   photoMetadata?: PhotoMetadata

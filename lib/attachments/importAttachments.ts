@@ -30,13 +30,17 @@ export interface ImportProgress {
 export interface ImportRequest {
   memoKey: number
   sources: AttachmentSource[]
-  /** Runs before each file is written. By then, every accepted source has its row. */
+  /** Runs once every accepted source has its `writing` row. */
+  onRowsInserted?: () => Promise<void>
+  /** Runs before each file is written. */
   onProgress?: (progress: ImportProgress) => void
 }
 
 export interface ImportFailure {
   fileName: string | null
   error: unknown
+  /** Set for a video with `isOnlyCopy` that is too large, so that the user can save it elsewhere. */
+  retainedUri?: string
 }
 
 export interface ImportResult {
@@ -68,27 +72,31 @@ function createWritingRow(
   }
 }
 
-/** Takes a `writing` or `failed` row to `ready`. On an error it is `failed`, or gone if damaged. */
+/** Takes a `writing` or `failed` row to `ready`. */
 export async function completeAttachment(
   database: Database,
   services: ImportServices,
   attachment: Attachment,
   movesSource = false,
 ): Promise<Attachment> {
-  try {
-    const fileColumns = await writeAttachmentFiles(services, attachment, movesSource)
-    const changes = { ...fileColumns, status: "ready", sourceUri: null } as const
-    await updateAttachment(database, attachment.id, changes)
-    return { ...attachment, ...changes }
-  } catch (error) {
-    const isDamaged = error instanceof ValidationError && error.code === "attachmentDamaged"
-    const cleanup = isDamaged
-      ? deleteAttachment(database, attachment.id)
-      : updateAttachment(database, attachment.id, { status: "failed" })
-    // On a full disk this write fails too, and the next launch marks the row.
-    await cleanup.catch(logError)
-    throw error
+  const fileColumns = await writeAttachmentFiles(services, attachment, movesSource)
+  const changes = { ...fileColumns, status: "ready", sourceUri: null } as const
+  await updateAttachment(database, attachment.id, changes)
+  return { ...attachment, ...changes }
+}
+
+async function refuseSource(
+  fileStore: FileStore,
+  source: AttachmentSource,
+  error: unknown,
+): Promise<ImportFailure> {
+  const failure = { fileName: source.fileName ?? null, error }
+  if (!(error instanceof ValidationError)) return failure
+  if (source.isOnlyCopy) {
+    return error.code === "videoTooLarge" ? { ...failure, retainedUri: source.uri } : failure
   }
+  if (source.isTemporary) await fileStore.deleteEntry(source.uri).catch(logError)
+  return failure
 }
 
 /**
@@ -98,7 +106,7 @@ export async function completeAttachment(
 export async function importAttachments(
   database: Database,
   services: ImportServices,
-  { memoKey, sources, onProgress }: ImportRequest,
+  { memoKey, sources, onRowsInserted, onProgress }: ImportRequest,
 ): Promise<ImportResult> {
   const { fileStore } = services
   const result: ImportResult = { attachments: [], failures: [] }
@@ -107,9 +115,7 @@ export async function importAttachments(
     try {
       validSources.push(await validateSource(fileStore, source))
     } catch (error) {
-      result.failures.push({ fileName: source.fileName ?? null, error })
-      const isRefusedCopy = source.isTemporary && error instanceof ValidationError
-      if (isRefusedCopy) await fileStore.deleteEntry(source.uri).catch(logError)
+      result.failures.push(await refuseSource(fileStore, source, error))
     }
   }
   if (validSources.length === 0) return result
@@ -119,12 +125,25 @@ export async function importAttachments(
     createWritingRow(database.createId(), fileStore, source),
   )
   const rows = await appendAttachments(database, memoKey, newRows)
+  await onRowsInserted?.().catch(logError)
+
   for (const [index, row] of rows.entries()) {
+    const source = validSources[index]
     onProgress?.({ fileNumber: index + 1, fileCount: rows.length, byteCount: row.bytes })
-    await completeAttachment(database, services, row, validSources[index]?.isTemporary).then(
-      attachment => result.attachments.push(attachment),
-      (error: unknown) => result.failures.push({ fileName: row.fileName, error }),
-    )
+    try {
+      result.attachments.push(
+        await completeAttachment(database, services, row, source?.isTemporary),
+      )
+    } catch (error) {
+      result.failures.push({ fileName: row.fileName, error })
+      const isDamaged = error instanceof ValidationError && error.code === "attachmentDamaged"
+      const rowUpdate =
+        isDamaged && !source?.isOnlyCopy
+          ? deleteAttachment(database, row.id)
+          : updateAttachment(database, row.id, { status: "failed" })
+      // On a full disk this write fails too, and the next launch marks the row.
+      await rowUpdate.catch(logError)
+    }
   }
   return result
 }

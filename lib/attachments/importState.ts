@@ -1,5 +1,6 @@
 import { atom, useStore } from "jotai"
 
+import { createSerialQueue } from "@/lib/async/serialQueue"
 import { useDatabase } from "@/lib/database/databaseContext"
 import { useServices } from "@/lib/services/servicesContext"
 
@@ -14,21 +15,23 @@ import {
 /** Null while no import runs. `progress` is null until the first file is written. */
 export const activeImportAtom = atom<{ progress: ImportProgress | null } | null>(null)
 export const importFailuresAtom = atom<ImportFailure[]>([])
+const importQueueAtom = atom(createSerialQueue)
 
 type ImportTask = (onProgress: (progress: ImportProgress) => void) => Promise<ImportResult>
 
 /** Returns a function that runs `task` behind the blocking dialog, then shows what failed. */
 export function useRunImport(): (task: ImportTask) => Promise<ImportResult> {
   const store = useStore()
-  return async task => {
-    store.set(activeImportAtom, { progress: null })
-    const result = await task(progress => store.set(activeImportAtom, { progress })).catch(
-      (error: unknown) => ({ attachments: [], failures: [{ fileName: null, error }] }),
-    )
-    store.set(activeImportAtom, null)
-    store.set(importFailuresAtom, result.failures)
-    return result
-  }
+  return task =>
+    store.get(importQueueAtom)(async () => {
+      store.set(activeImportAtom, { progress: null })
+      const result = await task(progress => store.set(activeImportAtom, { progress })).catch(
+        (error: unknown) => ({ attachments: [], failures: [{ fileName: null, error }] }),
+      )
+      store.set(activeImportAtom, null)
+      store.set(importFailuresAtom, failures => [...failures, ...result.failures])
+      return result
+    })
 }
 
 /** Returns a function that attaches files to a memo. It never rejects. */

@@ -15,6 +15,9 @@ export interface MemoSummary extends EventTime {
   pinnedAt: number
   tagIds: string[]
   attachmentCount: number
+  /** The stored path of the first photo, drawing or video poster. */
+  thumbnailPath: string | null
+  hasFailedAttachment: boolean
   netAmounts: Money[]
   firstCategory: string | null
   /** Present in search results that match outside the title. */
@@ -22,6 +25,10 @@ export interface MemoSummary extends EventTime {
 }
 
 // Subqueries name their tables in full: drizzle drops the table name in a single-table select.
+export const FIRST_CATEGORY_COLUMN = sql<string | null>`(
+  select category from money_entries where memo_key = memos.key
+  order by money_entries.key limit 1)`
+
 const SUMMARY_COLUMNS = {
   key: memos.key,
   template: memos.template,
@@ -35,15 +42,22 @@ const SUMMARY_COLUMNS = {
     select json_group_array(tag_id) from memo_tags where memo_key = memos.key
   )`.mapWith((json: string) => JSON.parse(json) as string[]),
   attachmentCount: sql<number>`(select count(*) from attachments where memo_key = memos.key)`,
+  // The unary plus keeps SQLite on the index by memo, and off the one by status.
+  thumbnailPath: sql<string | null>`(
+    select coalesce(poster_uri, file_uri) from attachments
+    where memo_key = memos.key and +status = 'ready'
+      and (kind in ('image', 'drawing') or poster_uri is not null)
+    order by sort_index limit 1)`,
+  hasFailedAttachment: sql`exists (
+    select 1 from attachments where memo_key = memos.key and +status = 'failed'
+  )`.mapWith(Boolean),
   netAmounts: sql`(
     select json_group_array(json_object('currency', currency, 'amountMinor', net_minor))
     from (
       select currency, sum(iif(direction = 'income', amount_minor, -amount_minor)) as net_minor
       from money_entries where memo_key = memos.key group by currency)
   )`.mapWith((json: string) => JSON.parse(json) as Money[]),
-  firstCategory: sql<string | null>`(
-    select category from money_entries where memo_key = memos.key
-    order by money_entries.key limit 1)`,
+  firstCategory: FIRST_CATEGORY_COLUMN,
 }
 
 export async function listMemoSummaries(

@@ -5,6 +5,7 @@ export interface PdfPagesProps {
   backgroundColor: string
   /** Also runs once the document has loaded. `pageNumber` starts at 1. */
   onPageChange: (pageNumber: number, pageCount: number) => void
+  onZoomChange?: (isZoomed: boolean) => void
   onError: () => void
 }
 

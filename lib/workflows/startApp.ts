@@ -1,6 +1,9 @@
+import { failInterruptedWrites } from "@/lib/attachments/attachmentRepository"
+import { recordInterruptedPick } from "@/lib/attachments/pendingPick"
 import type { Database } from "@/lib/database/database"
 import { openDatabase } from "@/lib/database/openDatabase"
 import { logError } from "@/lib/errors/logError"
+import { deleteTemporaryDirectories } from "@/lib/files/temporaryDirectory"
 import type { Services } from "@/lib/services/services"
 import { getSettings, initializeSettings, type Settings } from "@/lib/settings/settingsRepository"
 
@@ -14,7 +17,11 @@ export interface StartupResult {
 export async function startApp(services: Services): Promise<StartupResult> {
   const database = await openDatabase(services)
   await initializeSettings(database, services.getDeviceLocale())
-  // On a full disk the repair fails, and the memos must still be readable.
+  await deleteTemporaryDirectories(services.fileStore).catch(logError)
+  // On a full disk the repairs fail, and the memos must still be readable.
+  await failInterruptedWrites(database).catch(logError)
+  // This comes first, because its failed attachment keeps an otherwise empty memo.
+  await recordInterruptedPick(database, services.flagStore).catch(logError)
   await resolveProvisionalMemos(database).catch(logError)
   return { database, settings: await getSettings(database) }
 }

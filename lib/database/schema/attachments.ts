@@ -34,6 +34,8 @@ export const attachments = sqliteTable(
     recognizedLines: text("recognized_lines", { mode: "json" }).$type<RecognizedLine[]>(),
     // The full-size photo, kept only until its text is recognized.
     originalUri: text("original_uri"),
+    // Counted before each attempt, so that a photo that crashes recognition cannot do so forever.
+    recognitionAttemptCount: integer("recognition_attempt_count").notNull().default(0),
     // From EXIF, which the stored image no longer has. The time is a local YYYY-MM-DDTHH:MM:SS.
     capturedAt: text("captured_at"),
     capturedUtcOffsetMinutes: integer("captured_utc_offset_minutes"),

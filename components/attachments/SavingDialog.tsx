@@ -1,0 +1,51 @@
+import { useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ActivityIndicator, View } from "react-native"
+
+import { Dialog } from "@/components/ui/Dialog"
+import { Text } from "@/components/ui/Text"
+import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import type { ImportProgress } from "@/lib/attachments/importAttachments"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { formatByteCount } from "@/lib/i18n/units"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+const PICKER_PRESENTATION_MS = 1200
+
+/**
+ * Blocks the app during a write. A picker goes on copying after it has closed and gives no sign of
+ * that, so the dialog also appears without `progress`, once the picker covers it.
+ */
+export function SavingDialog({ progress }: { progress: ImportProgress | null }) {
+  const { t } = useTranslation()
+  const { locale } = useFormatter()
+  const { foreground } = useThemeColors()
+  const [isPickerPresented, setIsPickerPresented] = useState(false)
+  useAnnouncement(progress && t("attachments.saving"))
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPickerPresented(true), PICKER_PRESENTATION_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  if (!progress && !isPickerPresented) return null
+  return (
+    <Dialog label={t("attachments.saving")} onDismiss={() => undefined}>
+      <View className="items-center gap-1 py-1">
+        <ActivityIndicator aria-hidden size="large" color={foreground} />
+        <Text weight="semibold" className="pt-2 text-center">
+          {t("attachments.saving")}
+        </Text>
+        {progress && (
+          <Text variant="label" color="secondary" isTabular className="text-center">
+            {t("attachments.savingProgress", {
+              position: progress.fileNumber,
+              total: progress.fileCount,
+              size: formatByteCount(progress.byteCount, locale),
+            })}
+          </Text>
+        )}
+      </View>
+    </Dialog>
+  )
+}

@@ -1,0 +1,81 @@
+import { useEffect, useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View, type ScrollViewInstance } from "react-native"
+
+import { mergeClassNames } from "@/components/ui/classNames"
+import { Icon } from "@/components/ui/Icon"
+import { Touchable } from "@/components/ui/Touchable"
+import type { Attachment } from "@/lib/attachments/attachmentRepository"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+import {
+  ATTACHMENT_APPEARANCES,
+  getAttachmentName,
+  getThumbnailPath,
+} from "../attachmentAppearance"
+import { Thumbnail } from "../Thumbnail"
+import type { AttachmentSelection } from "./ViewerPager"
+
+const THUMBNAIL_SIZE = 48
+const CELL_SIZE = 56
+const SIDE_PADDING = 12
+
+function FilmstripThumbnail({ attachment }: { attachment: Attachment }) {
+  const { icon, hue } = ATTACHMENT_APPEARANCES[attachment.kind]
+  const backgroundColor = useThemeColors()[`${hue}-tint`]
+  const path = getThumbnailPath(attachment)
+  if (path) return <Thumbnail path={path} width={THUMBNAIL_SIZE} />
+  return (
+    <View
+      className="items-center justify-center rounded-control"
+      style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, backgroundColor }}
+    >
+      <Icon icon={icon} color={`${hue}-text`} />
+    </View>
+  )
+}
+
+export function Filmstrip({
+  attachments,
+  index,
+  onChangeIndex,
+  isCompact,
+}: AttachmentSelection & { isCompact: boolean }) {
+  const { t } = useTranslation()
+  const scrollRef = useRef<ScrollViewInstance>(null)
+  const [width, setWidth] = useState(0)
+
+  useEffect(() => {
+    const cellCenter = SIDE_PADDING + (index + 0.5) * CELL_SIZE
+    if (width > 0) scrollRef.current?.scrollTo({ x: Math.max(0, cellCenter - width / 2) })
+  }, [index, width])
+
+  return (
+    <View className={isCompact ? "-my-1.5 max-w-2/3" : "py-3"}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center"
+        contentContainerStyle={{ paddingHorizontal: SIDE_PADDING }}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {attachments.map((attachment, cellIndex) => (
+          <Touchable
+            key={attachment.id}
+            aria-label={getAttachmentName(attachment, cellIndex, attachments.length, t)}
+            accessibilityState={{ selected: cellIndex === index }}
+            onPress={() => onChangeIndex(cellIndex)}
+            className={mergeClassNames(
+              "items-center justify-center rounded-2xl border-2",
+              cellIndex === index ? "border-foreground" : "border-transparent",
+            )}
+            style={{ width: CELL_SIZE, height: CELL_SIZE }}
+          >
+            <FilmstripThumbnail attachment={attachment} />
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  )
+}

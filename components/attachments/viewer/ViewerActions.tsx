@@ -1,0 +1,50 @@
+import { useMutation } from "@tanstack/react-query"
+import Share from "lucide-react-native/icons/share"
+import Trash from "lucide-react-native/icons/trash"
+import { useTranslation } from "react-i18next"
+
+import { RecognitionActions } from "@/components/recognition/RecognitionActions"
+import { BottomBar, BottomBarItem } from "@/components/ui/BottomBar"
+import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { useDeleteAttachment, useIsFileMissing } from "@/lib/attachments/attachmentQueries"
+import type { Attachment } from "@/lib/attachments/attachmentRepository"
+import { shareAttachment } from "@/lib/attachments/shareAttachment"
+import { useServices } from "@/lib/services/servicesContext"
+
+export function ViewerActions({ attachment }: { attachment: Attachment }) {
+  const { t } = useTranslation()
+  const services = useServices()
+  const requestConfirmation = useRequestConfirmation()
+  const isFileMissing = useIsFileMissing(attachment)
+  const deletion = useDeleteAttachment()
+  const sharing = useMutation({ mutationFn: () => shareAttachment(services, attachment) })
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t(`attachments.deleteTitles.${attachment.kind}`),
+      message: t("attachments.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    })
+    if (isConfirmed) deletion.mutate(attachment.id)
+  }
+
+  return (
+    <BottomBar>
+      {!isFileMissing && <RecognitionActions key={attachment.id} attachment={attachment} />}
+      <BottomBarItem
+        icon={Share}
+        label={t("common.share")}
+        // Android rejects a second share while the first is open.
+        disabled={isFileMissing || sharing.isPending}
+        onPress={sharing.mutate}
+      />
+      <BottomBarItem
+        icon={Trash}
+        label={t("common.delete")}
+        color="red-text"
+        onPress={() => void confirmDeletion()}
+      />
+    </BottomBar>
+  )
+}

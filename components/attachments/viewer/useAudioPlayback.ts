@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from "react"
+
+import { logError } from "@/lib/errors/logError"
+import type { AudioPlaybackStatus, AudioPlayer } from "@/lib/services/mediaPlayback"
+import { useServices } from "@/lib/services/servicesContext"
+
+const INITIAL_STATUS = { isPlaying: false, positionMs: 0, durationMs: 0, hasError: false }
+
+interface AudioPlayback extends AudioPlaybackStatus {
+  togglePlayback: () => void
+  seekTo: (positionMs: number) => void
+}
+
+/** Holds a player for as long as `isEnabled` is true. */
+export function useAudioPlayback(
+  uri: string,
+  storedDurationMs: number | null,
+  isEnabled: boolean,
+): AudioPlayback {
+  const { createAudioPlayer } = useServices()
+  const playerRef = useRef<AudioPlayer>(null)
+  const [status, setStatus] = useState(INITIAL_STATUS)
+  const durationMs = status.durationMs || (storedDurationMs ?? 0)
+
+  useEffect(() => {
+    if (!isEnabled) return
+    const player = createAudioPlayer(uri, setStatus)
+    playerRef.current = player
+    return () => {
+      playerRef.current = null
+      player.release()
+      setStatus(INITIAL_STATUS)
+    }
+  }, [createAudioPlayer, uri, isEnabled])
+
+  function togglePlayback(): void {
+    if (status.isPlaying) playerRef.current?.pause()
+    else playerRef.current?.play().catch(logError)
+  }
+
+  function seekTo(requestedPositionMs: number): void {
+    const positionMs = Math.max(0, Math.min(durationMs, requestedPositionMs))
+    // Without this, the thumb would jump back until the player reports its new position.
+    setStatus(current => ({ ...current, positionMs }))
+    playerRef.current?.seekTo(positionMs).catch(logError)
+  }
+
+  return { ...status, durationMs, togglePlayback, seekTo }
+}

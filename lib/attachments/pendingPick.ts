@@ -1,0 +1,49 @@
+import { eq } from "drizzle-orm"
+import { z } from "zod"
+
+import type { Database } from "@/lib/database/database"
+import { ATTACHMENT_KINDS, attachments } from "@/lib/database/schema"
+import type { FlagStore } from "@/lib/services/attachmentServices"
+
+import { createFilePath } from "./attachmentPaths"
+import { appendAttachments } from "./attachmentRepository"
+
+const PENDING_PICK_KEY = "pendingPick"
+
+const pendingPickSchema = z.object({
+  memoKey: z.number(),
+  /** The failed row that stands for the pick until its files have rows of their own. */
+  attachmentId: z.string(),
+  kind: z.enum(ATTACHMENT_KINDS),
+})
+
+/** Marks the time in which the picker copies files, before any `writing` row can exist. */
+export type PendingPick = z.infer<typeof pendingPickSchema>
+
+export function storePendingPick(flagStore: FlagStore, pick: PendingPick): Promise<void> {
+  return flagStore.setItem(PENDING_PICK_KEY, JSON.stringify(pick))
+}
+
+export function clearPendingPick(flagStore: FlagStore): Promise<void> {
+  return flagStore.removeItem(PENDING_PICK_KEY)
+}
+
+export async function findPendingPick(flagStore: FlagStore): Promise<PendingPick | null> {
+  const json = await flagStore.getItem(PENDING_PICK_KEY)
+  return json === null ? null : pendingPickSchema.parse(JSON.parse(json))
+}
+
+/** At launch, gives a pick that the previous run never finished its failed attachment. */
+export async function recordInterruptedPick(
+  database: Database,
+  flagStore: FlagStore,
+): Promise<void> {
+  const pick = await findPendingPick(flagStore)
+  if (!pick) return
+  const { attachmentId: id, memoKey, kind } = pick
+  if ((await database.$count(attachments, eq(attachments.id, id))) > 0) return
+  const fileUri = createFilePath(id, "bin")
+  await appendAttachments(database, memoKey, [
+    { id, kind, fileUri, status: "failed", mime: "application/octet-stream", bytes: 0 },
+  ])
+}
