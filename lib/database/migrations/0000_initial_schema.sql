@@ -16,6 +16,7 @@ CREATE TABLE `attachments` (
 	`created_at` integer NOT NULL,
 	`recognized_lines` text,
 	`original_uri` text,
+	`recognition_attempt_count` integer DEFAULT 0 NOT NULL,
 	`captured_at` text,
 	`captured_utc_offset_minutes` integer,
 	`captured_lat` real,
