@@ -1,3 +1,29 @@
+import { mergeRevision } from "@/lib/revisions/revisionRepository"
+
 import type { SampleContext } from "./sampleContext"
 
-export async function seedSampleRevisions(_context: SampleContext): Promise<void> {}
+const MILLISECONDS_PER_MINUTE = 60_000
+
+const SAMPLE_REVISIONS = [
+  { minutesAgo: 13_100, content: "Kombu, eggs, soy sauce, mirin. Ask Mara about the noodles." },
+  {
+    minutesAgo: 5_215,
+    content: "Soak the kombu for an hour.\nEggs: seven minutes.\n\nTare: soy sauce and mirin.",
+  },
+  {
+    minutesAgo: 850,
+    content:
+      "Soak the kombu the night before.\nEggs: seven minutes, then ice.\n\nTare: 3 tbsp soy sauce, 2 tbsp mirin, 1 tbsp sugar. Too sweet?",
+  },
+]
+
+export async function seedSampleRevisions({
+  database,
+  getMemoByTitle,
+}: SampleContext): Promise<void> {
+  const memoKey = getMemoByTitle("Weeknight shoyu ramen").key
+  for (const { minutesAgo, content } of SAMPLE_REVISIONS) {
+    const createdAt = database.clock.getCurrentTime() - minutesAgo * MILLISECONDS_PER_MINUTE
+    await mergeRevision(database, { memoKey, content, createdAt })
+  }
+}

@@ -8,7 +8,7 @@ export const MAX_REVISION_COUNT = 20
 const NEWEST_FIRST = sql`created_at desc, rowid desc`
 
 export type Revision = typeof contentRevisions.$inferSelect
-type RevisionInput = Pick<Revision, "memoKey" | "content">
+export type RevisionInput = Pick<Revision, "memoKey" | "content">
 
 function hasSameContent({ memoKey, content }: RevisionInput): SQL | undefined {
   return and(eq(contentRevisions.memoKey, memoKey), eq(contentRevisions.content, content))

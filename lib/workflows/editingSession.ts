@@ -13,6 +13,7 @@ import {
   type Memo,
 } from "@/lib/memos/memoRepository"
 import { createContinuationTitle } from "@/lib/memos/memoTitle"
+import { createTextWriter } from "@/lib/revisions/textWriter"
 import { countTagLinks, setTagLinks } from "@/lib/tags/memoTagRepository"
 
 // A literal, because SQLite matches a partial index against the text of the condition.
@@ -26,12 +27,8 @@ const IS_EMPTY = sql`trim(title) = '' and content_excerpt = '' and lat is null
   and not exists (select 1 from schedules where memo_key = memos.key)`
 
 export async function startEditingSession(database: Database, memoKey: number): Promise<MemoDraft> {
-  return createMemoDraft(memoKey, await getMemoText(database, memoKey), changes =>
-    database.runTransaction(async transaction => {
-      // An autosave can be pending when the user deletes the memo.
-      if (await findMemo(transaction, memoKey)) await updateMemoText(transaction, memoKey, changes)
-    }),
-  )
+  const storedText = await getMemoText(database, memoKey)
+  return createMemoDraft(memoKey, storedText, createTextWriter(database, memoKey))
 }
 
 /** Discards the provisional memos that are empty, and makes the others permanent. */

@@ -1,0 +1,74 @@
+import { expect, it } from "vitest"
+
+import { insertMemo } from "@/test/builders"
+import { createTestDatabase } from "@/test/database"
+import { createFakeClock } from "@/test/fakes/clock"
+
+import { listRevisions } from "./revisionRepository"
+import { createTextWriter, VISIT_TIMEOUT_MS } from "./textWriter"
+
+async function startVisit() {
+  const clock = createFakeClock()
+  const database = await createTestDatabase(clock)
+  const memoKey = (await insertMemo(database, { content: "one" })).key
+  const listContents = async () =>
+    (await listRevisions(database, memoKey)).map(revision => revision.content)
+  return { clock, database, memoKey, listContents, saveText: createTextWriter(database, memoKey) }
+}
+
+it("stores one revision for a visit with several saves", async () => {
+  const { saveText, listContents } = await startVisit()
+
+  await saveText({ content: "one two" })
+  await saveText({ content: "one two three" })
+
+  expect(await listContents()).toEqual(["one"])
+})
+
+it("stores another revision in the next visit", async () => {
+  const { database, memoKey, saveText, listContents } = await startVisit()
+  await saveText({ content: "one two" })
+
+  await createTextWriter(database, memoKey)({ content: "one two three" })
+
+  expect(await listContents()).toEqual(["one two", "one"])
+})
+
+it("starts a new visit after the timeout", async () => {
+  const { clock, saveText, listContents } = await startVisit()
+  await saveText({ content: "one two" })
+
+  clock.advanceTime(VISIT_TIMEOUT_MS)
+  await saveText({ content: "one two three" })
+
+  expect(await listContents()).toEqual(["one two", "one"])
+})
+
+it("stores a revision before a save that removes most of the Content", async () => {
+  const { saveText, listContents } = await startVisit()
+  await saveText({ content: "one two three" })
+
+  await saveText({ content: "o" })
+
+  expect(await listContents()).toEqual(["one two three", "one"])
+})
+
+it("stores no revision until the Content changes", async () => {
+  const { saveText, listContents } = await startVisit()
+  await saveText({ title: "Title" })
+  await saveText({ content: "one" })
+  expect(await listContents()).toEqual([])
+
+  await saveText({ content: "one two" })
+
+  expect(await listContents()).toEqual(["one"])
+})
+
+it("stores the visit's revision when the first save is retried after a failure", async () => {
+  const { saveText, listContents } = await startVisit()
+  await expect(saveText({ title: "x".repeat(201), content: "one two" })).rejects.toThrow()
+
+  await saveText({ content: "one two" })
+
+  expect(await listContents()).toEqual(["one"])
+})

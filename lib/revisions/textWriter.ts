@@ -1,0 +1,37 @@
+import type { Database } from "@/lib/database/database"
+import { findMemo, getMemoText, updateMemoText, type MemoText } from "@/lib/memos/memoRepository"
+
+import { removesMostContent } from "./contentChange"
+import { saveRevision } from "./revisionRepository"
+
+/** An editor can stay open for days, so a pause of this length also starts a new visit. */
+export const VISIT_TIMEOUT_MS = 30 * 60_000
+
+/**
+ * Returns the save function of one draft. In the transaction that replaces the Content, it stores
+ * the previous Content as a revision on a visit's first change, or if most of it is removed.
+ */
+export function createTextWriter(
+  database: Database,
+  memoKey: number,
+): (changes: Partial<MemoText>) => Promise<void> {
+  let contentChangedAt = -Infinity
+
+  return async changes => {
+    const now = database.clock.getCurrentTime()
+    const isNewVisit = now - contentChangedAt >= VISIT_TIMEOUT_MS
+
+    const hasChangedContent = await database.runTransaction(async transaction => {
+      // An autosave can be pending when the user deletes the memo.
+      if (!(await findMemo(transaction, memoKey))) return false
+      const { content } = await getMemoText(transaction, memoKey)
+      await updateMemoText(transaction, memoKey, changes)
+      if (changes.content === undefined || changes.content === content) return false
+      if (isNewVisit || removesMostContent(content, changes.content)) {
+        await saveRevision(transaction, { memoKey, content })
+      }
+      return true
+    })
+    if (hasChangedContent) contentChangedAt = now
+  }
+}
