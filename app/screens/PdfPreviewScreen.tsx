@@ -1,3 +1,43 @@
-export function PdfPreviewScreen() {
-  return null
+import Share from "lucide-react-native/icons/share"
+import { useEffect, useRef } from "react"
+import { useTranslation } from "react-i18next"
+
+import { PdfView } from "@/components/attachments/viewer/PdfView"
+import type { RootScreenProps } from "@/components/navigation/routes"
+import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { useSharePdf } from "@/components/pdf/useSharePdf"
+import { Button } from "@/components/ui/Button"
+import { Screen } from "@/components/ui/Screen"
+import { logError } from "@/lib/errors/logError"
+import { useServices } from "@/lib/services/servicesContext"
+
+export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPreview">) {
+  const { t } = useTranslation()
+  const { fileStore } = useServices()
+  const sharePdf = useSharePdf()
+  const isSharedRef = useRef(false)
+  const { uri } = route.params
+
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        // The receiving app may still be reading a shared file, so the next launch deletes it.
+        if (!isSharedRef.current) fileStore.deleteEntry(uri).catch(logError)
+      }),
+    [navigation, fileStore, uri],
+  )
+
+  function shareFile(): void {
+    isSharedRef.current = true
+    sharePdf(uri)
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("pdf.preview")} tipsScreenId="pdfPreview">
+        <Button isCompact icon={Share} label={t("common.share")} onPress={shareFile} />
+      </ScreenHeader>
+      <PdfView uri={uri} />
+    </Screen>
+  )
 }

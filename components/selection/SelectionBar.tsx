@@ -8,6 +8,7 @@ import { memoSelectionAtom, selectedMemoKeysAtom } from "@/lib/memos/selectionSt
 
 import { BulkPinItem } from "./BulkPinItem"
 import { BulkTagItem } from "./BulkTagItem"
+import { DocumentItems } from "./DocumentItems"
 
 export function SelectionBar() {
   const { t } = useTranslation()
@@ -19,6 +20,7 @@ export function SelectionBar() {
     <BottomBar>
       <BulkTagItem memoKeys={memoKeys} />
       <BulkPinItem memoKeys={memoKeys} />
+      <DocumentItems memoKeys={memoKeys} />
       <BottomBarItem
         icon={Trash}
         label={t("common.delete")}

@@ -15,6 +15,8 @@ export interface DraftRegistry {
   acquireDraft: (memoKey: number) => Promise<MemoDraft>
   releaseDraft: (memoKey: number) => Promise<void>
   flushDrafts: () => Promise<void>
+  /** Returns the draft of an open or unsaved memo, without adding a reference. */
+  findDraft: (memoKey: number) => MemoDraft | undefined
 }
 
 /** Keeps one reference-counted draft per memo, so that no screen can hold a stale copy. */
@@ -55,6 +57,7 @@ export function createDraftRegistry(lifecycle: DraftLifecycle): DraftRegistry {
         if (entry) entry.referenceCount -= 1
         return closeUnreferencedDraft(memoKey)
       }),
+    findDraft: memoKey => entries.get(memoKey)?.draft,
     flushDrafts: async () => {
       await Promise.all(Array.from(entries.values(), entry => entry.draft.flushChanges()))
       for (const memoKey of entries.keys()) await enqueueTask(() => closeUnreferencedDraft(memoKey))

@@ -20,6 +20,7 @@ export const editor = {
   missingTitle: "Nothing to show",
   saveFailed: "Your latest text isn’t saved yet. {{reason}}",
   saveStatuses: { failed: "Not saved", saved: "Saved", saving: "Saving…" },
+  shareText: "Share as text",
   tag: "Tag",
   title: "Title",
   toolbar: "Add to this memo",

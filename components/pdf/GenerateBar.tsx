@@ -1,0 +1,77 @@
+import Eye from "lucide-react-native/icons/eye"
+import Share from "lucide-react-native/icons/share"
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import { Banner } from "@/components/ui/Banner"
+import { Button } from "@/components/ui/Button"
+import { ProgressDialog } from "@/components/ui/ProgressDialog"
+import { getErrorMessage } from "@/lib/errors/errorMessage"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import type { JobContext } from "@/lib/jobs/job"
+import { useJob } from "@/lib/jobs/useJob"
+import type { PdfDocument } from "@/lib/pdf/documentLayout"
+import { generatePdf } from "@/lib/pdf/generatePdf"
+import { findSelectionError } from "@/lib/pdf/pdfLimits"
+import { useServices } from "@/lib/services/servicesContext"
+
+import { useSharePdf } from "./useSharePdf"
+
+interface GenerateBarProps {
+  pdfDocument: PdfDocument
+  onShare: () => void
+}
+
+export function GenerateBar({ pdfDocument, onShare }: GenerateBarProps) {
+  const { t } = useTranslation()
+  const services = useServices()
+  const { locale, formatDate } = useFormatter()
+  const navigation = useRootNavigation()
+  const insets = useSafeAreaInsets()
+  const sharePdf = useSharePdf()
+
+  async function exportDocument(
+    destination: "preview" | "share",
+    context: JobContext,
+  ): Promise<void> {
+    const uri = await generatePdf(services, pdfDocument, { ...context, locale, formatDate })
+    if (destination === "preview") return navigation.navigate("PdfPreview", { uri })
+    sharePdf(uri)
+    onShare()
+  }
+
+  const job = useJob(exportDocument, { hasInlineError: true })
+  const selectionError = findSelectionError(pdfDocument.blocks)
+  // Without blocks, the screen's empty state gives the reason.
+  const error = pdfDocument.blocks.length > 0 ? (selectionError ?? job.error) : null
+
+  return (
+    <View
+      className="gap-2 border-t border-border px-4 pt-3"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+    >
+      {error && <Banner isError icon={TriangleAlert} message={getErrorMessage(error, t)} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          icon={Eye}
+          label={t("pdf.preview")}
+          disabled={selectionError !== null}
+          onPress={() => job.startJob("preview")}
+          className="grow px-2"
+        />
+        <Button
+          icon={Share}
+          label={t("pdf.createAndShare")}
+          disabled={selectionError !== null}
+          onPress={() => job.startJob("share")}
+          className="grow"
+        />
+      </View>
+      <ProgressDialog job={job} title={t("pdf.creating")} fraction={job.progress} />
+    </View>
+  )
+}
