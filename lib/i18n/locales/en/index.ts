@@ -14,6 +14,7 @@ import { memos, memoTips, selection } from "./memos"
 import { money, moneyErrors, moneyTips } from "./money"
 import { about, moreTips, more, settings } from "./more"
 import { pdf, pdfErrors, pdfTips } from "./pdf"
+import { receipts, receiptTips } from "./receipts"
 import { reminders, habits, reminderErrors, reminderTips } from "./reminders"
 import { statistics, statisticsErrors, statisticsTips } from "./statistics"
 import { tagErrors, tags, tagTips } from "./tags"
@@ -48,6 +49,7 @@ export const en = {
   storage,
   exporting,
   importing,
+  receipts,
   /** Keyed by the code of a `ValidationError`. */
   errors: {
     ...commonErrors,
@@ -85,6 +87,7 @@ export const en = {
     ...backupTips,
     ...exportTips,
     ...importTips,
+    ...receiptTips,
     ...tagTips,
   },
 }

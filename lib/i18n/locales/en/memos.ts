@@ -1,7 +1,7 @@
 export const memos = {
   attachmentCount_one: "{{count, number}} attachment",
   attachmentCount_other: "{{count, number}} attachments",
-  captureActions: { photo: "Photo", voice: "Voice" },
+  captureActions: { photo: "Photo", receipt: "Receipt", voice: "Voice" },
   createMemo: "Create a memo",
   defaultTemplate: "Default",
   deleteMessage: "This can’t be undone.",
