@@ -1,3 +1,37 @@
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+
+import { HabitList } from "@/components/habits/HabitList"
+import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { useOpenNewMemo } from "@/components/templates/useOpenNewMemo"
+import { IconButton } from "@/components/ui/IconButton"
+import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { Screen } from "@/components/ui/Screen"
+import { useCurrentDate } from "@/lib/dates/todayContext"
+import { useHabits } from "@/lib/habits/habitQueries"
+import { useUpcomingReminders } from "@/lib/schedules/scheduleQueries"
+
 export function HabitsScreen() {
-  return null
+  const { t } = useTranslation()
+  const habitsQuery = useHabits(useCurrentDate())
+  const remindersQuery = useUpcomingReminders()
+  const openNewMemo = useOpenNewMemo()
+  const createHabit = (): void => openNewMemo({ template: "cycle" })
+
+  return (
+    <Screen>
+      <ScreenHeader isTab title={t("common.tabs.Habits")} tipsScreenId="habits">
+        <IconButton icon={Plus} label={t("habits.newHabit")} onPress={createHabit} />
+      </ScreenHeader>
+      <QueryBoundary query={habitsQuery}>
+        {habits => (
+          <QueryBoundary query={remindersQuery}>
+            {occurrences => (
+              <HabitList habits={habits} occurrences={occurrences} onCreateHabit={createHabit} />
+            )}
+          </QueryBoundary>
+        )}
+      </QueryBoundary>
+    </Screen>
+  )
 }

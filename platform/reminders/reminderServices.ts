@@ -1,5 +1,7 @@
 import type { ReminderServices } from "@/lib/services/reminderServices"
 
+import { createScheduler } from "./scheduler"
+
 export function createReminderServices(): ReminderServices {
-  return {}
+  return { scheduler: createScheduler() }
 }

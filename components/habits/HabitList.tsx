@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list"
+import Bell from "lucide-react-native/icons/bell"
+import Flame from "lucide-react-native/icons/flame"
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { NotificationPermissionBanner } from "@/components/schedules/NotificationPermissionBanner"
+import { ReminderRow } from "@/components/schedules/ReminderRow"
+import { SchedulingProblem } from "@/components/schedules/SchedulingProblem"
+import { useScheduleFormatter } from "@/components/schedules/useScheduleFormatter"
+import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { GroupedListItem } from "@/components/ui/GroupedListItem"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { createHabitListItems, type HabitListItem } from "@/lib/habits/habitList"
+import type { HabitSummary } from "@/lib/habits/habitRepository"
+import type { ReminderOccurrence } from "@/lib/schedules/reminderRepository"
+
+import { HabitCard } from "./HabitCard"
+import { TodayProgress } from "./TodayProgress"
+
+function NoHabitsState({ onCreateHabit }: { onCreateHabit: () => void }) {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      illustration={{
+        left: { icon: Bell, hue: "blue" },
+        center: TEMPLATE_APPEARANCES.cycle,
+        right: { icon: Flame, hue: "orange" },
+      }}
+      title={t("habits.emptyTitle")}
+      message={t("habits.emptyMessage")}
+    >
+      <Button icon={Plus} label={t("habits.createHabit")} onPress={onCreateHabit} />
+    </EmptyState>
+  )
+}
+
+function HabitListRow({ item }: { item: HabitListItem }) {
+  const { t } = useTranslation()
+  const { formatFireTime } = useScheduleFormatter()
+
+  if (item.type === "habit") {
+    return (
+      <View className={item.isFirstInGroup ? "px-4" : "px-4 pt-2"}>
+        {item.isFirstInGroup && <SectionHeader title={t(`habits.groups.${item.status}`)} />}
+        <HabitCard habit={item.habit} />
+      </View>
+    )
+  }
+  const { reminder, time } = item.occurrence
+  return (
+    <GroupedListItem
+      isFirstInGroup={item.isFirstInGroup}
+      isLastInGroup={item.isLastInGroup}
+      header={<SectionHeader title={t("reminders.upcoming")} />}
+    >
+      <ReminderRow reminder={reminder} timeLabel={formatFireTime(time)} />
+      <SchedulingProblem scheduleId={reminder.scheduleId} />
+    </GroupedListItem>
+  )
+}
+
+interface HabitListProps {
+  habits: HabitSummary[]
+  occurrences: ReminderOccurrence[]
+  onCreateHabit: () => void
+}
+
+export function HabitList({ habits, occurrences, onCreateHabit }: HabitListProps) {
+  const items = createHabitListItems(habits, occurrences)
+  const emptyState = <NoHabitsState onCreateHabit={onCreateHabit} />
+  if (items.length === 0) return emptyState
+
+  const hasEnabledSchedule =
+    occurrences.length > 0 || habits.some(habit => habit.schedules.some(({ enabled }) => enabled))
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      // By default FlashList would scroll along with a habit that moves to another group.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: 16 }}
+      ListHeaderComponent={
+        <View className="gap-2 px-4">
+          {hasEnabledSchedule && <NotificationPermissionBanner />}
+          {habits.length > 0 ? <TodayProgress habits={habits} /> : emptyState}
+        </View>
+      }
+      renderItem={({ item }) => <HabitListRow item={item} />}
+    />
+  )
+}

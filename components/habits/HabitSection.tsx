@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { Text } from "@/components/ui/Text"
+import { Icon } from "@/components/ui/Icon"
+import Check from "lucide-react-native/icons/check"
+import { parseEpochDay } from "@/lib/dates/epochDay"
+import { useCurrentDate } from "@/lib/dates/todayContext"
+import { calculateStatistics, getStreakUnit, type HabitHistory } from "@/lib/habits/habitHistory"
+import type { Memo } from "@/lib/memos/memoRepository"
+
+import { DayMark } from "./DayMark"
+import { useMarkHabit } from "./useMarkHabit"
+
+function Statistic({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible className="grow">
+      <Text isTabular variant="heading">
+        {value}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+    </View>
+  )
+}
+
+function StatisticsRow({ history }: { history: HabitHistory }) {
+  const { t } = useTranslation()
+  const today = parseEpochDay(useCurrentDate())
+  const { currentStreak, bestStreak, doneCount, dueCount } = calculateStatistics(history, today)
+  const streakKey = `habits.streak.${getStreakUnit(history.schedules)}` as const
+  // Rounding down keeps 100% for a habit that was never missed.
+  const percent = Math.floor((100 * doneCount) / dueCount)
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2 p-3.5">
+      <Statistic label={t("habits.currentStreak")} value={t(streakKey, { count: currentStreak })} />
+      <Statistic label={t("habits.bestStreak")} value={t(streakKey, { count: bestStreak })} />
+      <Statistic
+        label={t("habits.completionRate")}
+        value={dueCount === 0 ? "–" : t("habits.percentage", { percent })}
+      />
+    </View>
+  )
+}
+
+interface HabitSectionProps {
+  memo: Memo
+  history: HabitHistory
+  isDoneToday: boolean
+}
+
+export function HabitSection({ memo, history, isDoneToday }: HabitSectionProps) {
+  const { t } = useTranslation()
+  const today = useCurrentDate()
+  const markHabit = useMarkHabit()
+  return (
+    <>
+      <SectionHeader title={t("habits.habit")} />
+      <ListGroup>
+        <ListRow
+          isEmphasized
+          role="checkbox"
+          aria-checked={isDoneToday}
+          title={t("habits.doneForToday")}
+          leading={
+            <View className="px-0.5 py-1.5">
+              <DayMark status={isDoneToday ? "done" : "due"}>
+                {isDoneToday && <Icon icon={Check} size={16} strokeWidth={3} color="card" />}
+              </DayMark>
+            </View>
+          }
+          onPress={() => markHabit({ memo, date: today, isDone: !isDoneToday })}
+        />
+        <StatisticsRow history={history} />
+      </ListGroup>
+    </>
+  )
+}

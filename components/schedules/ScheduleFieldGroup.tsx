@@ -1,0 +1,120 @@
+import { useTranslation } from "react-i18next"
+
+import { Chip } from "@/components/ui/Chip"
+import { usePickDate } from "@/components/ui/DatePickerHost"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { Text } from "@/components/ui/Text"
+import { REPEATS } from "@/lib/database/schema"
+import { getMinuteOfDay, toIsoDate, toLocalDate } from "@/lib/dates/isoDate"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { createDayRule, isClampedInShortMonths } from "@/lib/schedules/recurrence"
+import { changeRepeat, toWallClockFields, type ScheduleFields } from "@/lib/schedules/schedule"
+import type { DatePickerOptions } from "@/lib/services/datePicker"
+
+import { useScheduleFormatter } from "./useScheduleFormatter"
+import { WeekdayPicker } from "./WeekdayPicker"
+
+interface PickerRowProps extends Pick<DatePickerOptions, "mode" | "value"> {
+  title: string
+  label: string
+  hasError?: boolean
+  onPick: (date: Date) => void
+}
+
+function PickerRow({ title, label, mode, value, hasError, onPick }: PickerRowProps) {
+  const pickDate = usePickDate()
+
+  async function openPicker(): Promise<void> {
+    const date = await pickDate({ title, mode, value })
+    if (date) onPick(date)
+  }
+
+  return (
+    <ListRow
+      title={title}
+      trailing={
+        <Chip
+          label={label}
+          aria-label={`${title}, ${label}`}
+          hue={hasError ? "red" : undefined}
+          className={hasError ? "border border-red-solid" : undefined}
+          onPress={() => void openPicker()}
+        />
+      }
+    />
+  )
+}
+
+interface ScheduleFieldGroupProps {
+  fields: ScheduleFields
+  now: number
+  isInPast: boolean
+  onChange: (fields: ScheduleFields) => void
+}
+
+export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: ScheduleFieldGroupProps) {
+  const { t } = useTranslation()
+  const { formatRelativeDate, formatTime } = useFormatter()
+  const { formatFireTime } = useScheduleFormatter()
+  const start = toLocalDate(fields.startDate, fields.minuteOfDay)
+
+  return (
+    <>
+      <SegmentedControl
+        label={t("reminders.fields.repeat")}
+        segments={REPEATS.map(value => ({ value, label: t(`reminders.repeats.${value}`) }))}
+        value={fields.repeat}
+        onChange={repeat => onChange(changeRepeat(fields, repeat, now))}
+      />
+      {fields.repeat === "weekly" && (
+        <WeekdayPicker
+          weekdays={fields.weekdays ?? []}
+          onChange={weekdays => onChange({ ...fields, weekdays })}
+        />
+      )}
+      {fields.repeat === "none" ? (
+        <ListGroup>
+          <PickerRow
+            title={t("reminders.fields.when")}
+            label={formatFireTime(start.getTime())}
+            mode="datetime"
+            value={start}
+            hasError={isInPast}
+            onPick={date => onChange({ ...fields, ...toWallClockFields(date) })}
+          />
+        </ListGroup>
+      ) : (
+        <ListGroup>
+          <PickerRow
+            title={t("reminders.fields.time")}
+            label={formatTime(fields.minuteOfDay)}
+            mode="time"
+            value={start}
+            onPick={date => onChange({ ...fields, minuteOfDay: getMinuteOfDay(date) })}
+          />
+          <PickerRow
+            title={t("reminders.fields.startDate")}
+            label={formatRelativeDate(fields.startDate)}
+            mode="date"
+            value={start}
+            onPick={date => onChange({ ...fields, startDate: toIsoDate(date) })}
+          />
+        </ListGroup>
+      )}
+      {fields.repeat === "monthly" && <MonthlyHint fields={fields} />}
+    </>
+  )
+}
+
+function MonthlyHint({ fields }: { fields: ScheduleFields }) {
+  const { t } = useTranslation()
+  const rule = createDayRule(fields)
+  const key = isClampedInShortMonths(rule) ? "reminders.shortMonthHint" : "reminders.monthlyHint"
+  return (
+    <Text variant="label" color="secondary" className="px-1">
+      {t(key, { day: rule.dayOfMonth })}
+    </Text>
+  )
+}

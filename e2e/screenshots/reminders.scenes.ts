@@ -1,0 +1,71 @@
+import { expect, type Page } from "@playwright/test"
+
+import { getControl, pressButtons, pressControl } from "../preview"
+import { defineScene } from "./scene"
+
+async function pickValue(page: Page, title: string, value: string) {
+  await pressControl(page, new RegExp(`^${title},`))
+  await page.locator(`input[aria-label="${title}"]`).fill(value)
+  await pressControl(page, "Done")
+}
+
+defineScene("habits", { isMain: true }, async (page, captureScreenshot) => {
+  await pressControl(page, "Habits")
+  await captureScreenshot("habits")
+  await pressControl(page, /^Ten new kanji/)
+  await captureScreenshot("habit-editor")
+  await pressControl(page, /^Daily, 9:00/)
+  await pressControl(page, "Weekly", "radio")
+  await pressControl(page, "Saturday", "checkbox")
+  await captureScreenshot("reminder-weekly")
+  await pressButtons(page, "Save", "Back", /^Morning stretch/)
+  await getControl(page, /^Friday, April 30/, "checkbox").scrollIntoViewIfNeeded()
+  await captureScreenshot("habit-history")
+})
+
+defineScene("reminders", {}, async (page, captureScreenshot) => {
+  await pressButtons(page, "Habits", "Mark done: Ten new kanji")
+  await captureScreenshot("habits-all-done")
+  await getControl(page, /^Monthly transit pass/).scrollIntoViewIfNeeded()
+  await captureScreenshot("habits-upcoming")
+  await pressButtons(page, /^Renew passport/, "Add reminder")
+  await pickValue(page, "When", "2027-04-13T09:00")
+  await captureScreenshot("reminder-past")
+  await pressControl(page, "Monthly", "radio")
+  await pickValue(page, "Starts", "2027-05-31")
+  await captureScreenshot("reminder-monthly")
+  await pressControl(page, "Set reminder")
+  await captureScreenshot("reminder-saved")
+})
+
+defineScene("no habits", { dataset: "empty" }, async (page, captureScreenshot) => {
+  await pressControl(page, "Habits")
+  await captureScreenshot("habits-empty")
+  await pressButtons(page, "New memo", /^Diary/, "Add reminder", "Set reminder", "Back")
+  await captureScreenshot("habits-only-reminders")
+  await pressControl(page, "Create a habit")
+  await captureScreenshot("habit-new")
+  await pressControl(page, /^Daily, 8:00/)
+  await pickValue(page, "Starts", "2027-04-20")
+  await pressButtons(page, "Save", "Back")
+  await captureScreenshot("habits-not-due")
+})
+
+defineScene("notification", {}, async (page, captureScreenshot) => {
+  await pressControl(page, "Habits")
+  await expect(page.getByText("2 of 3 done")).toBeVisible()
+  await page.clock.setSystemTime("2027-04-14T21:00:01-07:00")
+  await expect(getControl(page, "Notification", "alert")).toBeVisible()
+  await captureScreenshot("notification")
+})
+
+defineScene("notification permissions", {}, async (page, captureScreenshot) => {
+  await page.goto("/?notifications=denied")
+  await pressControl(page, "Habits")
+  await captureScreenshot("habits-notifications-off")
+  await pressControl(page, /^Renew passport/)
+  await captureScreenshot("reminder-notifications-off")
+  await page.goto("/?notifications=inexact")
+  await pressButtons(page, "More", "Settings")
+  await captureScreenshot("settings-inexact-alarms")
+})

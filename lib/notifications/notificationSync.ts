@@ -1,0 +1,122 @@
+import type { TFunction } from "i18next"
+
+import { createSerialQueue } from "@/lib/async/serialQueue"
+import type { Database } from "@/lib/database/database"
+import { toIsoDate, type IsoDate } from "@/lib/dates/isoDate"
+import { listReminders, type Reminder } from "@/lib/schedules/reminderRepository"
+import { storeNotificationIds } from "@/lib/schedules/scheduleRepository"
+import type { NotificationPermissions, Scheduler } from "@/lib/services/reminderServices"
+import { getSettings } from "@/lib/settings/settingsRepository"
+
+import { applyRequests } from "./applyRequests"
+import { planNotifications } from "./notificationPlan"
+import { createRequest, getRedactedText, hasSameText } from "./notificationRequest"
+
+/** Android delivers an inexact alarm within an hour of its time. */
+const MAX_DELIVERY_DELAY_MS = 3_600_000
+
+/** Why a schedule is not fully pending, by schedule id. */
+export type SchedulingProblems = Record<string, "overLimit" | "failed">
+
+interface SyncOptions {
+  t: TFunction
+  permissions: NotificationPermissions
+}
+
+interface SyncInput extends SyncOptions {
+  reminders: Reminder[]
+  isLockEnabled: boolean
+  now: number
+  today: IsoDate
+  timezoneOffset: number
+}
+
+interface AppliedPlan {
+  idsByScheduleId: Map<string, string[]>
+  problems: SchedulingProblems
+  /** From this time on, the same input needs a new plan. */
+  expiresAt: number
+}
+
+/** Removes what the lock must hide, and today's notifications of habits that are done. */
+async function dismissObsoleteNotifications(scheduler: Scheduler, input: SyncInput): Promise<void> {
+  const { reminders, isLockEnabled, today, t } = input
+  const doneMemoIds = new Set(reminders.filter(({ isDone }) => isDone).map(({ memo }) => memo.id))
+  for (const delivered of await scheduler.listDeliveredNotifications()) {
+    const isExposed = isLockEnabled && !hasSameText(delivered, getRedactedText(t))
+    const isDone = doneMemoIds.has(delivered.memoId) && toIsoDate(delivered.deliveredAt) === today
+    if (isExposed || isDone) await scheduler.dismissNotification(delivered.id)
+  }
+}
+
+/**
+ * Returns the function that brings the pending notifications in line with the database. A call
+ * whose input has not changed only reads, so it may follow every commit.
+ */
+export function createNotificationSync(
+  database: Database,
+  scheduler: Scheduler,
+): (options: SyncOptions) => Promise<SchedulingProblems> {
+  const enqueueTask = createSerialQueue()
+  // Empty at launch: after a force stop, Android still lists requests whose alarms are gone.
+  const confirmedIds = new Set<string>()
+  let previous: { environmentKey: string; dataKey: string; plan: AppliedPlan } | null = null
+
+  async function applyPlan(input: SyncInput): Promise<AppliedPlan> {
+    const { reminders, permissions, now } = input
+    const { notifications, omittedScheduleIds } = planNotifications(reminders, now)
+    const earlierNotifications =
+      permissions.exactAlarms === "denied"
+        ? planNotifications(reminders, now - MAX_DELIVERY_DELAY_MS).notifications
+        : []
+    const result = await applyRequests(scheduler, database.clock, {
+      requests: notifications.map(notification => createRequest(notification, input)),
+      overdueRequests: earlierNotifications
+        .filter(notification => notification.firstFireTime <= now)
+        .map(notification => createRequest(notification, input)),
+      confirmedIds,
+      isPermitted: permissions.notifications === "granted",
+    })
+    await dismissObsoleteNotifications(scheduler, input)
+
+    const idsByScheduleId = new Map<string, string[]>()
+    for (const { scheduleId, id } of result.pendingRequests) {
+      idsByScheduleId.set(scheduleId, [...(idsByScheduleId.get(scheduleId) ?? []), id].sort())
+    }
+    const problems: SchedulingProblems = {}
+    for (const scheduleId of omittedScheduleIds) problems[scheduleId] = "overLimit"
+    for (const { scheduleId } of result.failedRequests) problems[scheduleId] = "failed"
+    const needsRetry = result.hasLateRequests || result.failedRequests.length > 0
+    const expiresAt = needsRetry ? now : (notifications[0]?.firstFireTime ?? Infinity)
+    return { idsByScheduleId, problems, expiresAt }
+  }
+
+  async function syncNotifications({ t, permissions }: SyncOptions): Promise<SchedulingProblems> {
+    const now = database.clock.getCurrentTime()
+    const today = toIsoDate(now)
+    const timezoneOffset = new Date(now).getTimezoneOffset()
+    const labels = { channelName: t("reminders.title"), doneAction: t("habits.done") }
+    const { isLockEnabled } = await getSettings(database)
+    const fromTime = now - MAX_DELIVERY_DELAY_MS
+    const reminders = await listReminders(database, { date: today, fromTime })
+
+    const environmentKey = JSON.stringify([today, timezoneOffset, permissions, labels])
+    const dataKey = JSON.stringify([reminders, isLockEnabled])
+    if (previous?.environmentKey !== environmentKey) {
+      previous = null
+      confirmedIds.clear()
+      await scheduler.setLabels(labels)
+    }
+    if (previous?.dataKey !== dataKey || now >= previous.plan.expiresAt) {
+      // If applying fails midway, the system matches no plan.
+      previous = null
+      const input = { t, permissions, reminders, isLockEnabled, now, today, timezoneOffset }
+      previous = { environmentKey, dataKey, plan: await applyPlan(input) }
+    }
+    // This also runs for an unchanged plan, because a restore clears the stored ids.
+    await storeNotificationIds(database, previous.plan.idsByScheduleId)
+    return previous.plan.problems
+  }
+
+  return options => enqueueTask(() => syncNotifications(options))
+}

@@ -1,0 +1,130 @@
+import { and, between, eq, inArray, or, sql, type SQL } from "drizzle-orm"
+
+import type { Database } from "@/lib/database/database"
+import { memos, schedules } from "@/lib/database/schema"
+import { getLocalTime, parseEpochDay } from "@/lib/dates/epochDay"
+import { toIsoDate, type IsoDate } from "@/lib/dates/isoDate"
+import { ValidationError } from "@/lib/errors/validationError"
+import { resolveMemoFilter } from "@/lib/filter/filterSql"
+import { EMPTY_FILTER, type MemoFilter } from "@/lib/filter/memoFilter"
+import type { Memo } from "@/lib/memos/memoRepository"
+import { FIRST_CATEGORY_COLUMN } from "@/lib/memos/memoSummary"
+
+import { createDayRule, findNextDueDay } from "./recurrence"
+import { findNextFireTime, toScheduleFields, type ScheduleTiming } from "./schedule"
+
+/** An enabled schedule with its memo. */
+export interface Reminder extends ScheduleTiming {
+  scheduleId: string
+  /** Whether the habit is done on the day for which the reminder was read. */
+  isDone: boolean
+  memo: Pick<Memo, "key" | "id" | "template" | "title" | "contentExcerpt"> & {
+    firstCategory: string | null
+  }
+}
+
+export interface ReminderOccurrence {
+  reminder: Reminder
+  time: number
+}
+
+interface ReminderScope {
+  date: IsoDate
+  /** Limits one-offs only. */
+  fromTime: number
+  toTime?: number
+  memoCondition?: SQL
+}
+
+export async function listReminders(
+  database: Database,
+  { date, fromTime, toTime = Number.MAX_SAFE_INTEGER, memoCondition }: ReminderScope,
+): Promise<Reminder[]> {
+  const isInScope = or(
+    inArray(schedules.repeat, ["daily", "weekly", "monthly"]),
+    and(eq(schedules.repeat, "none"), between(schedules.fireAt, fromTime, toTime)),
+  )
+  // A cross join fixes the join order, so that a filter never makes SQLite scan the memos.
+  return database
+    .select({
+      scheduleId: schedules.id,
+      repeat: schedules.repeat,
+      fireAt: schedules.fireAt,
+      startDate: schedules.startDate,
+      minuteOfDay: schedules.minuteOfDay,
+      weekdays: schedules.weekdays,
+      isDone: sql`exists (select 1 from cycle_completions
+        where memo_key = memos.key and done_on = ${date})`.mapWith(Boolean),
+      memo: {
+        key: memos.key,
+        id: memos.id,
+        template: memos.template,
+        title: memos.title,
+        contentExcerpt: memos.contentExcerpt,
+        firstCategory: FIRST_CATEGORY_COLUMN,
+      },
+    })
+    .from(schedules)
+    .crossJoin(memos)
+    .where(
+      and(eq(memos.key, schedules.memoKey), eq(schedules.enabled, true), isInScope, memoCondition),
+    )
+}
+
+/** A notification names its memo by UUID, because a restore gives memos new keys. */
+export async function getNotifiedMemo(database: Database, memoId: string): Promise<Memo> {
+  const [memo] = await database.select().from(memos).where(eq(memos.id, memoId))
+  if (!memo) throw new ValidationError("memoNotFound", `memoId ${memoId} does not exist`)
+  return memo
+}
+
+function compareByTime(left: ReminderOccurrence, right: ReminderOccurrence): number {
+  return left.time - right.time
+}
+
+/** Returns the next occurrence of each reminder that belongs to no habit, soonest first. */
+export async function listUpcomingReminders(
+  database: Database,
+  now: number,
+): Promise<ReminderOccurrence[]> {
+  const reminders = await listReminders(database, {
+    date: toIsoDate(now),
+    fromTime: now,
+    memoCondition: sql`memos.template <> 'cycle'`,
+  })
+  return reminders
+    .flatMap(reminder => {
+      const time = findNextFireTime(reminder, now)
+      return time === null ? [] : [{ reminder, time }]
+    })
+    .sort(compareByTime)
+}
+
+/** Returns the reminders on `date`. The filter's date range applies to `date`, not to the memo. */
+export async function listDayReminders(
+  database: Database,
+  date: IsoDate,
+  filter: MemoFilter,
+): Promise<ReminderOccurrence[]> {
+  const { startDate, endDate } = filter.dateRange
+  if (date < (startDate ?? date) || date > (endDate ?? date)) return []
+
+  const day = parseEpochDay(date)
+  const { condition } = await resolveMemoFilter(database, {
+    ...filter,
+    dateRange: EMPTY_FILTER.dateRange,
+  })
+  const reminders = await listReminders(database, {
+    date,
+    fromTime: getLocalTime(day, 0),
+    toTime: getLocalTime(day + 1, 0) - 1,
+    memoCondition: condition,
+  })
+  return reminders
+    .flatMap(reminder => {
+      const fields = toScheduleFields(reminder)
+      const isDue = findNextDueDay(createDayRule(fields), day) === day
+      return isDue ? [{ reminder, time: getLocalTime(day, fields.minuteOfDay) }] : []
+    })
+    .sort(compareByTime)
+}
