@@ -1,0 +1,181 @@
+import { expect, it, vi } from "vitest"
+
+import { schedules } from "@/lib/database/schema"
+import { setCompletion } from "@/lib/habits/habitRepository"
+import { createI18n } from "@/lib/i18n/i18n"
+import { updateMemoText } from "@/lib/memos/memoRepository"
+import { listSchedules } from "@/lib/schedules/scheduleRepository"
+import { updateSettings } from "@/lib/settings/settingsRepository"
+import { createTestDatabase } from "@/test/database"
+import { createFakeClock } from "@/test/fakes/clock"
+import { createFakeScheduler } from "@/test/fakes/reminderServices"
+import { buildSchedule, insertHabit, type ScheduledMemoOptions } from "@/test/reminderBuilders"
+import { setTimeZone } from "@/test/timeZone"
+
+import { createNotificationSync } from "./notificationSync"
+
+const { t } = createI18n()
+
+/** Stores one habit on an Android phone and applies the first plan. */
+async function createFixture(habitOptions?: ScheduledMemoOptions) {
+  const clock = createFakeClock("2027-04-14T07:00")
+  const database = await createTestDatabase(clock)
+  const scheduler = createFakeScheduler(clock, "android")
+  const memo = await insertHabit(database, habitOptions)
+  const syncNotifications = createNotificationSync(database, scheduler)
+  const runSync = () => syncNotifications({ t, permissions: scheduler.state.permissions })
+  await runSync()
+
+  function deliverUntil(localTime: string) {
+    clock.setTime(localTime)
+    return scheduler.deliverDueNotifications().map(({ deliveredAt }) => new Date(deliveredAt))
+  }
+  return { clock, database, scheduler, memo, runSync, deliverUntil }
+}
+
+it("skips today for a habit that is done before its time", async () => {
+  const { database, memo, runSync, deliverUntil } = await createFixture()
+
+  await setCompletion(database, { memoKey: memo.key, date: "2027-04-14", isDone: true })
+  await runSync()
+
+  expect(deliverUntil("2027-04-15T23:00")).toEqual([new Date("2027-04-15T20:00")])
+})
+
+it("notifies today again after Done is undone", async () => {
+  const { database, memo, runSync, deliverUntil } = await createFixture({
+    doneDates: ["2027-04-14"],
+  })
+
+  await setCompletion(database, { memoKey: memo.key, date: "2027-04-14", isDone: false })
+  await runSync()
+
+  expect(deliverUntil("2027-04-14T23:00")).toEqual([new Date("2027-04-14T20:00")])
+})
+
+it("follows the wall clock from London to Tokyo", async () => {
+  setTimeZone("Europe/London")
+  const { scheduler, runSync, deliverUntil } = await createFixture({
+    schedules: [buildSchedule("daily", "2027-04-10T08:00")],
+  })
+
+  scheduler.changeTimeZone("Asia/Tokyo")
+  await runSync()
+
+  expect(deliverUntil("2027-04-15T23:00")).toEqual([new Date("2027-04-15T08:00+09:00")])
+})
+
+it("neither schedules nor commits when nothing has changed", async () => {
+  const { database, scheduler, runSync } = await createFixture()
+  const commitListener = vi.fn()
+  database.addCommitListener(commitListener)
+
+  await runSync()
+
+  expect(scheduler.scheduleNotification).toHaveBeenCalledOnce()
+  expect(commitListener).not.toHaveBeenCalled()
+})
+
+it("reschedules only the memo whose title changed", async () => {
+  const { database, scheduler, memo, runSync } = await createFixture()
+  await insertHabit(database, { title: "Read" })
+  await runSync()
+  scheduler.scheduleNotification.mockClear()
+
+  await updateMemoText(database, memo.key, { title: "Yoga" })
+  await runSync()
+
+  expect(scheduler.scheduleNotification.mock.calls).toMatchObject([[{ title: "Yoga" }]])
+})
+
+it("schedules listed requests again at launch, since a force stop removes their alarms", async () => {
+  const { database, scheduler } = await createFixture()
+
+  await createNotificationSync(database, scheduler)({ t, permissions: scheduler.state.permissions })
+
+  expect(scheduler.scheduleNotification).toHaveBeenCalledTimes(2)
+  expect(scheduler.getPendingRequests()).toHaveLength(1)
+})
+
+it("stores the pending ids again after a restore has cleared them", async () => {
+  const { database, scheduler, memo, runSync } = await createFixture()
+
+  await database.update(schedules).set({ notificationIds: [] })
+  await runSync()
+
+  expect(await listSchedules(database, memo.key)).toMatchObject([
+    { notificationIds: [scheduler.getPendingRequests()[0]?.id] },
+  ])
+})
+
+it("clears the ids of a disabled schedule", async () => {
+  const { database, memo, runSync } = await createFixture()
+
+  await database.update(schedules).set({ enabled: false })
+  await runSync()
+
+  expect(await listSchedules(database, memo.key)).toMatchObject([{ notificationIds: [] }])
+})
+
+it("removes memo text from pending and delivered notifications when the lock is enabled", async () => {
+  const { database, scheduler, runSync, deliverUntil } = await createFixture({ content: "Secret" })
+  deliverUntil("2027-04-14T21:00")
+
+  await updateSettings(database, { isLockEnabled: true })
+  await runSync()
+
+  expect(scheduler.getPendingRequests()).toMatchObject([
+    { title: "Reminder", body: "Unlock Sheaf to see it." },
+  ])
+  expect(await scheduler.listDeliveredNotifications()).toEqual([])
+})
+
+it("dismisses today's notification once the habit is done", async () => {
+  const { database, scheduler, memo, runSync, deliverUntil } = await createFixture()
+  deliverUntil("2027-04-14T21:00")
+
+  await setCompletion(database, { memoKey: memo.key, date: "2027-04-14", isDone: true })
+  await runSync()
+
+  expect(await scheduler.listDeliveredNotifications()).toEqual([])
+})
+
+it("reports a rejected request and retries it on the next call", async () => {
+  const { database, scheduler, runSync } = await createFixture()
+  vi.spyOn(console, "warn").mockImplementationOnce(() => undefined)
+  scheduler.scheduleNotification.mockRejectedValueOnce(new Error("injected failure"))
+  await insertHabit(database, { title: "Read" })
+
+  expect(Object.values(await runSync())).toEqual(["failed"])
+  expect(await runSync()).toEqual({})
+  expect(scheduler.getPendingRequests()).toHaveLength(2)
+})
+
+it("adds an omitted schedule once earlier ones have fired", async () => {
+  const { runSync, deliverUntil } = await createFixture({
+    schedules: [
+      ...Array.from({ length: 64 }, () => buildSchedule("none", "2027-04-14T08:00")),
+      buildSchedule("none", "2027-04-14T09:00"),
+    ],
+  })
+  deliverUntil("2027-04-14T08:01")
+
+  await runSync()
+
+  expect(deliverUntil("2027-04-14T10:00")).toEqual([new Date("2027-04-14T09:00")])
+})
+
+it.each(["none", "daily"] as const)(
+  "lets a late inexact alarm fire after a launch, with repeat %s",
+  async repeat => {
+    const { clock, database, scheduler, deliverUntil } = await createFixture({
+      schedules: [buildSchedule(repeat, "2027-04-14T08:00")],
+    })
+    const permissions = { notifications: "granted", exactAlarms: "denied" } as const
+
+    clock.setTime("2027-04-14T08:05")
+    await createNotificationSync(database, scheduler)({ t, permissions })
+
+    expect(deliverUntil("2027-04-14T08:10")).toHaveLength(1)
+  },
+)
