@@ -1,17 +1,13 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
+import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
 import { Card } from "@/components/ui/Card"
-import { IconButton } from "@/components/ui/IconButton"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { Text } from "@/components/ui/Text"
-import { formatEpochDay, getDayInMonth, parseEpochDay } from "@/lib/dates/epochDay"
+import { formatEpochDay } from "@/lib/dates/epochDay"
+import type { IsoDate } from "@/lib/dates/isoDate"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import type { HabitHistory } from "@/lib/habits/habitHistory"
-import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { Memo } from "@/lib/memos/memoRepository"
 
 import { HistoryGrid } from "./HistoryGrid"
@@ -19,36 +15,19 @@ import { useMarkHabit } from "./useMarkHabit"
 
 export function HabitHistorySection({ memo, history }: { memo: Memo; history: HabitHistory }) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
-  const today = parseEpochDay(useCurrentDate())
+  const today = useCurrentDate()
   const markHabit = useMarkHabit()
-  const [monthOffset, setMonthOffset] = useState(0)
-  const firstDay = getDayInMonth(today, 1, monthOffset)
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null)
+  const date = selectedDate ?? today
 
   return (
     <>
       <SectionHeader title={t("habits.history")} detail={t("habits.historyHint")} />
       <Card className="px-1.5 pt-1 pb-2">
-        <View className="flex-row items-center">
-          <Text weight="semibold" aria-live="polite" className="flex-1 pl-2">
-            {formatDate(formatEpochDay(firstDay), "monthYear")}
-          </Text>
-          <IconButton
-            icon={ChevronLeft}
-            label={t("habits.previousMonth")}
-            onPress={() => setMonthOffset(monthOffset - 1)}
-          />
-          <IconButton
-            icon={ChevronRight}
-            label={t("habits.nextMonth")}
-            disabled={monthOffset === 0}
-            onPress={() => setMonthOffset(monthOffset + 1)}
-          />
-        </View>
+        <PeriodNavigator unit="month" date={date} onChangeDate={setSelectedDate} />
         <HistoryGrid
           history={history}
-          firstDay={firstDay}
-          today={today}
+          date={date}
           onToggleDay={({ day, status }) =>
             markHabit({ memo, date: formatEpochDay(day), isDone: status !== "done" })
           }

@@ -3,15 +3,11 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
-import {
-  formatEpochDay,
-  getDayInMonth,
-  getDayOfMonth,
-  getWeekday,
-  listEpochDays,
-  listWeekdays,
-  type EpochDay,
-} from "@/lib/dates/epochDay"
+import { listGridRows } from "@/lib/calendar/calendarGrid"
+import { formatEpochDay, getDayOfMonth, listWeekdays, parseEpochDay } from "@/lib/dates/epochDay"
+import type { IsoDate } from "@/lib/dates/isoDate"
+import { getMonthPeriod, isInPeriod } from "@/lib/dates/period"
+import { useCurrentDate } from "@/lib/dates/todayContext"
 import {
   listHabitDays,
   type DayStatus,
@@ -24,8 +20,7 @@ import type { ColorToken } from "@/lib/theme/colors"
 
 import { DayMark } from "./DayMark"
 
-/** Just under a seventh, so that rounding never wraps a week early. */
-const CELL_CLASS_NAME = "w-[14.28%] items-center py-1.5"
+const CELL_CLASS_NAME = "flex-1 items-center py-1.5"
 const MAX_DAY_NUMBER_SCALE = 1.4
 const TEXT_COLORS_BY_STATUS: Record<DayStatus, ColorToken> = {
   done: "card",
@@ -68,37 +63,44 @@ function DayCell({ day, status, isFuture, onPress }: DayCellProps) {
 
 interface HistoryGridProps {
   history: HabitHistory
-  /** The first day of the month to show. */
-  firstDay: EpochDay
-  today: EpochDay
+  /** Any day of the month to show. */
+  date: IsoDate
   onToggleDay: (habitDay: HabitDay) => void
 }
 
-export function HistoryGrid({ history, firstDay, today, onToggleDay }: HistoryGridProps) {
+export function HistoryGrid({ history, date, onToggleDay }: HistoryGridProps) {
   const { formatWeekday } = useFormatter()
-  const weekdays = listWeekdays(useSettings().weekStart)
-  const days = listEpochDays(firstDay, getDayInMonth(firstDay, 1, 1) - firstDay)
+  const { weekStart } = useSettings()
+  const today = parseEpochDay(useCurrentDate())
+  const month = getMonthPeriod(date)
 
   return (
-    <View className="flex-row flex-wrap">
-      {weekdays.map(weekday => (
-        <View key={weekday} aria-hidden className={CELL_CLASS_NAME}>
-          <Text variant="caption" color="secondary">
-            {formatWeekday(weekday, "weekdayNarrow")}
-          </Text>
+    <View>
+      <View aria-hidden className="flex-row">
+        {listWeekdays(weekStart).map(weekday => (
+          <View key={weekday} className={CELL_CLASS_NAME}>
+            <Text variant="caption" color="secondary">
+              {formatWeekday(weekday, "weekdayNarrow")}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {listGridRows({ date, unit: "month", weekStart }).map(rowDates => (
+        <View key={rowDates[0]} className="flex-row">
+          {listHabitDays(history, rowDates.map(parseEpochDay), today).map(habitDay =>
+            isInPeriod(formatEpochDay(habitDay.day), month) ? (
+              <DayCell
+                key={habitDay.day}
+                {...habitDay}
+                // After a flight west, a day that is done can lie ahead, and must stay correctable.
+                isFuture={habitDay.day > today && habitDay.status !== "done"}
+                onPress={() => onToggleDay(habitDay)}
+              />
+            ) : (
+              <View key={habitDay.day} className={CELL_CLASS_NAME} />
+            ),
+          )}
         </View>
-      ))}
-      {weekdays.slice(0, weekdays.indexOf(getWeekday(firstDay))).map(weekday => (
-        <View key={weekday} className={CELL_CLASS_NAME} />
-      ))}
-      {listHabitDays(history, days, today).map(habitDay => (
-        <DayCell
-          key={habitDay.day}
-          {...habitDay}
-          // After a flight west, a day that is done can lie ahead, and must stay correctable.
-          isFuture={habitDay.day > today && habitDay.status !== "done"}
-          onPress={() => onToggleDay(habitDay)}
-        />
       ))}
     </View>
   )

@@ -1,9 +1,9 @@
 import type { IsoDate } from "./isoDate"
+import { DAYS_PER_WEEK } from "./period"
 
 /** A calendar day as its distance from 1970-01-01, for loops that are too long for date strings. */
 export type EpochDay = number
 
-export const DAYS_PER_WEEK = 7
 const MILLISECONDS_PER_DAY = 86_400_000
 const EPOCH_WEEKDAY = 4
 

@@ -1,10 +1,5 @@
-import {
-  DAYS_PER_WEEK,
-  getLocalEpochDay,
-  getLocalTime,
-  getWeekday,
-  type EpochDay,
-} from "@/lib/dates/epochDay"
+import { getLocalEpochDay, getLocalTime, getWeekday, type EpochDay } from "@/lib/dates/epochDay"
+import { DAYS_PER_WEEK } from "@/lib/dates/period"
 import {
   createDayRule,
   findNextDueDay,

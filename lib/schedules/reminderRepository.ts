@@ -8,6 +8,7 @@ import { ValidationError } from "@/lib/errors/validationError"
 import { resolveMemoFilter } from "@/lib/filter/filterSql"
 import { EMPTY_FILTER, type MemoFilter } from "@/lib/filter/memoFilter"
 import type { Memo } from "@/lib/memos/memoRepository"
+import { FIRST_CATEGORY_COLUMN } from "@/lib/memos/memoSummary"
 
 import { createDayRule, findNextDueDay } from "./recurrence"
 import { findNextFireTime, toScheduleFields, type ScheduleTiming } from "./schedule"
@@ -60,8 +61,7 @@ export async function listReminders(
         template: memos.template,
         title: memos.title,
         contentExcerpt: memos.contentExcerpt,
-        firstCategory: sql<string | null>`(select category from money_entries
-          where memo_key = memos.key order by money_entries.key limit 1)`,
+        firstCategory: FIRST_CATEGORY_COLUMN,
       },
     })
     .from(schedules)

@@ -78,11 +78,9 @@ export const habits = {
   moreSchedules_one: "{{schedule}} and {{count, number}} more",
   moreSchedules_other: "{{schedule}} and {{count, number}} more",
   newHabit: "New habit",
-  nextMonth: "Next month",
   noSchedule: "No days chosen",
   nothingDue: "Nothing due today",
   percentage: "{{percent, number}}%",
-  previousMonth: "Previous month",
   progress: "{{doneCount, number}} of {{totalCount, number}} done",
   streak: {
     days_one: "{{count, number}} day",
