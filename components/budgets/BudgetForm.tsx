@@ -1,4 +1,3 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { AmountDisplay } from "@/components/money/AmountDisplay"
@@ -11,9 +10,8 @@ import { FieldError } from "@/components/ui/FieldError"
 import { SheetBody } from "@/components/ui/SheetBody"
 import type { BudgetUsage } from "@/lib/budgets/budget"
 import { useSaveBudget } from "@/lib/budgets/budgetQueries"
-import { getErrorMessage } from "@/lib/errors/errorMessage"
 import { getCurrency } from "@/lib/money/currencies"
-import { createEmptyExpense } from "@/lib/money/moneyEntry"
+import { createEmptyExpense, type MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
 import { DeleteBudgetButton } from "./DeleteBudgetButton"
@@ -29,22 +27,15 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
   const { t } = useTranslation()
   const settings = useSettings()
   const saveBudget = useSaveBudget()
-  const { values, isDirty, updateValues, pressKey, parseFields } = useAmountForm({
+  const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } = useAmountForm({
     ...createEmptyExpense(budget?.currency ?? settings.currency),
     amountMinor: budget?.limitMinor ?? 0,
     category: budget?.category ?? "",
   })
-  const [failure, setFailure] = useState<{ error: unknown; values: typeof values } | null>(null)
-  const budgetId = budget?.id
 
-  async function submitBudget(): Promise<void> {
-    try {
-      const { category, currency, amountMinor } = parseFields()
-      await saveBudget.mutateAsync({ id: budgetId, category, currency, limitMinor: amountMinor })
-      onDone()
-    } catch (error) {
-      setFailure({ error, values })
-    }
+  async function saveFields({ category, currency, amountMinor }: MoneyEntryFields): Promise<void> {
+    await saveBudget.mutateAsync({ id: budget?.id, category, currency, limitMinor: amountMinor })
+    onDone()
   }
 
   return (
@@ -59,13 +50,11 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
       hasUnsavedInput={isDirty && values.decimalText !== ""}
       footer={
         <>
-          <FieldError
-            message={failure?.values === values ? getErrorMessage(failure.error, t) : null}
-          />
+          <FieldError message={errorMessage} />
           <Button
             label={t("common.save")}
             disabled={saveBudget.isPending}
-            onPress={() => void submitBudget()}
+            onPress={() => void submitFields(saveFields)}
           />
         </>
       }

@@ -1,7 +1,7 @@
 import { useAtom } from "jotai"
 import { View } from "react-native"
 
-import { SplitLayout } from "@/components/periods/SplitLayout"
+import { SplitLayout } from "@/components/ui/SplitLayout"
 import { getPagePeriod } from "@/lib/calendar/calendarGrid"
 import { calendarDateAtom, calendarUnitAtom } from "@/lib/calendar/calendarState"
 import type { IsoDate } from "@/lib/dates/isoDate"

@@ -10,7 +10,8 @@ import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { useDayMemos } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { memoFilterAtom } from "@/lib/filter/filterState"
-import { usePagedListProps } from "@/components/periods/usePagedListProps"
+import type { MemoSummary } from "@/lib/memos/memoSummary"
+import { usePagedListProps } from "@/components/ui/usePagedListProps"
 
 import { DayHeader } from "./DayHeader"
 import { DayMemoRow } from "./DayMemoRow"
@@ -28,11 +29,14 @@ export function DayAgenda({ date, header }: DayAgendaProps) {
   const openTemplatePicker = useOpenTemplatePicker()
   const query = useDayMemos(date, useAtomValue(memoFilterAtom))
   // A grid in the header must not move under the finger that selects a day in it.
-  const listProps = usePagedListProps(query, header ? null : date)
+  const listProps = usePagedListProps<MemoSummary>(query, header ? null : date)
+  const memos = query.data ?? []
 
   return (
     <FlashList
       {...listProps}
+      data={memos}
+      keyExtractor={memo => String(memo.key)}
       contentContainerStyle={{ paddingBottom: TODAY_BUTTON_CLEARANCE }}
       ListHeaderComponent={
         <>
@@ -55,10 +59,7 @@ export function DayAgenda({ date, header }: DayAgendaProps) {
         </QueryBoundary>
       }
       renderItem={({ item, index }) => (
-        <GroupedListItem
-          isFirstInGroup={index === 0}
-          isLastInGroup={index === listProps.data.length - 1}
-        >
+        <GroupedListItem isFirstInGroup={index === 0} isLastInGroup={index === memos.length - 1}>
           <DayMemoRow memo={item} />
         </GroupedListItem>
       )}

@@ -1,6 +1,4 @@
-import { useScrollToTop } from "@react-navigation/native"
 import { useAtomValue, useSetAtom } from "jotai"
-import { useRef } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useRootNavigation } from "@/components/navigation/routes"
@@ -12,7 +10,7 @@ import { memoSelectionAtom, toggleMemoSelectionAtom } from "@/lib/memos/selectio
 import { useServices } from "@/lib/services/servicesContext"
 
 import { MemoRow } from "./MemoRow"
-import { PagedMemoList, type ScrollableList } from "./PagedMemoList"
+import { PagedMemoList } from "./PagedMemoList"
 
 function SelectableMemoRow({ memo, query }: { memo: MemoSummary; query: string }) {
   const navigation = useRootNavigation()
@@ -42,12 +40,9 @@ export function MainList() {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
   const filter = useAtomValue(memoFilterAtom)
-  const listRef = useRef<ScrollableList>(null)
-  useScrollToTop(listRef)
 
   return (
     <PagedMemoList
-      ref={listRef}
       filter={filter}
       getGroupId={getListGroupId}
       getGroupTitle={memo =>

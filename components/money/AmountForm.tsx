@@ -1,5 +1,4 @@
 import Trash from "lucide-react-native/icons/trash"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -12,7 +11,6 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { TextField } from "@/components/ui/TextField"
 import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
-import { getErrorMessage } from "@/lib/errors/errorMessage"
 import type { Memo } from "@/lib/memos/memoRepository"
 import { getCurrency } from "@/lib/money/currencies"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
@@ -36,19 +34,15 @@ interface AmountFormProps {
 /** The body of the amount sheet. */
 export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormProps) {
   const { t } = useTranslation()
-  const { values, isDirty, updateValues, pressKey, parseFields } = useAmountForm(initialFields)
-  const [failure, setFailure] = useState<{ error: unknown; values: typeof values } | null>(null)
+  const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } =
+    useAmountForm(initialFields)
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
   const saveMoneyEntry = useSaveMoneyEntry()
   const confirmDeletion = useConfirmEntryDeletion()
 
-  async function submitEntry(): Promise<void> {
-    try {
-      await saveMoneyEntry.mutateAsync({ memoKey: memo.key, entryId, fields: parseFields() })
-      onDone()
-    } catch (error) {
-      setFailure({ error, values })
-    }
+  async function saveFields(fields: MoneyEntryFields): Promise<void> {
+    await saveMoneyEntry.mutateAsync({ memoKey: memo.key, entryId, fields })
+    onDone()
   }
 
   return (
@@ -70,13 +64,11 @@ export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormP
       hasUnsavedInput={isDirty && values.decimalText + values.note !== ""}
       footer={
         <>
-          <FieldError
-            message={failure?.values === values ? getErrorMessage(failure.error, t) : null}
-          />
+          <FieldError message={errorMessage} />
           <Button
             label={entryId ? t("common.save") : t(`money.add.${values.direction}`)}
             disabled={saveMoneyEntry.isPending}
-            onPress={() => void submitEntry()}
+            onPress={() => void submitFields(saveFields)}
           />
         </>
       }

@@ -25,7 +25,7 @@ export function MoneyEntryRow({ entry, title, subtitle, onPress }: MoneyEntryRow
 
   return (
     <Touchable
-      aria-label={[titleText, amountText, subtitle].filter(Boolean).join(", ")}
+      aria-label={[titleText, subtitle, amountText].filter(Boolean).join(", ")}
       onPress={() => onPress()}
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-1.5"
     >

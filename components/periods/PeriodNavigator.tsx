@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Sheet, useSheet } from "@/components/ui/Sheet"
@@ -12,7 +13,9 @@ import { Stepper } from "./Stepper"
 import { usePeriodLabel } from "./usePeriodLabel"
 
 /** A longer title abbreviates its month, so that it fits beside the unit control. */
-const MAX_TITLE_LENGTH = 11
+const MAX_TITLE_LENGTH = 10
+/** A narrower screen abbreviates every month. */
+const MIN_FULL_TITLE_SCREEN_WIDTH = 390
 
 interface PeriodNavigatorProps<Unit> {
   date: IsoDate
@@ -34,14 +37,16 @@ export function PeriodNavigator<Unit extends PeriodUnit>({
   const { formatDate } = useFormatter()
   const [pickerSheet, openPickerSheet] = useSheet()
   const label = usePeriodLabel(unit)(date)
-  const isAbbreviated = unitControl !== undefined && label.length > MAX_TITLE_LENGTH
+  const { width } = useSafeAreaFrame()
+  const hasRoom = width >= MIN_FULL_TITLE_SCREEN_WIDTH && label.length <= MAX_TITLE_LENGTH
+  const isAbbreviated = unitControl !== undefined && unit !== "year" && !hasRoom
   const translateUnit = (group: "previous" | "next" | "units", value: PeriodUnit): string =>
     t(`calendar.periods.${group}.${value}`)
 
   return (
-    <View className="flex-row flex-wrap items-center gap-1">
+    <View className="flex-row flex-wrap items-center gap-y-1">
       {/* The stepper takes the spare width; the unit control grows only on a line of its own. */}
-      <View className="grow-[100] basis-50">
+      <View className="-ml-2 grow-[100] basis-46">
         <Stepper
           title={isAbbreviated ? formatDate(date, "monthYearShort") : label}
           previousLabel={translateUnit("previous", unit)}

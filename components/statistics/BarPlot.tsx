@@ -44,6 +44,8 @@ function Bar({ height, ...props }: BarProps) {
 
 export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
   const colors = useThemeColors()
+  const selectedX =
+    selectedIndex === null ? null : toPercentage((selectedIndex + 0.5) / values.length)
   return (
     <Svg width="100%" height={PLOT_HEIGHT}>
       {axis.ticks.map((tick, index) => {
@@ -51,6 +53,16 @@ export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
         const y = 0.5 + (index / (axis.ticks.length - 1)) * (PLOT_HEIGHT - 1)
         return <Line key={tick} x1={0} x2="100%" y1={y} y2={y} stroke={colors.border} />
       })}
+      {selectedX && (
+        <Line
+          x1={selectedX}
+          x2={selectedX}
+          y1={0}
+          y2={PLOT_HEIGHT}
+          stroke={colors.secondary}
+          strokeDasharray="2 3"
+        />
+      )}
       {values.map((value, index) => (
         <Bar
           key={index}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 
 import { MoneyEntryRow } from "@/components/money/MoneyEntryRow"
 import { useRootNavigation } from "@/components/navigation/routes"
-import { usePagedListProps } from "@/components/periods/usePagedListProps"
+import { usePagedListProps } from "@/components/ui/usePagedListProps"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { SectionHeader } from "@/components/ui/SectionHeader"
@@ -42,13 +42,16 @@ function LinkedEntryRow({ entry }: { entry: ListedEntry }) {
 /** The entries of `scope` that the shared filter matches, by day with subtotals. */
 export function EntryList({ scope, header, emptyState, bottomInset = 0 }: EntryListProps) {
   const { formatRelativeDate, formatSignedMoney } = useFormatter()
-  const query = useEntryList(scope, useAtomValue(memoFilterAtom))
-  const listProps = usePagedListProps(query, JSON.stringify(scope))
-  const entries = listProps.data
+  const filter = useAtomValue(memoFilterAtom)
+  const query = useEntryList(scope, filter)
+  const listProps = usePagedListProps<ListedEntry>(query, JSON.stringify([scope, filter]))
+  const entries = query.data ?? []
 
   return (
     <FlashList
       {...listProps}
+      data={entries}
+      keyExtractor={entry => entry.id}
       contentContainerStyle={{ paddingBottom: bottomInset + 16 }}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryBoundary query={query}>{() => emptyState}</QueryBoundary>}

@@ -1,12 +1,9 @@
 import { useAtomValue } from "jotai"
-import { useTranslation } from "react-i18next"
 
-import { useDateRangeLabel } from "@/components/filter/useDateRangeLabel"
 import { Card } from "@/components/ui/Card"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { DIRECTIONS } from "@/lib/database/schema"
 import { memoFilterAtom } from "@/lib/filter/filterState"
-import { isDateRangeBounded } from "@/lib/filter/memoFilter"
 import type { EntryScope } from "@/lib/statistics/entryScope"
 import { useCategoryTotals, useCurrencyTotals } from "@/lib/statistics/statisticsQueries"
 import { createZeroTotals } from "@/lib/statistics/totals"
@@ -14,6 +11,7 @@ import { createZeroTotals } from "@/lib/statistics/totals"
 import { CategoryBreakdown } from "./CategoryBreakdown"
 import { DirectionTotals } from "./DirectionTotals"
 import { HeadlineAmount } from "./HeadlineAmount"
+import { useRangeCaption } from "./useRangeCaption"
 
 interface ScopeSummaryProps {
   scope: EntryScope
@@ -35,10 +33,8 @@ function ScopeCategories({ scope, onOpenScope }: ScopeSummaryProps) {
 
 /** The totals of `scope`, and its categories unless it is one category. */
 export function ScopeSummary({ scope, onOpenScope }: ScopeSummaryProps) {
-  const { t } = useTranslation()
   const totalsQuery = useCurrencyTotals(scope, useAtomValue(memoFilterAtom))
-  const dateRangeLabel = useDateRangeLabel(scope.dateRange)
-  const caption = isDateRangeBounded(scope.dateRange) ? dateRangeLabel : t("statistics.allTime")
+  const caption = useRangeCaption(scope.dateRange)
 
   return (
     <>

@@ -50,6 +50,7 @@ export async function renameCategory(
   const targetName = cleanName(input.targetName)
   if (targetName === "") throw new ValidationError("categoryNameEmpty", "targetName is empty")
   assertMaxLength("targetName", targetName, MAX_CATEGORY_LENGTH)
+  if (targetName === input.sourceName) return targetName
 
   return database.runTransaction(async transaction => {
     const category = (await findMergeTarget(transaction, input)) ?? targetName

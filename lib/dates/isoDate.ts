@@ -1,6 +1,5 @@
-import { addDays } from "date-fns/addDays"
 import { addMonths } from "date-fns/addMonths"
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
+import { millisecondsInDay } from "date-fns/constants"
 import { lightFormat } from "date-fns/lightFormat"
 
 /** A Gregorian calendar day as YYYY-MM-DD, independent of any time zone. */
@@ -26,7 +25,8 @@ export function toLocalDate(date: IsoDate, minuteOfDay = 12 * 60): Date {
 }
 
 export function addDaysToIsoDate(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(toLocalDate(date), dayCount))
+  // A date without a time parses as UTC, where all days have the same length.
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10)
 }
 
 /** A day that the resulting month lacks becomes that month's last day. */
@@ -35,7 +35,7 @@ export function addMonthsToIsoDate(date: IsoDate, monthCount: number): IsoDate {
 }
 
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate))
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay
 }
 
 export function getMinuteOfDay(date: Date): number {

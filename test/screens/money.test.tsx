@@ -86,13 +86,13 @@ it("lists only the entries of an opened category", async () => {
   await pressControl("Food, 75%, $30.00")
 
   await expectNoText("Espresso")
-  expect(await findControl("Ramen, −$30.00, Food")).toBeOnTheScreen()
+  expect(await findControl("Ramen, Food, −$30.00")).toBeOnTheScreen()
 })
 
 it("opens the memo of an entry", async () => {
   await openMoney()
 
-  await pressControl("Espresso, −$10.00, Cafe")
+  await pressControl("Espresso, Cafe, −$10.00")
 
   expect(await findField("Title")).toHaveDisplayValue("Espresso")
 })
@@ -102,7 +102,7 @@ it("opens the entries of another currency", async () => {
 
   await pressControl(/^JPY.*−¥1,200$/)
 
-  expect(await findControl("Ramen, −¥1,200, Snacks")).toBeOnTheScreen()
+  expect(await findControl("Ramen, Snacks, −¥1,200")).toBeOnTheScreen()
 })
 
 it("shows one total for a filter whose entries span two months", async () => {
@@ -122,7 +122,7 @@ it("keeps showing the entries of a renamed category", async () => {
 
   await pressControl("Save")
 
-  expect(await findControl("Espresso, −$10.00, Coffee")).toBeOnTheScreen()
+  expect(await findControl("Espresso, Coffee, −$10.00")).toBeOnTheScreen()
 })
 
 it("merges a category after confirmation", async () => {

@@ -5,14 +5,13 @@ import { useEffect, useRef, type Ref } from "react"
 
 import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "renderItem"> {
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
   ref: Ref<FlashListRef<Item>>
-  data: Item[]
 }
 
-/** Connects a FlashList to `query`. The list scrolls to its top when `scrollResetKey` changes. */
-export function usePagedListProps<Item extends { key: number }>(
-  query: UseInfiniteQueryResult<Item[]>,
+/** Makes a FlashList page through `query`. It scrolls to its top when `scrollResetKey` changes. */
+export function usePagedListProps<Item>(
+  query: UseInfiniteQueryResult<unknown[]>,
   scrollResetKey: string | null,
 ): PagedListProps<Item> {
   const listRef = useRef<FlashListRef<Item>>(null)
@@ -21,9 +20,7 @@ export function usePagedListProps<Item extends { key: number }>(
 
   return {
     ref: listRef,
-    data: query.data ?? [],
-    keyExtractor: item => String(item.key),
-    // By default FlashList would scroll to compensate for a header that changes its height.
+    // By default FlashList would keep an item that was added at the top out of view.
     maintainVisibleContentPosition: { disabled: true },
     onEndReachedThreshold: 2,
     onEndReached: query.hasNextPage ? () => void loadNextPage(query) : undefined,
