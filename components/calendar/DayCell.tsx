@@ -5,6 +5,7 @@ import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import type { DayMarker } from "@/lib/calendar/calendarRepository"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -35,6 +36,7 @@ function getNumberColor({ isSelected, isToday, isOutsidePeriod }: DayState): Col
 export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
   const { t } = useTranslation()
   const colors = useThemeColors()
+  const isTablet = useIsTablet()
   const dateText = useFormatter().formatDate(date, "weekdayMonthDay")
   const dateLabel = state.isToday ? t("calendar.todayLabel", { date: dateText }) : dateText
 
@@ -45,18 +47,22 @@ export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
       }
       accessibilityState={{ selected: state.isSelected }}
       onPress={() => onSelect(date)}
-      className="min-h-11.5 flex-1 items-center gap-0.75 pt-0.5"
+      className={mergeClassNames(
+        "flex-1 items-center",
+        isTablet ? "min-h-20 gap-1.5 pt-2" : "min-h-11.5 gap-0.75 pt-0.5",
+      )}
     >
       <View
         collapsable={false}
         className={mergeClassNames(
-          "size-8 items-center justify-center rounded-full",
+          "items-center justify-center rounded-full",
+          isTablet ? "size-11" : "size-8",
           state.isToday && "bg-brand-tint",
           state.isSelected && "bg-brand",
         )}
       >
         <Text
-          variant="label"
+          variant={isTablet ? "body" : "label"}
           weight={state.isOutsidePeriod ? "normal" : "semibold"}
           color={getNumberColor(state)}
           maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
@@ -68,7 +74,7 @@ export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
         {marker?.templates.map(template => (
           <View
             key={template}
-            className="size-1.25 rounded-full"
+            className={mergeClassNames("rounded-full", isTablet ? "size-1.75" : "size-1.25")}
             style={{ backgroundColor: colors[`${TEMPLATE_APPEARANCES[template].hue}-solid`] }}
           />
         ))}

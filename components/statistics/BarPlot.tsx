@@ -1,6 +1,7 @@
 import Animated, { useAnimatedProps, useDerivedValue, withSpring } from "react-native-reanimated"
 import Svg, { Line, Rect } from "react-native-svg"
 
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import type { ValueAxis } from "@/lib/statistics/chartLayout"
 import type { Hue } from "@/lib/theme/hues"
 import { SPRING_CONFIG } from "@/lib/theme/motion"
@@ -8,7 +9,8 @@ import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 import { toPercentage } from "./percentage"
 
-const PLOT_HEIGHT = 104
+const PHONE_PLOT_HEIGHT = 104
+const TABLET_PLOT_HEIGHT = 300
 const MIN_BAR_HEIGHT = 3
 /** The part of a bar's column that the bar fills. */
 const BAR_WIDTH_RATIO = 0.68
@@ -22,6 +24,7 @@ interface BarProps {
   x: string
   width: string
   height: number
+  plotHeight: number
   fill: string
   opacity: number
 }
@@ -33,10 +36,10 @@ interface BarPlotProps {
   selectedIndex: number | null
 }
 
-function Bar({ height, ...props }: BarProps) {
+function Bar({ height, plotHeight, ...props }: BarProps) {
   const animatedHeight = useDerivedValue(() => withSpring(height, BAR_SPRING_CONFIG))
   const animatedProps = useAnimatedProps(() => ({
-    y: PLOT_HEIGHT - animatedHeight.get(),
+    y: plotHeight - animatedHeight.get(),
     height: animatedHeight.get(),
   }))
   return <AnimatedRect {...props} rx={3} animatedProps={animatedProps} />
@@ -44,13 +47,14 @@ function Bar({ height, ...props }: BarProps) {
 
 export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
   const colors = useThemeColors()
+  const plotHeight = useIsTablet() ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT
   const selectedX =
     selectedIndex === null ? null : toPercentage((selectedIndex + 0.5) / values.length)
   return (
-    <Svg width="100%" height={PLOT_HEIGHT}>
+    <Svg width="100%" height={plotHeight}>
       {axis.ticks.map((tick, index) => {
         // The half-point offset keeps the outer lines inside the viewport.
-        const y = 0.5 + (index / (axis.ticks.length - 1)) * (PLOT_HEIGHT - 1)
+        const y = 0.5 + (index / (axis.ticks.length - 1)) * (plotHeight - 1)
         return <Line key={tick} x1={0} x2="100%" y1={y} y2={y} stroke={colors.border} />
       })}
       {selectedX && (
@@ -58,7 +62,7 @@ export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
           x1={selectedX}
           x2={selectedX}
           y1={0}
-          y2={PLOT_HEIGHT}
+          y2={plotHeight}
           stroke={colors.secondary}
           strokeDasharray="2 3"
         />
@@ -66,10 +70,11 @@ export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
       {values.map((value, index) => (
         <Bar
           key={index}
+          plotHeight={plotHeight}
           x={toPercentage((index + (1 - BAR_WIDTH_RATIO) / 2) / values.length)}
           width={toPercentage(BAR_WIDTH_RATIO / values.length)}
           height={
-            value === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (value / axis.maximumMinor) * PLOT_HEIGHT)
+            value === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (value / axis.maximumMinor) * plotHeight)
           }
           fill={colors[`${hue}-solid`]}
           opacity={selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_BAR_OPACITY}
