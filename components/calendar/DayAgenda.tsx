@@ -7,11 +7,11 @@ import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost
 import { Button } from "@/components/ui/Button"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { usePagedListProps } from "@/components/ui/usePagedListProps"
 import { useDayMemos } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
-import { usePagedListProps } from "@/components/ui/usePagedListProps"
 
 import { DayHeader } from "./DayHeader"
 import { DayMemoRow } from "./DayMemoRow"

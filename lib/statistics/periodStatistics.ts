@@ -42,7 +42,7 @@ export interface PeriodStatistics {
   otherCurrencies: Totals[]
 }
 
-export function getStatisticsPeriod(date: IsoDate, unit: StatisticsUnit): Period {
+function getStatisticsPeriod(date: IsoDate, unit: StatisticsUnit): Period {
   return unit === "month" ? getMonthPeriod(date) : getYearPeriod(date)
 }
 
