@@ -1,6 +1,7 @@
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
+import { RestoreOrImportButton } from "@/components/backup/RestoreOrImportButton"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
 import { Button } from "@/components/ui/Button"
@@ -18,6 +19,7 @@ export function EmptyLibraryState() {
       message={t("memos.emptyMessage")}
     >
       <Button icon={Plus} label={t("memos.createMemo")} onPress={openTemplatePicker} />
+      <RestoreOrImportButton />
     </EmptyState>
   )
 }

@@ -31,15 +31,15 @@ export function sumByteCounts(entries: { byteCount: number }[]): number {
   return entries.reduce((sum, entry) => sum + entry.byteCount, 0)
 }
 
-/** The archiver opens local files only, so a provider's document is copied into `directoryUri`. */
-export async function ensureLocalArchive(
+/** Copies a provider's document into `directoryUri`: it has no path, and may not be seekable. */
+export async function ensureLocalFile(
   fileStore: FileStore,
   sourceUri: string,
   directoryUri: string,
 ): Promise<string> {
   if (sourceUri.startsWith("file:")) return sourceUri
   await assertFreeSpace(fileStore, (await fileStore.getFileSize(sourceUri)) ?? 0)
-  const localUri = `${directoryUri}source.zip`
+  const localUri = `${directoryUri}source`
   await fileStore.copyFile(sourceUri, localUri)
   return localUri
 }

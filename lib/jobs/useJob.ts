@@ -1,5 +1,8 @@
 import { useMutation } from "@tanstack/react-query"
-import { useEffect, useState } from "react"
+import { useEffect, useId, useState } from "react"
+
+import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
+import { useServices } from "@/lib/services/servicesContext"
 
 import type { JobContext } from "./job"
 
@@ -7,6 +10,8 @@ interface JobOptions<Result> {
   onSuccess?: (result: Result) => void
   /** Set when the screen shows `error` itself. Otherwise a failure becomes a toast. */
   hasInlineError?: boolean
+  /** Cancels the job when another screen covers this one. */
+  cancelsOnBlur?: boolean
 }
 
 export interface Job<Input, Progress = number> {
@@ -24,20 +29,30 @@ export interface Job<Input, Progress = number> {
 /** Runs `work` with progress and cancellation. Unmounting cancels it. */
 export function useJob<Input, Result, Progress = number>(
   work: (input: Input, context: JobContext<Progress>) => Promise<Result>,
-  { onSuccess, hasInlineError }: JobOptions<Result> = {},
+  { onSuccess, hasInlineError, cancelsOnBlur }: JobOptions<Result> = {},
 ): Job<Input, Progress> {
+  const { wakeLock } = useServices()
+  const jobId = useId()
   const [controller, setController] = useState<AbortController | null>(null)
   const [isCancelling, setIsCancelling] = useState(false)
   const [progress, setProgress] = useState<Progress | null>(null)
   useEffect(() => () => controller?.abort(), [controller])
 
+  const isScreenFocused = useIsScreenFocused()
+  useEffect(() => {
+    if (cancelsOnBlur && !isScreenFocused) controller?.abort()
+  }, [cancelsOnBlur, controller, isScreenFocused])
+
   const mutation = useMutation({
     mutationFn: async ({ input, signal }: { input: Input; signal: AbortSignal }) => {
+      wakeLock.acquireLock(jobId)
       try {
         const result = await work(input, { signal, reportProgress: setProgress })
         onSuccess?.(result)
       } catch (error) {
         if (!signal.aborted) throw error
+      } finally {
+        wakeLock.releaseLock(jobId)
       }
     },
     meta: { hasInlineError },

@@ -33,6 +33,8 @@ export interface PickedDocument {
   fileName: string
   mime: string | null
   byteCount: number | null
+  /** Milliseconds since the Unix epoch. */
+  modifiedAt?: number
 }
 
 export interface DocumentPicker {

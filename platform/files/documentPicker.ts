@@ -14,6 +14,7 @@ export const documentPicker: DocumentPicker = {
       fileName: asset.name,
       mime: asset.mimeType ?? null,
       byteCount: asset.size ?? null,
+      modifiedAt: asset.lastModified,
     }))
   },
 }

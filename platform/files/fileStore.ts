@@ -2,10 +2,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system"
 
 import type { DirectoryEntry, FileStore } from "@/lib/services/fileServices"
 
-/** Turns what a synchronous native call throws into a rejection. */
-function callAsync<Result>(callNative: () => Result): Promise<Result> {
-  return Promise.resolve().then(callNative)
-}
+import { callAsync } from "./callAsync"
 
 function prepareDestination(uri: string): File {
   const file = new File(uri)

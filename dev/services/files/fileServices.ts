@@ -18,6 +18,7 @@ const documentPicker: DocumentPicker = {
             fileName: file.name,
             mime: file.type || null,
             byteCount: file.size,
+            modifiedAt: file.lastModified,
           })),
         )
       input.click()

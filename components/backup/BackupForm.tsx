@@ -1,0 +1,85 @@
+import FolderOpen from "lucide-react-native/icons/folder-open"
+import { useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import type { TextInputInstance } from "react-native"
+
+import { TipsButton } from "@/components/tips/TipsButton"
+import { Button } from "@/components/ui/Button"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { SheetBody } from "@/components/ui/SheetBody"
+import { SwitchRow } from "@/components/ui/SwitchRow"
+import { Text } from "@/components/ui/Text"
+import { findPasswordProblem } from "@/lib/backup/password"
+
+import { PasswordField } from "./PasswordField"
+
+interface BackupFormProps {
+  isSubmitting: boolean
+  onSubmit: (password: string | undefined) => void
+}
+
+export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
+  const { t } = useTranslation()
+  const confirmationRef = useRef<TextInputInstance>(null)
+  const [fields, setFields] = useState<{ password: string; confirmation: string } | null>(null)
+  const [showsProblem, setShowsProblem] = useState(false)
+  const problem = fields && findPasswordProblem(fields.password, fields.confirmation)
+  const errorMessage = showsProblem && problem ? t(`backup.password.${problem}`) : null
+
+  function changeFields(nextFields: typeof fields): void {
+    setFields(nextFields)
+    setShowsProblem(false)
+  }
+
+  function submitForm(): void {
+    if (problem) setShowsProblem(true)
+    else if (!isSubmitting) onSubmit(fields?.password)
+  }
+
+  return (
+    <SheetBody
+      title={t("backup.create.title")}
+      titleAction={<TipsButton screenId="backup" />}
+      hasUnsavedInput={Boolean(fields?.password)}
+      footer={
+        <Button
+          icon={FolderOpen}
+          label={t("backup.create.chooseDirectory")}
+          disabled={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Text variant="label" color="secondary" className="px-1">
+        {t("backup.create.directoryHint")}
+      </Text>
+      <ListGroup>
+        <SwitchRow
+          title={t("backup.password.toggle")}
+          subtitle={t(fields ? "backup.password.toggleOnHint" : "backup.password.toggleOffHint")}
+          isOn={fields !== null}
+          onChange={isOn => changeFields(isOn ? { password: "", confirmation: "" } : null)}
+        />
+      </ListGroup>
+      {fields && (
+        <>
+          <PasswordField
+            autoFocus
+            label={t("backup.password.label")}
+            errorMessage={problem === "mismatch" ? null : errorMessage}
+            enterKeyHint="next"
+            onChangeText={password => changeFields({ ...fields, password })}
+            onSubmitEditing={() => confirmationRef.current?.focus()}
+          />
+          <PasswordField
+            ref={confirmationRef}
+            label={t("backup.password.repeatLabel")}
+            errorMessage={problem === "mismatch" ? errorMessage : null}
+            onChangeText={confirmation => changeFields({ ...fields, confirmation })}
+            onSubmitEditing={submitForm}
+          />
+        </>
+      )}
+    </SheetBody>
+  )
+}

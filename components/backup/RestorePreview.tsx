@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next"
+
+import { TipsButton } from "@/components/tips/TipsButton"
+import { Button } from "@/components/ui/Button"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { SheetBody } from "@/components/ui/SheetBody"
+import { Text } from "@/components/ui/Text"
+import type { UnlockedBackup } from "@/lib/backup/backupArchive"
+import { sumByteCounts } from "@/lib/files/archives"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { formatByteCount } from "@/lib/i18n/units"
+
+import { DATA_APPEARANCES } from "./dataAppearance"
+import { RecordCountGrid } from "./RecordCountGrid"
+import { useFormatBackupTime } from "./useBackupTime"
+
+interface RestorePreviewProps {
+  backup: UnlockedBackup
+  onConfirm: (backup: UnlockedBackup) => void
+}
+
+export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
+  const { t } = useTranslation()
+  const { locale } = useFormatter()
+  const formatBackupTime = useFormatBackupTime()
+  return (
+    <SheetBody
+      title={t("backup.restore.previewTitle")}
+      titleAction={<TipsButton screenId="backup" />}
+      footer={<Button label={t("backup.restore.confirm")} onPress={() => onConfirm(backup)} />}
+    >
+      <ListGroup>
+        <ListRow
+          isEmphasized
+          title={formatBackupTime(backup.manifest.createdAt)}
+          subtitle={formatByteCount(sumByteCounts(backup.entries), locale)}
+          leading={<IconTile {...DATA_APPEARANCES.backup} />}
+        />
+      </ListGroup>
+      <RecordCountGrid counts={backup.manifest.counts} />
+      <Text variant="label" color="secondary" className="px-1">
+        {t("backup.restore.mergeHint")}
+      </Text>
+    </SheetBody>
+  )
+}

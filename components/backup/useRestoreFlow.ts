@@ -1,0 +1,91 @@
+import { useMutation } from "@tanstack/react-query"
+import { useEffect, useState } from "react"
+
+import {
+  openBackupArchive,
+  unlockBackup,
+  type BackupArchive,
+  type UnlockedBackup,
+} from "@/lib/backup/backupArchive"
+import type { MergeCounts } from "@/lib/backup/mergeMemos"
+import { useDatabase } from "@/lib/database/databaseContext"
+import { useDraftRegistry } from "@/lib/drafts/useMemoDraft"
+import { logError } from "@/lib/errors/logError"
+import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
+import { useJob, type Job } from "@/lib/jobs/useJob"
+import { useServices } from "@/lib/services/servicesContext"
+import { restoreBackup, type RestoreProgress } from "@/lib/workflows/restoreBackup"
+
+type RestoreStep =
+  | { name: "password"; archive: BackupArchive }
+  | { name: "preview"; backup: UnlockedBackup }
+  | { name: "outcome"; counts: MergeCounts }
+
+export interface RestoreFlow {
+  step: RestoreStep | null
+  openJob: Job<string>
+  restoreJob: Job<UnlockedBackup, RestoreProgress>
+  pickBackup: () => void
+  showPreview: (backup: UnlockedBackup) => void
+  closeStep: () => void
+}
+
+/** Leads from the file picker through the password and the preview to the restore. */
+export function useRestoreFlow(): RestoreFlow {
+  const database = useDatabase()
+  const services = useServices()
+  const { flushDrafts } = useDraftRegistry()
+  const [step, setStep] = useState<RestoreStep | null>(null)
+  const [directoryUri, setDirectoryUri] = useState<string | null>(null)
+
+  // The local copy of the picked file may take gigabytes, so it goes as soon as the flow ends.
+  useEffect(() => {
+    if (directoryUri === null) return
+    return () => void services.fileStore.deleteEntry(directoryUri).catch(logError)
+  }, [directoryUri, services])
+
+  const openJob = useJob<string, RestoreStep>(
+    async (sourceUri, { signal }) => {
+      const nextDirectoryUri = createTemporaryDirectoryUri(services)
+      setDirectoryUri(nextDirectoryUri)
+      const archive = await openBackupArchive(services, sourceUri, nextDirectoryUri)
+      signal.throwIfAborted()
+      if (archive.isEncrypted) return { name: "password", archive }
+      return { name: "preview", backup: await unlockBackup(services, archive) }
+    },
+    { onSuccess: setStep, hasInlineError: true },
+  )
+
+  const restoreJob = useJob<UnlockedBackup, MergeCounts, RestoreProgress>(
+    async (backup, context) => {
+      setStep(null)
+      await flushDrafts()
+      return restoreBackup(database, services, backup, context).finally(() => setDirectoryUri(null))
+    },
+    {
+      onSuccess: counts => setStep({ name: "outcome", counts }),
+      hasInlineError: true,
+      // A memo that a notification opens meanwhile would save its old text over the restored one.
+      cancelsOnBlur: true,
+    },
+  )
+
+  const picking = useMutation({
+    mutationFn: () => services.documentPicker.pickDocuments({ allowsMultiple: false }),
+    onSuccess: ([pickedDocument]) => pickedDocument && openJob.startJob(pickedDocument.uri),
+  })
+
+  return {
+    step,
+    openJob,
+    restoreJob,
+    pickBackup: () => {
+      if (!picking.isPending) picking.mutate()
+    },
+    showPreview: backup => setStep(current => current && { name: "preview", backup }),
+    closeStep: () => {
+      setStep(null)
+      setDirectoryUri(null)
+    },
+  }
+}

@@ -1,0 +1,89 @@
+import Type from "lucide-react-native/icons/type"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { ATTACHMENT_APPEARANCES } from "@/components/attachments/attachmentAppearance"
+import { Card } from "@/components/ui/Card"
+import { Icon } from "@/components/ui/Icon"
+import { IconTile } from "@/components/ui/IconTile"
+import { ListGroup } from "@/components/ui/ListGroup"
+import { ListRow } from "@/components/ui/ListRow"
+import { ScreenScrollView } from "@/components/ui/Screen"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { Text } from "@/components/ui/Text"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { formatByteCount } from "@/lib/i18n/units"
+import { useFreeByteCount } from "@/lib/storage/storageQueries"
+import type { StorageUsage } from "@/lib/storage/storageRepository"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+function UsageBar({ usage }: { usage: StorageUsage }) {
+  const colors = useThemeColors()
+  const segments = [
+    ...usage.kinds.map(({ kind, byteCount }) => ({
+      key: kind,
+      byteCount,
+      color: colors[`${ATTACHMENT_APPEARANCES[kind].hue}-solid`],
+    })),
+    { key: "database", byteCount: usage.databaseByteCount, color: colors.secondary },
+  ].filter(segment => segment.byteCount > 0)
+
+  return (
+    <View aria-hidden className="my-3 h-3.5 flex-row gap-0.5 overflow-hidden rounded-full">
+      {segments.map(({ key, byteCount, color }) => (
+        <View
+          key={key}
+          className="basis-1"
+          style={{ flexGrow: byteCount / usage.totalByteCount, backgroundColor: color }}
+        />
+      ))}
+    </View>
+  )
+}
+
+export function StorageBreakdown({ usage }: { usage: StorageUsage }) {
+  const { t } = useTranslation()
+  const { locale } = useFormatter()
+  const freeByteCount = useFreeByteCount()
+  return (
+    <ScreenScrollView>
+      <Card accessible className="mt-1 p-4">
+        <Text variant="label" color="secondary">
+          {t("storage.total")}
+        </Text>
+        <Text isTabular variant="display">
+          {formatByteCount(usage.totalByteCount, locale)}
+        </Text>
+        <UsageBar usage={usage} />
+        {freeByteCount !== null && (
+          <Text variant="label" color="secondary">
+            {t("storage.free", { size: formatByteCount(freeByteCount, locale) })}
+          </Text>
+        )}
+      </Card>
+      <SectionHeader title={t("backup.counts.attachments")} />
+      <ListGroup hasIconRows>
+        {usage.kinds.map(({ kind, fileCount, byteCount }) => (
+          <ListRow
+            key={kind}
+            title={t(`storage.kinds.${kind}`)}
+            subtitle={fileCount > 0 ? t("storage.fileCount", { count: fileCount }) : undefined}
+            value={fileCount > 0 ? formatByteCount(byteCount, locale) : t("storage.none")}
+            leading={<IconTile {...ATTACHMENT_APPEARANCES[kind]} />}
+          />
+        ))}
+      </ListGroup>
+      <ListGroup className="mt-4">
+        <ListRow
+          title={t("storage.database")}
+          value={formatByteCount(usage.databaseByteCount, locale)}
+          leading={
+            <View className="size-9 items-center justify-center rounded-control bg-muted">
+              <Icon icon={Type} size={18} color="secondary" />
+            </View>
+          }
+        />
+      </ListGroup>
+    </ScreenScrollView>
+  )
+}
