@@ -1,3 +1,4 @@
+import { createSafeFileName } from "@/lib/files/fileNames"
 import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
 import { joinUri } from "@/lib/files/uris"
 import type { Services } from "@/lib/services/services"
@@ -14,7 +15,7 @@ async function prepareSharedFile(
 ): Promise<string> {
   const storedUri = resolveStoredPath(services.fileStore, fileUri)
   if (!fileName || (kind !== "pdf" && kind !== "usdz")) return storedUri
-  const baseName = fileName.replace(/\.(pdf|usdz)$/i, "").replaceAll("/", " ")
+  const baseName = createSafeFileName(fileName.replace(/\.(pdf|usdz)$/i, ""))
   const copyUri = joinUri(createTemporaryDirectoryUri(services), `${baseName}.${kind}`)
   await services.fileStore.copyFile(storedUri, copyUri)
   return copyUri
