@@ -1,5 +1,8 @@
 import type { LockServices } from "@/lib/services/lockServices"
 
+import { appSwitcher } from "./appSwitcher"
+import { authenticator } from "./authenticator"
+
 export function createLockServices(): LockServices {
-  return {}
+  return { appSwitcher, authenticator }
 }

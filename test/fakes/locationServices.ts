@@ -1,7 +1,17 @@
+import { vi } from "vitest"
+
 import type { CoreServices } from "@/lib/services/coreServices"
 import type { FileServices } from "@/lib/services/fileServices"
-import type { LocationServices } from "@/lib/services/locationServices"
+import type { LocationServices, Locator } from "@/lib/services/locationServices"
 
+/** The phone is in Portland. `createServicesWithFakeMap` adds a native map. */
 export function createFakeLocationServices(_baseServices: CoreServices & FileServices) {
-  return {} satisfies LocationServices
+  return {
+    locator: {
+      isServiceEnabled: vi.fn<Locator["isServiceEnabled"]>(async () => true),
+      requestPermission: vi.fn<Locator["requestPermission"]>(async () => true),
+      getCurrentCoordinates: vi.fn(async () => ({ lat: 45.5202, lng: -122.6742 })),
+    },
+    NativeMap: null as LocationServices["NativeMap"],
+  } satisfies LocationServices
 }

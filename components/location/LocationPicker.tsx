@@ -1,0 +1,111 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { useRootNavigation } from "@/components/navigation/routes"
+import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { Button } from "@/components/ui/Button"
+import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { Text } from "@/components/ui/Text"
+import { TextField } from "@/components/ui/TextField"
+import { useAndroidBack } from "@/components/ui/useAndroidBack"
+import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import { toCoordinates } from "@/lib/location/coordinates"
+import { useSetMemoLocation } from "@/lib/location/locationQueries"
+import { MAX_PLACE_LABEL_LENGTH } from "@/lib/location/locationRepository"
+import type { Memo } from "@/lib/memos/memoRepository"
+import type { Coordinates } from "@/lib/services/locationServices"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+import { PickerMap } from "./PickerMap"
+import { useFormatCoordinates } from "./useFormatCoordinates"
+
+interface LocationPickerProps {
+  memo: Memo
+  /** Where the map opens if the memo has no coordinates. */
+  defaultCenter: Coordinates | null
+}
+
+export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
+  const { t } = useTranslation()
+  const navigation = useRootNavigation()
+  const colors = useThemeColors()
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => state.height)
+  const formatCoordinates = useFormatCoordinates()
+  const requestConfirmation = useRequestConfirmation()
+  const setLocation = useSetMemoLocation()
+  const storedLabel = memo.placeLabel ?? ""
+  const [pickedCoordinates, setPickedCoordinates] = useState<Coordinates | null>(null)
+  const [placeLabel, setPlaceLabel] = useState(storedLabel)
+  const coordinates = pickedCoordinates ?? toCoordinates(memo)
+  const statusText = coordinates ? formatCoordinates(coordinates, 4) : t("location.pickerHint")
+
+  async function requestClose(): Promise<void> {
+    const hasChanges = pickedCoordinates !== null || placeLabel !== storedLabel
+    const canClose =
+      !hasChanges ||
+      (await requestConfirmation({
+        title: t("common.discardTitle"),
+        message: t("common.discardMessage"),
+        confirmLabel: t("common.discard"),
+        cancelLabel: t("common.keepEditing"),
+        isDestructive: true,
+      }))
+    if (canClose) navigation.goBack()
+  }
+
+  function saveLocation(): void {
+    setLocation.mutate(
+      { memoKey: memo.key, coordinates, placeLabel },
+      { onSuccess: () => navigation.goBack() },
+    )
+  }
+
+  useAndroidBack(true, () => void requestClose())
+  useAnnouncement(statusText)
+
+  return (
+    <>
+      <ScreenHeader
+        title={t("location.pickerTitle")}
+        tipsScreenId="location"
+        onClose={() => void requestClose()}
+      />
+      <PickerMap
+        initialCenter={coordinates ?? defaultCenter}
+        coordinates={coordinates}
+        pinColor={colors[`${TEMPLATE_APPEARANCES[memo.template].hue}-solid`]}
+        onChange={setPickedCoordinates}
+      />
+      <View
+        className="w-full max-w-readable gap-2 self-center px-4 pt-3"
+        style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight + 12) }}
+      >
+        <Text isTabular variant="label" color="secondary" className="px-1">
+          {statusText}
+        </Text>
+        <View className="flex-row items-start gap-2">
+          <TextField
+            label={t("location.name")}
+            initialText={storedLabel}
+            characterLimit={MAX_PLACE_LABEL_LENGTH}
+            enterKeyHint="done"
+            onChangeText={setPlaceLabel}
+            className="flex-1"
+          />
+          <Button
+            isCompact
+            label={t("common.save")}
+            disabled={!coordinates || setLocation.isPending || setLocation.isSuccess}
+            onPress={saveLocation}
+            className="min-w-20"
+          />
+        </View>
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next"
+
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import type { Coordinates } from "@/lib/services/locationServices"
+
+/** Returns a function that gives text such as "34.97° N, 135.77° E". */
+export function useFormatCoordinates(): (coordinates: Coordinates, digitCount: number) => string {
+  const { t } = useTranslation()
+  const { locale } = useFormatter()
+  return ({ lat, lng }, digitCount) => {
+    const numberFormat = new Intl.NumberFormat(locale, {
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    })
+    const formatAngle = (angle: number, direction: "north" | "south" | "east" | "west"): string =>
+      t(`location.coordinates.${direction}`, { degrees: numberFormat.format(Math.abs(angle)) })
+    return t("location.coordinates.pair", {
+      lat: formatAngle(lat, lat < 0 ? "south" : "north"),
+      lng: formatAngle(lng, lng < 0 ? "west" : "east"),
+    })
+  }
+}

@@ -1,0 +1,129 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed"
+import Maximize from "lucide-react-native/icons/maximize"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { FilterPills } from "@/components/filter/FilterPills"
+import { PositionStatus } from "@/components/location/PositionStatus"
+import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import type { MemoFilter } from "@/lib/filter/memoFilter"
+import { usePositionRequest } from "@/lib/location/locationQueries"
+import { containsBounds, createPointBounds, padBounds } from "@/lib/map/bounds"
+import {
+  canSplitCluster,
+  createClusterGrid,
+  MIN_CLUSTER_SPAN,
+  type MemoCluster,
+} from "@/lib/map/clusters"
+import { useMemoClusters } from "@/lib/map/mapQueries"
+import { getDisplayTitle } from "@/lib/memos/memoTitle"
+import type { GeoBounds, MapMarker } from "@/lib/services/locationServices"
+import { useThemeColors } from "@/lib/theme/useThemeColors"
+
+import { MapButton } from "./MapButton"
+import { MapCallout } from "./MapCallout"
+import { MapOverlay } from "./MapOverlay"
+import { MapSurface } from "./MapSurface"
+import { QueryErrorBanner } from "./QueryErrorBanner"
+import { useFitLimits } from "./useFitLimits"
+
+interface ClusteredMapProps {
+  filter: MemoFilter
+  memoBounds: GeoBounds
+  /** False while `memoBounds` predates the latest filter change or commit. */
+  areBoundsCurrent: boolean
+}
+
+export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: ClusteredMapProps) {
+  const { t } = useTranslation()
+  const colors = useThemeColors()
+  const insets = useSafeAreaInsets()
+  const mapWidth = useSafeAreaFrame().width - insets.left - insets.right
+  const { minSpan } = useFitLimits()
+  const positionRequest = usePositionRequest()
+  const [targetBounds, setTargetBounds] = useState(() => padBounds(memoBounds, minSpan))
+  const [viewport, setViewport] = useState(targetBounds)
+  const [selectedBounds, setSelectedBounds] = useState<GeoBounds | null>(null)
+  const clusterQuery = useMemoClusters(filter, createClusterGrid(viewport, mapWidth))
+
+  function showBounds(bounds: GeoBounds, minBoundsSpan: number): void {
+    setSelectedBounds(null)
+    setTargetBounds(padBounds(bounds, minBoundsSpan))
+  }
+
+  // The map is fitted once per filter. An edit to a memo leaves it where the user put it.
+  const [fittedFilter, setFittedFilter] = useState<MemoFilter | null>(null)
+  if (areBoundsCurrent && fittedFilter !== filter) {
+    setFittedFilter(filter)
+    showBounds(memoBounds, minSpan)
+  }
+
+  function showCurrentPosition(): void {
+    positionRequest.mutate(undefined, {
+      onSuccess: coordinates => showBounds(createPointBounds(coordinates), minSpan),
+    })
+  }
+
+  function createMarker(cluster: MemoCluster): MapMarker {
+    const { lat, lng, memoCount, bounds, memo } = cluster
+    const isPin = memoCount === 1
+    return {
+      id: `${memo.key} ${memoCount}`,
+      lat,
+      lng,
+      memoCount,
+      pinColor: colors[`${TEMPLATE_APPEARANCES[memo.template].hue}-solid`],
+      caption: isPin ? memo.placeLabel : null,
+      accessibilityLabel: isPin
+        ? t("map.pinLabel", { title: getDisplayTitle(memo, t) })
+        : t("map.memoCount", { count: memoCount }),
+      isSelected: selectedBounds !== null && containsBounds(bounds, selectedBounds),
+      onPress: () =>
+        canSplitCluster(cluster) ? showBounds(bounds, MIN_CLUSTER_SPAN) : setSelectedBounds(bounds),
+    }
+  }
+
+  return (
+    <View className="mt-2 flex-1">
+      <MapSurface
+        targetBounds={targetBounds}
+        markers={clusterQuery.data?.map(createMarker) ?? []}
+        userCoordinates={positionRequest.data ?? null}
+        onViewportChange={setViewport}
+        onPress={() => setSelectedBounds(null)}
+      />
+      <MapOverlay className="absolute inset-x-0 top-3 gap-2">
+        <MapOverlay className="flex-row items-center gap-2 pr-4">
+          <View className="mr-auto shrink">
+            <FilterPills />
+          </View>
+          <MapButton
+            icon={Maximize}
+            label={t("map.showAll")}
+            onPress={() => showBounds(memoBounds, minSpan)}
+          />
+          <MapButton
+            icon={LocateFixed}
+            label={t("map.showPosition")}
+            onPress={showCurrentPosition}
+          />
+        </MapOverlay>
+        <MapOverlay className="max-w-lg gap-2 px-4">
+          <PositionStatus request={positionRequest} />
+          <QueryErrorBanner query={clusterQuery} />
+        </MapOverlay>
+      </MapOverlay>
+      {selectedBounds && (
+        <MapOverlay className="absolute inset-3 justify-end">
+          <MapCallout
+            filter={filter}
+            bounds={selectedBounds}
+            onClose={() => setSelectedBounds(null)}
+          />
+        </MapOverlay>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,60 @@
+import { expect } from "@playwright/test"
+
+import { fillField, pressButtons, pressControl } from "../preview"
+import { defineScene } from "./scene"
+
+defineScene("map", { isMain: true }, async (page, captureScreenshot) => {
+  await pressControl(page, "Map", "radio")
+  await captureScreenshot("map-world")
+  await pressControl(page, "6 memos here")
+  await captureScreenshot("map-region")
+  await pressControl(page, "3 memos here")
+  await captureScreenshot("map-street")
+  await pressControl(page, /^Pin: Fushimi Inari/)
+  await captureScreenshot("map-callout")
+})
+
+defineScene("map controls", {}, async (page, captureScreenshot) => {
+  await pressControl(page, "Map", "radio")
+  await pressButtons(page, "Filter", "Expand Travel")
+  await pressControl(page, /^Portugal/, "checkbox")
+  await pressControl(page, /^Show \d+ memos/)
+  await captureScreenshot("map-filtered")
+  await pressControl(page, "Zoom out")
+  await captureScreenshot("map-country")
+  await pressControl(page, "Zoom out")
+  await captureScreenshot("map-continent")
+  await pressControl(page, "Show my position")
+  await expect(page.getByText("Finding your position…")).toBeHidden()
+  await captureScreenshot("map-position")
+  await page.evaluate(() => localStorage.setItem("locationFault", "serviceOff"))
+  await pressControl(page, "Show my position")
+  await captureScreenshot("map-location-off")
+})
+
+defineScene("location picker", { isMain: true }, async (page, captureScreenshot) => {
+  await pressButtons(page, /^Fushimi Inari/, "Place, Fushimi, Kyoto")
+  await captureScreenshot("location-menu")
+  await pressControl(page, "Pick on the map")
+  await captureScreenshot("location-picker")
+})
+
+defineScene("first locations", { dataset: "empty" }, async (page, captureScreenshot) => {
+  await pressControl(page, "Map", "radio")
+  await captureScreenshot("map-empty")
+  await page.evaluate(() => localStorage.setItem("locationFault", "permissionDenied"))
+  await pressButtons(page, "Create a memo", /^General/, "Add place", "Use current position")
+  await captureScreenshot("location-denied")
+  await pressControl(page, "Pick on the map")
+  await captureScreenshot("location-picker-empty")
+  await pressButtons(page, "Close", "Back")
+
+  await page.evaluate(() => localStorage.removeItem("locationFault"))
+  for (const title of ["Shelves for the hallway", "Window seat"]) {
+    await pressButtons(page, "New memo", /^Idea/)
+    await fillField(page, "Title", title)
+    await pressButtons(page, "Add place", "Use current position", "Back")
+  }
+  await pressControl(page, "2 memos here")
+  await captureScreenshot("map-shared-location")
+})

@@ -1,0 +1,37 @@
+import { expect, it, onTestFinished, vi } from "vitest"
+
+import { createFakeServices } from "@/test/fakes/services"
+
+import { createSystemScreenTracker } from "./systemScreenTracker"
+
+it("reports a picker as open until it resolves", async () => {
+  const { trackedServices, isSystemScreenOpen } = createSystemScreenTracker(createFakeServices())
+
+  const pick = trackedServices.documentPicker.pickDocuments({ allowsMultiple: false })
+  expect(isSystemScreenOpen()).toBe(true)
+
+  await pick
+  expect(isSystemScreenOpen()).toBe(false)
+})
+
+it("reports a picker that rejected as closed", async () => {
+  const services = createFakeServices()
+  services.mediaPicker.pickFromLibrary.mockRejectedValue(new Error("no activity"))
+  const { trackedServices, isSystemScreenOpen } = createSystemScreenTracker(services)
+
+  await expect(trackedServices.mediaPicker.pickFromLibrary()).rejects.toThrow("no activity")
+
+  expect(isSystemScreenOpen()).toBe(false)
+})
+
+it("reports a text share as open for a short time after it resolves", async () => {
+  const { trackedServices, isSystemScreenOpen } = createSystemScreenTracker(createFakeServices())
+  vi.useFakeTimers()
+  onTestFinished(() => void vi.useRealTimers())
+
+  await trackedServices.shareSheet.shareText("text")
+  expect(isSystemScreenOpen()).toBe(true)
+
+  vi.advanceTimersByTime(2000)
+  expect(isSystemScreenOpen()).toBe(false)
+})

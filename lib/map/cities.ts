@@ -1,0 +1,28 @@
+import cityTable from "@/assets/map/cities.json"
+import { calculateDistanceMeters } from "@/lib/location/coordinates"
+import type { Coordinates } from "@/lib/services/locationServices"
+
+const NEARBY_METERS = 40_000
+
+export interface City extends Coordinates {
+  name: string
+  minZoomLevel: number
+}
+
+function listCities(coordinatesByName: Record<string, number[]>, minZoomLevel: number): City[] {
+  return Object.entries(coordinatesByName).map(([name, [lat = 0, lng = 0]]) => ({
+    name,
+    lat,
+    lng,
+    minZoomLevel,
+  }))
+}
+
+/** In the order in which their labels get space. */
+export const CITIES = [...listCities(cityTable.major, 3), ...listCities(cityTable.regional, 4.5)]
+
+export function findNearbyCity(coordinates: Coordinates): City | undefined {
+  return CITIES.map(city => ({ city, meters: calculateDistanceMeters(city, coordinates) }))
+    .filter(({ meters }) => meters <= NEARBY_METERS)
+    .sort((left, right) => left.meters - right.meters)[0]?.city
+}

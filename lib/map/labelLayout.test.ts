@@ -1,0 +1,32 @@
+import { expect, it } from "vitest"
+
+import { createPointBounds, padBounds } from "./bounds"
+import { fitCamera } from "./camera"
+import { layOutLabels } from "./labelLayout"
+
+const SIZE = { width: 400, height: 600 }
+const LISBON = { lat: 38.72, lng: -9.14 }
+const CAMERA = fitCamera(padBounds(createPointBounds(LISBON), 6), SIZE)
+
+it("names the cities and countries in view", () => {
+  const texts = layOutLabels([], CAMERA, SIZE).map(label => label.text)
+
+  expect(texts).toEqual(["Lisbon", "Porto", "Portugal"])
+})
+
+it("moves a city's name out from under a cluster", () => {
+  const labels = layOutLabels([{ ...LISBON, memoCount: 3, caption: null }], CAMERA, SIZE)
+
+  expect(labels[0]).toMatchObject({ text: "Lisbon", offsetY: 32 })
+})
+
+it("omits a caption that would overlap another", () => {
+  const markers = [
+    { lat: 37, lng: -11, memoCount: 1, caption: "Whale watching" },
+    { lat: 37, lng: -10.2, memoCount: 1, caption: "Second sighting" },
+  ]
+
+  const captions = layOutLabels(markers, CAMERA, SIZE).filter(label => label.kind === "caption")
+
+  expect(captions).toMatchObject([{ text: "Whale watching" }])
+})

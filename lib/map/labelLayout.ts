@@ -1,0 +1,102 @@
+import basemap from "@/assets/map/basemap.json"
+import type { MapMarker } from "@/lib/services/locationServices"
+import { countCharacters, takeCharacters } from "@/lib/text/characters"
+
+import { getZoomLevel, toScreenPoint, type Camera } from "./camera"
+import { CITIES } from "./cities"
+import { hasOverlap, projectCoordinates, type Point, type Rectangle, type Size } from "./projection"
+
+const MAX_COUNTRY_ZOOM_LEVEL = 8
+const MAX_CAPTION_LENGTH = 24
+const LINE_HEIGHT = 16
+const CHARACTER_WIDTH = 7
+const LABEL_GAP = 6
+const MARKER_RADIUS = 20
+const WIDE_CHARACTER_PATTERN = /[\u{2e80}-\u{10ffff}]/gu
+
+/** Vertical distances from a label's anchor, in order of preference. */
+const OFFSETS_BY_KIND = { caption: [10], city: [13, -13, 32], country: [0, 18, -18] }
+
+export type LabelKind = keyof typeof OFFSETS_BY_KIND
+
+type LabeledMarker = Pick<MapMarker, "lat" | "lng" | "memoCount" | "caption">
+
+interface LabelCandidate {
+  kind: LabelKind
+  text: string
+  /** In world units. */
+  point: Point
+}
+
+export interface MapLabel {
+  kind: LabelKind
+  text: string
+  /** In screen points. */
+  anchor: Point
+  /** From the anchor down to the center of the text. */
+  offsetY: number
+}
+
+/** SVG text cannot be measured before it is drawn. */
+function estimateTextWidth(text: string): number {
+  const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0
+  return (countCharacters(text) + wideCount) * CHARACTER_WIDTH
+}
+
+function truncateCaption(caption: string): string {
+  if (countCharacters(caption) <= MAX_CAPTION_LENGTH) return caption
+  return `${takeCharacters(caption, MAX_CAPTION_LENGTH - 1)}…`
+}
+
+function createBox({ x, y }: Point, width: number, height: number): Rectangle {
+  return { left: x - width / 2, right: x + width / 2, top: y - height / 2, bottom: y + height / 2 }
+}
+
+/** Lists the labels that suit the zoom level, most important first. */
+function listCandidates(markers: LabeledMarker[], camera: Camera): LabelCandidate[] {
+  const zoomLevel = getZoomLevel(camera)
+  const captions = markers.flatMap<LabelCandidate>(marker =>
+    marker.caption
+      ? {
+          kind: "caption",
+          text: truncateCaption(marker.caption),
+          point: projectCoordinates(marker),
+        }
+      : [],
+  )
+  const cities = CITIES.filter(city => zoomLevel >= city.minZoomLevel).map<LabelCandidate>(
+    city => ({ kind: "city", text: city.name, point: projectCoordinates(city) }),
+  )
+  const countries = (zoomLevel <= MAX_COUNTRY_ZOOM_LEVEL ? basemap.countries : [])
+    .filter(country => country.size / camera.resolution >= estimateTextWidth(country.name) * 0.55)
+    .map<LabelCandidate>(country => ({ kind: "country", text: country.name, point: country }))
+  return [...captions, ...cities, ...countries]
+}
+
+/** Positions each label that fits without touching a marker or a more important label. */
+export function layOutLabels(markers: LabeledMarker[], camera: Camera, size: Size): MapLabel[] {
+  const canvas = { left: 0, top: 0, right: size.width, bottom: size.height }
+  const occupiedBoxes = markers.map(marker => {
+    const { x, y } = toScreenPoint(projectCoordinates(marker), camera, size)
+    // A pin stands on its coordinates, and a cluster is centered on them.
+    const center = { x, y: marker.memoCount > 1 ? y : y - MARKER_RADIUS }
+    return createBox(center, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)
+  })
+
+  const labels: MapLabel[] = []
+  for (const { kind, text, point } of listCandidates(markers, camera)) {
+    const anchor = toScreenPoint(point, camera, size)
+    if (!hasOverlap(createBox(anchor, 1, 1), canvas)) continue
+    const width = estimateTextWidth(text) + LABEL_GAP
+    const getBox = (offset: number): Rectangle =>
+      createBox({ x: anchor.x, y: anchor.y + offset }, width, LINE_HEIGHT)
+    const offsetY = OFFSETS_BY_KIND[kind].find(offset => {
+      const box = getBox(offset)
+      return !occupiedBoxes.some(occupiedBox => hasOverlap(occupiedBox, box))
+    })
+    if (offsetY === undefined) continue
+    occupiedBoxes.push(getBox(offsetY), createBox(anchor, LABEL_GAP, LABEL_GAP))
+    labels.push({ kind, text, anchor, offsetY })
+  }
+  return labels
+}
