@@ -1,4 +1,5 @@
 import Trash from "lucide-react-native/icons/trash"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -12,11 +13,13 @@ import { SheetBody } from "@/components/ui/SheetBody"
 import { TextField } from "@/components/ui/TextField"
 import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
 import type { Memo } from "@/lib/memos/memoRepository"
+import { toDecimalText, type Money } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
 
 import { AmountDisplay } from "./AmountDisplay"
+import { AmountSuggestions } from "./AmountSuggestions"
 import { CategoryChips } from "./CategoryChips"
 import { EntryDateChip } from "./EntryDateChip"
 import { Keypad } from "./Keypad"
@@ -28,11 +31,21 @@ interface AmountFormProps {
   /** The entry to edit. Without it, the form adds one. */
   entryId?: string
   initialFields: MoneyEntryFields
+  /** Amounts to offer in one tap. The one that is entered is left out. */
+  suggestions?: Money[]
+  notice?: ReactNode
   onDone: () => void
 }
 
 /** The body of the amount sheet. */
-export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormProps) {
+export function AmountForm({
+  memo,
+  entryId,
+  initialFields,
+  suggestions = [],
+  notice,
+  onDone,
+}: AmountFormProps) {
   const { t } = useTranslation()
   const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } =
     useAmountForm(initialFields)
@@ -73,6 +86,7 @@ export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormP
         </>
       }
     >
+      {notice}
       <SegmentedControl
         label={t("money.direction")}
         segments={DIRECTIONS.map(value => ({ value, label: t(`money.directions.${value}`) }))}
@@ -83,6 +97,11 @@ export function AmountForm({ memo, entryId, initialFields, onDone }: AmountFormP
         decimalText={values.decimalText}
         currency={values.currency}
         onChangeCurrency={currency => updateValues({ currency })}
+      />
+      <AmountSuggestions
+        decimalTexts={suggestions.map(toDecimalText).filter(text => text !== values.decimalText)}
+        currency={values.currency}
+        onSelect={decimalText => updateValues({ decimalText })}
       />
       <CategoryChips
         direction={values.direction}
