@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
+import { DayReminders } from "@/components/schedules/DayReminders"
 import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
 import { Button } from "@/components/ui/Button"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
@@ -58,6 +59,7 @@ export function DayAgenda({ date, header }: DayAgendaProps) {
           )}
         </QueryBoundary>
       }
+      ListFooterComponent={<DayReminders date={date} />}
       renderItem={({ item, index }) => (
         <GroupedListItem isFirstInGroup={index === 0} isLastInGroup={index === memos.length - 1}>
           <DayMemoRow memo={item} />

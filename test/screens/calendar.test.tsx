@@ -3,8 +3,9 @@ import { expect, it } from "vitest"
 
 import type { Database } from "@/lib/database/database"
 import { createEventTime } from "@/lib/dates/eventTime"
+import { insertDefaultCycleSchedule } from "@/lib/schedules/scheduleRepository"
 
-import { listMemos, type MemoOptions } from "../builders"
+import { insertMemo, listMemos, type MemoOptions } from "../builders"
 import { GERMANY_LOCALE } from "../fakes/coreServices"
 import { expectNoText, expectText, findControl, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
@@ -31,6 +32,21 @@ it("lists only the memos of the selected day", async () => {
 
   await expectText("Picnic")
   await expectNoText("Standup")
+})
+
+it("lists the reminders of the selected day", async () => {
+  await renderApp({
+    seedDatabase: async database => {
+      const memo = await insertMemo(database, { template: "cycle", title: "Stretch" })
+      await insertDefaultCycleSchedule(database, memo.key, memo.eventDate)
+    },
+  })
+  await pressControl("Calendar", "radio")
+
+  await pressControl("Tuesday, April 20")
+
+  await expectText("No memos")
+  expect(await findControl(/^Stretch, 8:00/)).toBeOnTheScreen()
 })
 
 it("shows the day's net amount per currency", async () => {
