@@ -63,6 +63,9 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">) {
             onPress={() => navigation.navigate("Licenses")}
           />
         </ListGroup>
+        <Text variant="caption" color="secondary" className="px-3.5 pt-2">
+          {t("about.mapCredit")}
+        </Text>
       </ScreenScrollView>
     </Screen>
   )

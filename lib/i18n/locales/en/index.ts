@@ -9,7 +9,7 @@ import { exporting, exportErrors, exportTips } from "./exporting"
 import { filter, filterTips } from "./filter"
 import { importing, importErrors, importTips } from "./importing"
 import { location, map, locationErrors, locationTips } from "./location"
-import { lock, lockErrors, lockTips } from "./lock"
+import { lock, lockErrors } from "./lock"
 import { memos, memoTips, selection } from "./memos"
 import { money, moneyErrors, moneyTips } from "./money"
 import { about, moreTips, more, settings } from "./more"
@@ -80,7 +80,6 @@ export const en = {
     ...calendarTips,
     ...statisticsTips,
     ...locationTips,
-    ...lockTips,
     ...reminderTips,
     ...compareTips,
     ...pdfTips,

@@ -34,6 +34,7 @@ export const about = {
     },
   },
   licenses: "Open-source licenses",
+  mapCredit: "The offline map’s outlines come from Natural Earth, which is in the public domain.",
   privacySummary: "Sheaf has no account and no server, and its own code makes no network request.",
   privacyTitle: "What can leave this phone",
   title: "About Sheaf",
