@@ -14,7 +14,7 @@ import type { ExportedFile, ExportProgress } from "./exportTypes"
 import { formatSignedAmount } from "./signedAmount"
 import { listExportedTagPaths } from "./tagPaths"
 
-const COLUMN_NAMES = ["Date", "Amount", "Currency", "Category", "Description", "Note", "Tags"]
+export const CSV_COLUMN_NAMES = ["Date", "Amount", "Currency", "Category", "Description", "Note", "Tags"]
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\ufeff"
 /** Matches the position before a character that makes a spreadsheet evaluate the cell. */
@@ -43,14 +43,15 @@ export async function exportAmountsCsv(
 
   function createRow(entry: ExportedEntry): string[] {
     const amount = formatSignedAmount(entry).replace(".", usesDecimalComma ? "," : ".")
-    const tags = listExportedTagPaths(tagTree, entry.tagIds).join(", ")
+    // A CSV line of its own, because a tag name may contain a comma.
+    const tags = Papa.unparse([listExportedTagPaths(tagTree, entry.tagIds)])
     const texts = [entry.category, entry.memoTitle, entry.note, tags]
     return [entry.occurredOn, amount, entry.currency, ...texts.map(escapeFormula)]
   }
 
   const fileName = createOutputFileName("amounts", database.clock.getCurrentTime(), "csv")
   const uri = createTemporaryDirectoryUri(services) + fileName
-  await services.fileStore.writeFile(uri, BYTE_ORDER_MARK + formatRows([COLUMN_NAMES]))
+  await services.fileStore.writeFile(uri, BYTE_ORDER_MARK + formatRows([CSV_COLUMN_NAMES]))
   let writtenCount = 0
   for await (const entries of streamExportedEntries(database, filter)) {
     await services.fileStore.appendFile(uri, formatRows(entries.map(createRow)))
