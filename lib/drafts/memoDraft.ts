@@ -15,8 +15,11 @@ export interface MemoDraft {
   memoKey: number
   getText: () => MemoText
   getSaveState: () => SaveState
-  /** Changes the text and schedules the autosave. */
-  updateText: (changes: Partial<MemoText>) => void
+  /** The cursor's offset in Content, or null if the user has placed none. */
+  getCursorIndex: () => number | null
+  setCursorIndex: (cursorIndex: number) => void
+  /** Changes the text and schedules the autosave. New Content has no cursor unless one is given. */
+  updateText: (changes: Partial<MemoText>, cursorIndex?: number | null) => void
   /** Saves now. It never rejects: a failure becomes the save state, and the text is kept. */
   flushChanges: () => Promise<SaveState>
   /** The listener runs when the text or the save state changes. */
@@ -31,6 +34,7 @@ export function createMemoDraft(
   const emitter = createEmitter()
   const enqueueTask = createSerialQueue()
   let text = storedText
+  let cursorIndex: number | null = null
   let unsavedChanges: Partial<MemoText> | null = null
   let saveState = SAVED_STATE
   let debounceTimer: ReturnType<typeof setTimeout> | undefined
@@ -58,7 +62,8 @@ export function createMemoDraft(
     return enqueueTask(writeChanges)
   }
 
-  function updateText(changes: Partial<MemoText>): void {
+  function updateText(changes: Partial<MemoText>, nextCursorIndex: number | null = null): void {
+    if (changes.content !== undefined) cursorIndex = nextCursorIndex
     text = { ...text, ...changes }
     unsavedChanges = { ...unsavedChanges, ...changes }
     // A failure stays visible until a save succeeds.
@@ -73,6 +78,10 @@ export function createMemoDraft(
     memoKey,
     getText: () => text,
     getSaveState: () => saveState,
+    getCursorIndex: () => cursorIndex,
+    setCursorIndex: index => {
+      cursorIndex = index
+    },
     updateText,
     flushChanges,
     addListener: emitter.addListener,

@@ -35,7 +35,7 @@ export function useDraftField(draft: MemoDraft, field: keyof MemoText): DraftFie
 
   function onChangeText(text: string): void {
     inputTextRef.current = text
-    draft.updateText({ [field]: text })
+    draft.updateText({ [field]: text }, draft.getCursorIndex())
   }
 
   return { ...mount, onChangeText }
