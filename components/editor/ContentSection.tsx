@@ -1,16 +1,15 @@
-import Scissors from "lucide-react-native/icons/scissors"
 import type { Ref } from "react"
 import { useTranslation } from "react-i18next"
 import { View, type TextInputInstance } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { Banner } from "@/components/ui/Banner"
+import { DictationBar } from "@/components/recognition/DictationBar"
 import { Text } from "@/components/ui/Text"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
-import { MAX_CONTENT_LENGTH } from "@/lib/memos/content"
 
 import { ContentInput } from "./ContentInput"
+import { ContentLimitBanner } from "./ContentLimitBanner"
 import { useContentStatistics } from "./useContentStatistics"
 
 const MIN_INPUT_HEIGHT = 96
@@ -29,15 +28,12 @@ function ContentFooter({ draft }: { draft: MemoDraft }) {
   const { wordCount, exceedsLimit } = useContentStatistics(draft)
   return (
     <View className="gap-2 px-4">
-      {exceedsLimit && (
-        <Banner
-          icon={Scissors}
-          message={t("editor.contentOverLimit", { limit: MAX_CONTENT_LENGTH })}
-        />
-      )}
-      <Text variant="caption" color="secondary" className="px-1">
-        {t("editor.wordCount", { count: wordCount })}
-      </Text>
+      {exceedsLimit && <ContentLimitBanner />}
+      <DictationBar draft={draft}>
+        <Text variant="caption" color="secondary" className="px-1">
+          {t("editor.wordCount", { count: wordCount })}
+        </Text>
+      </DictationBar>
     </View>
   )
 }

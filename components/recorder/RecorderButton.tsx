@@ -1,3 +1,55 @@
-export function RecorderButton(_props: { memoKey: number; startsOnMount: boolean }) {
-  return null
+import AudioLines from "lucide-react-native/icons/audio-lines"
+import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
+
+import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { IconButton } from "@/components/ui/IconButton"
+import { Sheet } from "@/components/ui/Sheet"
+import { useRecorder } from "@/lib/recorder/useRecorder"
+
+import { RecorderNoticePanel } from "./RecorderNoticePanel"
+import { RecordingPanel } from "./RecordingPanel"
+
+export function RecorderButton({
+  memoKey,
+  startsOnMount,
+}: {
+  memoKey: number
+  startsOnMount: boolean
+}) {
+  const { t } = useTranslation()
+  const requestConfirmation = useRequestConfirmation()
+  const [{ status, recording }, session] = useRecorder(memoKey)
+
+  useEffect(() => {
+    if (startsOnMount) void session.startRecording()
+  }, [startsOnMount, session])
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t("recorder.discardTitle"),
+      message: t("common.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    })
+    if (isConfirmed) await session.discardRecording()
+  }
+
+  const panelProps = { session, onDiscard: () => void confirmDiscard() }
+  return (
+    <>
+      <IconButton
+        icon={AudioLines}
+        label={t("recorder.add")}
+        onPress={() => void session.startRecording()}
+      />
+      <Sheet isOpen={status !== "closed"} onClose={() => void session.saveRecording()}>
+        {status === "active" || status === "closed" ? (
+          <RecordingPanel {...panelProps} recording={recording ?? null} />
+        ) : (
+          <RecorderNoticePanel {...panelProps} notice={status} />
+        )}
+      </Sheet>
+    </>
+  )
 }

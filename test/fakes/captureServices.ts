@@ -1,7 +1,17 @@
+import { vi } from "vitest"
+
 import type { CaptureServices } from "@/lib/services/captureServices"
 import type { CoreServices } from "@/lib/services/coreServices"
 import type { FileServices } from "@/lib/services/fileServices"
+import type { TextRecognizer } from "@/lib/services/textRecognizer"
 
-export function createFakeCaptureServices(_baseServices: CoreServices & FileServices) {
-  return {} satisfies CaptureServices
+import { createFakeAudioRecorder } from "./audioRecorder"
+import { createFakeTranscriber } from "./transcriber"
+
+export function createFakeCaptureServices(baseServices: CoreServices & FileServices) {
+  return {
+    audioRecorder: createFakeAudioRecorder(baseServices.fileStore),
+    textRecognizer: { recognizeText: vi.fn<TextRecognizer["recognizeText"]>(async () => []) },
+    transcriber: createFakeTranscriber(),
+  } satisfies CaptureServices
 }

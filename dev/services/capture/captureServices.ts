@@ -2,6 +2,10 @@ import type { CaptureServices } from "@/lib/services/captureServices"
 import type { CoreServices } from "@/lib/services/coreServices"
 import type { FileServices } from "@/lib/services/fileServices"
 
-export function createCaptureServices(_baseServices: CoreServices & FileServices): CaptureServices {
-  return {}
+import { createAudioRecorder } from "./audioRecorder"
+import { textRecognizer } from "./textRecognizer"
+import { transcriber } from "./transcriber"
+
+export function createCaptureServices(baseServices: CoreServices & FileServices): CaptureServices {
+  return { audioRecorder: createAudioRecorder(baseServices.fileStore), textRecognizer, transcriber }
 }

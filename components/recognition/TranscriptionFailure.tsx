@@ -1,0 +1,19 @@
+import MicOff from "lucide-react-native/icons/mic-off"
+import { useTranslation } from "react-i18next"
+
+import { Banner } from "@/components/ui/Banner"
+import type { TranscriptionStatus } from "@/lib/recognition/useTranscription"
+
+/** Renders nothing unless `status` is a failure. */
+export function TranscriptionFailure({ status }: { status: TranscriptionStatus }) {
+  const { t } = useTranslation()
+  if (status === "idle" || status === "running" || status === "completed" || status === "cancelled")
+    return null
+  return (
+    <Banner
+      icon={MicOff}
+      isError={status === "failed"}
+      message={t(`recognition.failures.${status}`)}
+    />
+  )
+}

@@ -1,0 +1,67 @@
+import type { AudioRecorder, RecordingStatus } from "@/lib/services/audioRecorder"
+import type { FileStore } from "@/lib/services/fileServices"
+
+const SAMPLE_RATE = 8000
+const WAV_HEADER_BYTE_COUNT = 44
+const SILENT_SAMPLE = 128
+
+/** Returns a silent 8-bit mono WAV file. */
+function createWavBytes(durationMs: number): Uint8Array {
+  const sampleCount = Math.round((durationMs / 1000) * SAMPLE_RATE)
+  const bytes = new Uint8Array(WAV_HEADER_BYTE_COUNT + sampleCount).fill(SILENT_SAMPLE)
+  const view = new DataView(bytes.buffer)
+  const fields = [
+    "RIFF",
+    bytes.length - 8,
+    "WAVE",
+    "fmt ",
+    16,
+    0x10001,
+    SAMPLE_RATE,
+    SAMPLE_RATE,
+    0x80001,
+    "data",
+    sampleCount,
+  ]
+  fields.forEach((field, index) => {
+    if (typeof field === "string") bytes.set(new TextEncoder().encode(field), index * 4)
+    else view.setUint32(index * 4, field, true)
+  })
+  return bytes
+}
+
+/** Rises and falls like syllables within phrases. */
+function simulateLevelDb(durationMs: number): number {
+  return -50 + 46 * Math.abs(Math.sin(durationMs / 83) * Math.sin(durationMs / 470))
+}
+
+/** Records silence. It refuses access if localStorage has microphone = "denied". */
+export function createAudioRecorder(fileStore: FileStore): AudioRecorder {
+  return {
+    requestPermission: () => Promise.resolve(localStorage.getItem("microphone") !== "denied"),
+    startRecording: () => {
+      let state: RecordingStatus["state"] = "recording"
+      let durationMs = 0
+      let updatedAt = performance.now()
+
+      function updateState(nextState: RecordingStatus["state"]): RecordingStatus {
+        if (state === "recording") durationMs += performance.now() - updatedAt
+        updatedAt = performance.now()
+        state = nextState
+        return { state, durationMs, levelDb: simulateLevelDb(durationMs) }
+      }
+
+      return Promise.resolve({
+        getStatus: () => updateState(state),
+        pauseRecording: () => void updateState("paused"),
+        resumeRecording: () => void updateState("recording"),
+        stopRecording: async () => {
+          updateState("ended")
+          const uri = `${fileStore.cacheDirectory}${crypto.randomUUID()}.wav`
+          await fileStore.writeFile(uri, createWavBytes(durationMs))
+          return { uri, durationMs }
+        },
+      })
+    },
+  }
+}

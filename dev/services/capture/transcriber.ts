@@ -1,0 +1,41 @@
+import type {
+  SpeechAvailability,
+  Transcriber,
+  TranscriptionOutcome,
+} from "@/lib/services/transcriber"
+
+/** Store a `SpeechAvailability` under this key of localStorage to see that state. */
+const AVAILABILITY_KEY = "speech"
+const WORD_INTERVAL_MS = 220
+const WORDS =
+  "Remember to book the early train on Friday, and ask the inn whether they can hold our bags until the evening.".split(
+    " ",
+  )
+
+export const transcriber: Transcriber = {
+  getAvailability: () =>
+    Promise.resolve((localStorage.getItem(AVAILABILITY_KEY) ?? "available") as SpeechAvailability),
+  requestPermission: () => Promise.resolve(true),
+  downloadModel: () => Promise.resolve(localStorage.removeItem(AVAILABILITY_KEY)),
+  startTranscription: ({ audioFile, onResult }) => {
+    const outcome = Promise.withResolvers<TranscriptionOutcome>()
+    let wordCount = 0
+    const timer = setInterval(() => {
+      wordCount += 1
+      onResult({ text: WORDS.slice(0, wordCount).join(" "), isFinal: false })
+      if (audioFile && wordCount === WORDS.length) stopTranscription()
+    }, WORD_INTERVAL_MS)
+
+    function cancelTranscription(): void {
+      clearInterval(timer)
+      outcome.resolve("completed")
+    }
+
+    function stopTranscription(): void {
+      onResult({ text: WORDS.join(" "), isFinal: true })
+      cancelTranscription()
+    }
+
+    return { outcome: outcome.promise, stopTranscription, cancelTranscription }
+  },
+}
