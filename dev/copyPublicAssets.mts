@@ -7,6 +7,7 @@ const STATIC_FILES = [
   "node_modules/unpdf/dist/pdfjs.mjs",
   "node_modules/@sqlite.org/sqlite-wasm/dist/index.mjs",
   "node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm",
+  "node_modules/canvaskit-wasm/bin/full/canvaskit.wasm",
 ]
 
 for (const file of STATIC_FILES) {

@@ -1,26 +1,23 @@
 import "@expo/metro-runtime"
+// Installs the loader for the dynamic import below.
+import "expo"
 
-import { App } from "@/app/App"
-import { registerRootComponent } from "expo"
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web"
 import { TextInput } from "react-native"
-
-import { addDatasetSeeding, parseDatasetName } from "./datasets/datasets"
-import { loadFonts } from "./fonts"
-import { createPreviewServices } from "./services/previewServices"
 
 // The bottom sheet's input calls this on blur, and react-native-web has only the older name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 })
 
-async function startPreview(): Promise<void> {
-  const datasetName = parseDatasetName(new URLSearchParams(location.search).get("dataset"))
-  const services = addDatasetSeeding(
-    await createPreviewServices(`sheaf-${datasetName}`),
-    datasetName,
-  )
-  await loadFonts()
-  registerRootComponent(() => <App services={services} />)
-}
+// react-native-web's input ref is the DOM element, which has another name for this method.
+Object.assign(HTMLTextAreaElement.prototype, {
+  setSelection(this: HTMLTextAreaElement, start: number, end: number): void {
+    this.setSelectionRange(start, end)
+  },
+})
 
-void startPreview()
+// Skia reads CanvasKit when it is imported, so the app is imported afterwards.
+void LoadSkiaWeb({ locateFile: fileName => `/vendor/${fileName}` })
+  .then(() => import("./startPreview"))
+  .then(({ startPreview }) => startPreview())

@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useState, type ReactNode } from "react"
 import { View, type LayoutRectangle } from "react-native"
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 
@@ -14,6 +14,8 @@ interface Segment<Value> {
   label: string
   /** Shown instead of the label, which stays the accessible name. */
   icon?: IconComponent
+  /** Like `icon`, for a graphic that is no icon. */
+  content?: ReactNode
 }
 
 interface SegmentedControlProps<Value> {
@@ -69,13 +71,14 @@ export function SegmentedControl<Value extends string | number>({
               }
               className="min-h-8.5 min-w-11 shrink grow items-center justify-center px-3"
             >
-              {segment.icon ? (
-                <Icon icon={segment.icon} size={18} color={color} />
-              ) : (
-                <Text variant="label" weight="semibold" color={color} className="text-center">
-                  {segment.label}
-                </Text>
-              )}
+              {segment.content ??
+                (segment.icon ? (
+                  <Icon icon={segment.icon} size={18} color={color} />
+                ) : (
+                  <Text variant="label" weight="semibold" color={color} className="text-center">
+                    {segment.label}
+                  </Text>
+                ))}
             </Touchable>
           )
         })}
