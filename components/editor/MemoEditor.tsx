@@ -13,6 +13,7 @@ import { DrawingButton } from "@/components/drawing/DrawingButton"
 import { LocationChip } from "@/components/location/LocationChip"
 import { PhotoMetadataSuggestion } from "@/components/location/PhotoMetadataSuggestion"
 import type { CaptureAction } from "@/components/navigation/routes"
+import { ReceiptCapture } from "@/components/receipts/ReceiptCapture"
 import { RecorderButton } from "@/components/recorder/RecorderButton"
 import { SchedulesSection } from "@/components/schedules/SchedulesSection"
 import { IconButton } from "@/components/ui/IconButton"
@@ -107,6 +108,7 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
           onPress={() => setIsAddingSchedule(true)}
         />
       </EditorToolbar>
+      {captureAction === "receipt" && <ReceiptCapture memo={memo} draft={draft} />}
     </>
   )
 }

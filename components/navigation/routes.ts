@@ -7,7 +7,7 @@ import type {
 import type { EntryScope } from "@/lib/statistics/entryScope"
 
 /** What a shortcut in the Template Picker starts once the new memo is open. */
-export type CaptureAction = "photo" | "voice"
+export type CaptureAction = "photo" | "voice" | "receipt"
 
 export type TabParams = {
   Memos: undefined

@@ -1,5 +1,6 @@
 import Camera from "lucide-react-native/icons/camera"
 import Mic from "lucide-react-native/icons/mic"
+import ReceiptText from "lucide-react-native/icons/receipt-text"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -9,6 +10,7 @@ import { Button } from "@/components/ui/Button"
 const SHORTCUTS = [
   { action: "photo", icon: Camera },
   { action: "voice", icon: Mic },
+  { action: "receipt", icon: ReceiptText },
 ] as const
 
 export function CaptureShortcuts({ onSelect }: { onSelect: (action: CaptureAction) => void }) {

@@ -57,7 +57,9 @@ export function TemplatePickerHost() {
             />
           ))}
         </ListGroup>
-        <CaptureShortcuts onSelect={action => selectTemplate("general", action)} />
+        <CaptureShortcuts
+          onSelect={action => selectTemplate(action === "receipt" ? "finance" : "general", action)}
+        />
       </SheetBody>
     </Sheet>
   )
