@@ -1,0 +1,63 @@
+import { parseWrittenDate } from "@/lib/dates/writtenDate"
+import { ValidationError } from "@/lib/errors/validationError"
+
+import { parseAmountCell } from "./amountCell"
+import { splitCsvRows, type CsvRow } from "./csvRows"
+import { rankHeaderName } from "./headerVocabulary"
+import { findBest } from "./ranking"
+
+export interface CsvTable {
+  /** Empty if the file has no header. */
+  columnNames: string[]
+  rows: CsvRow[]
+}
+
+const DELIMITERS = [",", ";", "\t", "|"]
+const SAMPLE_LENGTH = 20_000
+const MAX_HEADER_INDEX = 60
+
+export function isTransactionRow({ cells }: CsvRow): boolean {
+  const dateIndex = cells.findIndex(cell => parseWrittenDate(cell))
+  return dateIndex >= 0 && cells.some((cell, index) => index !== dateIndex && parseAmountCell(cell))
+}
+
+/** Papa Parse's own guess counts fields only, which title rows and decimal commas mislead. */
+function chooseDelimiter(text: string): string {
+  const delimiter = findBest(DELIMITERS, candidate => {
+    const rows = splitCsvRows(text.slice(0, SAMPLE_LENGTH), candidate)
+    return [rows.filter(isTransactionRow).length, rows.filter(row => row.cells.length > 1).length]
+  })
+  return delimiter ?? ","
+}
+
+function countKnownNames({ cells }: CsvRow): number {
+  return cells.filter(cell => Object.keys(rankHeaderName(cell)).length > 0).length
+}
+
+function hasOnlyLabels({ cells }: CsvRow): boolean {
+  return cells.filter(Boolean).length > 1 && !cells.some(cell => parseWrittenDate(cell) ?? parseAmountCell(cell))
+}
+
+function findHeaderRow(rows: CsvRow[]): CsvRow | undefined {
+  const leadingRows = rows.slice(0, MAX_HEADER_INDEX)
+  const transactionRows = leadingRows.filter(isTransactionRow)
+  // An account summary above the header can resemble a transaction, but has fewer fields.
+  const medianLength = transactionRows[Math.floor(transactionRows.length / 2)]?.cells.filter(Boolean).length ?? 0
+  const firstRow = transactionRows.find(row => row.cells.filter(Boolean).length >= medianLength)
+  const candidates = leadingRows
+    .filter(row => row.rowNumber < (firstRow?.rowNumber ?? Infinity))
+    .filter(hasOnlyLabels)
+  return findBest(candidates, row => [countKnownNames(row), row.rowNumber])
+}
+
+/** Finds the table in `text`, below any title rows. */
+export function parseCsvTable(text: string): CsvTable {
+  const allRows = splitCsvRows(text, chooseDelimiter(text))
+  const { cells: columnNames, rowNumber } = findHeaderRow(allRows) ?? { cells: [], rowNumber: 0 }
+  const isRepeatedHeader = (row: CsvRow): boolean => row.cells.every((cell, index) => cell === columnNames[index])
+  const rows = allRows.filter(row => row.rowNumber > rowNumber && !isRepeatedHeader(row))
+  if (!rows.some(row => row.cells.length > 1)) {
+    throw new ValidationError("csvNoRows", "text has no data row with two or more fields")
+  }
+  return { columnNames, rows }
+}
