@@ -13,8 +13,8 @@ export interface ImportedAttachment {
   /** Null if the export names the file but does not contain it. */
   uri: string | null
   fileName: string
-  mime?: string
-  durationMs?: number
+  /** Tells audio from video where both use the same container. */
+  isAudio?: boolean
 }
 
 /** What every parser produces. Its values may still exceed the library's limits. */
@@ -55,6 +55,10 @@ export function isSkippedItem(item: ImportItem): item is SkippedItem {
 export function createItemName(...texts: string[]): string {
   const text = texts.find(candidate => /\S/.test(candidate)) ?? ""
   return takeCharacters(text.trim(), MAX_ITEM_NAME_LENGTH).replace(/\n.*/s, "")
+}
+
+export function getAttachmentName(memo: ImportedMemo, fileName: string): string {
+  return [createItemName(memo.title, memo.content), fileName].filter(Boolean).join(" › ")
 }
 
 /** Rethrows an unexpected `error`, such as a full disk, because it must stop the import. */

@@ -7,7 +7,7 @@ import { findNamedColumn, isNamed, type CsvColumn } from "./csvColumns"
 import { expandSerialDate } from "./dateCell"
 import { findBest, isMajority } from "./ranking"
 
-export type ColumnRole = "date" | "description" | "amount" | "debit" | "credit" | "direction" | "currency" | "category" | "note" | "status"
+export type ColumnRole = "date" | "description" | "amount" | "debit" | "credit" | "direction" | "currency" | "category" | "note" | "tags" | "status"
 
 export type ColumnsByRole = Partial<Record<ColumnRole, CsvColumn>>
 
@@ -73,6 +73,7 @@ export function proposeColumns(allColumns: CsvColumn[]): ColumnsByRole {
   )
   roles.status = findNamedColumn(listUnassigned(), "status")
   roles.category = findNamedColumn(listUnassigned(), "category")
+  roles.tags = findNamedColumn(listUnassigned(), "tags")
   roles.description = findDescriptionColumn(listUnassigned())
   roles.note = findNamedColumn(listUnassigned(), "note")
   return roles

@@ -11,7 +11,8 @@ import type { ColumnRole } from "./columnProposal"
 import { isBlankCell } from "./csvColumns"
 import { chooseCurrency, listDetailColumns, type CompleteCsvMapping } from "./csvMapping"
 import type { CsvTable } from "./csvTable"
-import { createItemName, toMoneyEntryAmount, toSkippedItem, type ImportItem } from "../importItem"
+import { expandSerialDate } from "./dateCell"
+import { createItemName, splitTagPath, toMoneyEntryAmount, toSkippedItem, type ImportItem } from "../importItem"
 import { createImportKeyFactory } from "../importKey"
 
 const AMOUNT_ROLES = ["amount", "debit", "credit"] as const
@@ -106,7 +107,7 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
       title,
       content: details.filter(Boolean).join("\n"),
       eventTime,
-      tagPaths: [],
+      tagPaths: getCell("tags").split(",").map(splitTagPath),
       attachments: [],
       moneyEntries: [{ ...amount, category: getCell("category"), note: getCell("note"), customDate: null }],
     }

@@ -35,6 +35,7 @@ const HEADER_PATTERNS = {
     /verwendungszweck|\bvwz|reference|purpose|message|mededeling/,
   ],
   category: [/^([ck]ategor\w+)$/, /\b[ck]ategor|カテゴリ|大項目|分類|分类|категория/, /[ck]ategor/],
+  tags: [/^(tags?|labels|schlagworter|etiquet(te|a)s|タグ)$/],
   status: [/^(status|state|statut|etat|estado)$/],
 }
 

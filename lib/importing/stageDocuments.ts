@@ -1,0 +1,57 @@
+import { ValidationError } from "@/lib/errors/validationError"
+import { ensureLocalFile, extractArchive, inspectArchive } from "@/lib/files/archives"
+import { listFilesRecursively } from "@/lib/files/directoryListing"
+import type { JobContext } from "@/lib/jobs/job"
+import type { PickedDocument } from "@/lib/services/fileServices"
+import type { Services } from "@/lib/services/services"
+
+import { assertWholeFileSize, getFileType, type SourceFile } from "./sourceFiles"
+
+export type StagingServices = Pick<Services, "archiver" | "fileStore">
+
+/** Metadata of the system or of a notes app. Notes in .trash are reported as trashed instead. */
+const HIDDEN_PATH_PATTERN = /\/(__MACOSX\/|\.(?!trash\/)[^/]*\/|\._|\.\w+$)/
+
+async function unpackArchive(
+  services: StagingServices,
+  archiveUri: string,
+  directoryUri: string,
+  { signal, reportProgress }: JobContext,
+): Promise<void> {
+  const entries = await inspectArchive(services, archiveUri)
+  const paths = entries.map(entry => entry.path)
+  if (paths.includes("manifest.json") && paths.some(path => path.endsWith(".jsonl"))) {
+    throw new ValidationError("importIsBackup", `archiveUri ${archiveUri} is a Sheaf backup`)
+  }
+  if (entries.some(entry => entry.isEncrypted)) {
+    throw new ValidationError("importArchiveEncrypted", `archiveUri ${archiveUri} is encrypted`)
+  }
+  await extractArchive(services, archiveUri, directoryUri, { signal, onProgress: reportProgress })
+}
+
+/** Makes `documents` locally readable under `directoryUri`, with each ZIP replaced by its files. */
+export async function stageDocuments(
+  services: StagingServices,
+  documents: PickedDocument[],
+  directoryUri: string,
+  job: JobContext,
+): Promise<SourceFile[]> {
+  for (const { fileName, byteCount } of documents) {
+    const fileType = getFileType(fileName)
+    if (fileType && fileType !== "zip" && fileType !== "enex") assertWholeFileSize(byteCount ?? 0)
+  }
+
+  const listings: SourceFile[][] = []
+  for (const [index, { uri, fileName, mime, modifiedAt }] of documents.entries()) {
+    job.signal.throwIfAborted()
+    const localUri = await ensureLocalFile(services.fileStore, uri, `${directoryUri}sources/${index}/`)
+    if (getFileType(fileName) === "zip" || mime === "application/zip") {
+      const outputUri = `${directoryUri}archives/${index}/`
+      await unpackArchive(services, localUri, outputUri, job)
+      listings.push(await listFilesRecursively(services.fileStore, outputUri, `${index}/`))
+    } else {
+      listings.push([{ path: fileName, uri: localUri, modifiedAt }])
+    }
+  }
+  return listings.flat().filter(file => !HIDDEN_PATH_PATTERN.test(file.path))
+}

@@ -1,0 +1,73 @@
+import type { Database } from "@/lib/database/database"
+import { logError } from "@/lib/errors/logError"
+import { ValidationError } from "@/lib/errors/validationError"
+import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
+import { readCsvItems } from "@/lib/importing/csv/csvItems"
+import { isCompleteMapping } from "@/lib/importing/csv/csvMapping"
+import { parseCsvFile, type ParsedCsv } from "@/lib/importing/csv/csvSource"
+import type { ImportItem } from "@/lib/importing/importItem"
+import { createImportPlan, type ImportPlan } from "@/lib/importing/importPlan"
+import { readNotes, type NoteSource } from "@/lib/importing/notes/readNotes"
+import { getFileType, readWholeFile } from "@/lib/importing/sourceFiles"
+import { stageDocuments, type StagingServices } from "@/lib/importing/stageDocuments"
+import type { TextEncoding } from "@/lib/importing/textEncodings"
+import type { JobContext } from "@/lib/jobs/job"
+import type { FileStore, PickedDocument } from "@/lib/services/fileServices"
+import { getSettings } from "@/lib/settings/settingsRepository"
+
+interface CsvFile {
+  directoryUri: string
+  uri: string
+  encoding?: TextEncoding
+}
+
+export type CsvSource = CsvFile & ParsedCsv & { type: "csv" }
+export type ImportSource = CsvSource | NoteSource
+
+export async function readCsvSource(database: Database, fileStore: FileStore, file: CsvFile): Promise<CsvSource> {
+  const { currency } = await getSettings(database)
+  const bytes = await readWholeFile(fileStore, file.uri)
+  return { ...file, ...parseCsvFile(bytes, currency, file.encoding), type: "csv" }
+}
+
+/** Unpacks `documents`. The caller deletes the source's `directoryUri` when it is finished. */
+export async function openImportSource(
+  database: Database,
+  services: StagingServices,
+  documents: PickedDocument[],
+  job: JobContext,
+): Promise<ImportSource> {
+  const { fileStore } = services
+  const directoryUri = createTemporaryDirectoryUri({ fileStore, createId: database.createId })
+  try {
+    const files = await stageDocuments(services, documents, directoryUri, job)
+    const csvFile = files.length === 1 && files.find(file => getFileType(file.path) === "csv")
+    if (!csvFile) return { type: "notes", directoryUri, files }
+    return await readCsvSource(database, fileStore, { directoryUri, uri: csvFile.uri })
+  } catch (error) {
+    await fileStore.deleteEntry(directoryUri).catch(logError)
+    throw error
+  }
+}
+
+function* readCsvSourceItems({ table, mapping }: CsvSource, job: JobContext): Generator<ImportItem> {
+  if (!isCompleteMapping(mapping)) {
+    throw new ValidationError("csvMappingIncomplete", "mapping lacks a column or an answer")
+  }
+  let rowCount = 0
+  for (const item of readCsvItems(table, mapping)) {
+    job.reportProgress(rowCount++ / table.rows.length)
+    yield item
+  }
+}
+
+/** Parses `source` and counts what importing it would add. */
+export function planImport(database: Database, fileStore: FileStore, source: ImportSource, job: JobContext): Promise<ImportPlan> {
+  const { signal } = job
+  // Rounding keeps the screen from rendering again for every item.
+  const readingJob = { signal, reportProgress: (fraction: number) => job.reportProgress(Math.round(fraction * 100) / 100) }
+  // Each plan has its own files, so a cancelled one leaves an earlier plan intact.
+  const directoryUri = `${source.directoryUri}${database.createId()}/`
+  const items = source.type === "csv" ? readCsvSourceItems(source, readingJob) : readNotes(fileStore, { ...source, directoryUri }, readingJob)
+  return createImportPlan(database, fileStore, items, { directoryUri, signal })
+}
