@@ -7,7 +7,8 @@ import { takeCharacters } from "@/lib/text/characters"
 
 const MAX_ITEM_NAME_LENGTH = 80
 
-export type ImportFormat = "dayOne" | "keep" | "evernote" | "markdown" | "csv"
+export const IMPORT_FORMATS = ["dayOne", "keep", "evernote", "markdown", "csv"] as const
+export type ImportFormat = (typeof IMPORT_FORMATS)[number]
 
 export interface ImportedAttachment {
   /** Null if the export names the file but does not contain it. */

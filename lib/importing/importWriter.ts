@@ -91,5 +91,5 @@ export async function writeImportPlan(
     if (!signal.aborted) throw error
     report.isCancelled = report.memoCount < plan.memoCount
   }
-  return report
+  return { ...report, skippedItems: [...report.skippedItems, ...plan.duplicates] }
 }

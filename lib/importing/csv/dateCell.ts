@@ -21,11 +21,21 @@ function countSpannedDays(sortedDates: IsoDate[]): number {
 export function inferDateOrder(cells: string[]): DateOrder | null {
   const writtenDates = [...new Set(cells)].flatMap(cell => parseWrittenDate(cell) ?? [])
   const listDates = (order: DateOrder): IsoDate[] => writtenDates.flatMap(date => date.candidates[order] ?? []).sort()
-  const bestOrder = findBest(DATE_ORDERS, order => [listDates(order).length]) ?? "dayFirst"
+  const startsWithYear = cells.some(cell => /^\d{4}/.test(cell))
+  const bestOrder = findBest(DATE_ORDERS, order => [listDates(order).length, startsWithYear && order === "yearFirst"]) ?? "dayFirst"
   const isTied = (order: DateOrder): boolean => order !== bestOrder && listDates(order).length === listDates(bestOrder).length
 
   if (isTied("monthFirst") && writtenDates.some(isAmbiguousDate)) return null
   // 27/04/05 and 27/04/20 are valid day first too, but would then lie 15 years apart.
   const excessDayCount = countSpannedDays(listDates(bestOrder)) - countSpannedDays(listDates("yearFirst"))
   return isTied("yearFirst") && excessDayCount > DAYS_PER_YEAR ? null : bestOrder
+}
+
+/** Returns the cell that best shows the user how the orders differ. */
+export function findAmbiguousCell(cells: string[]): string {
+  const cell = findBest([...new Set(cells)], candidate => {
+    const dates = Object.values(parseWrittenDate(candidate)?.candidates ?? {})
+    return [new Set(dates.filter(Boolean)).size]
+  })
+  return cell ?? ""
 }

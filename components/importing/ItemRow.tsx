@@ -1,0 +1,27 @@
+import type { PropsWithChildren } from "react"
+import { View } from "react-native"
+
+import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
+import { Text } from "@/components/ui/Text"
+
+interface ItemRowProps extends PropsWithChildren, IconAppearance {
+  title: string
+  subtitle: string
+}
+
+export function ItemRow({ icon, hue, title, subtitle, children }: ItemRowProps) {
+  return (
+    <View accessible className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
+      <IconTile icon={icon} hue={hue} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="label" color="secondary">
+          {subtitle}
+        </Text>
+      </View>
+      {children}
+    </View>
+  )
+}
