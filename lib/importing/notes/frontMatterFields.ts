@@ -23,7 +23,7 @@ export const timeField = textField.transform(parseUnambiguousTime).pipe(z.custom
 /** A list, or one string whose tags are separated by commas, or else by spaces. */
 export const tagsField = z
   .union([z.array(textField.nullable()), textField.transform(text => text.split(text.includes(",") ? "," : " "))])
-  .transform(tags => tags.filter(tag => tag !== null))
+  .transform(tags => tags.map(tag => tag ?? ""))
 
 export const amountsField = z.array(
   z.object({

@@ -1,0 +1,117 @@
+import { describe, expect, it, vi } from "vitest"
+
+import { memoSearchTexts } from "@/lib/database/schema"
+import { FILE_HEADERS } from "@/test/attachmentBuilders"
+import { buildEnex, buildJournal, buildKeepNote, createImportLibrary, importIntoEmptyLibrary } from "@/test/importFixtures"
+import { importDocuments } from "@/test/importing"
+
+const FARE_ROW = "2027-04-14,Bus,-2.75\n"
+
+describe("a repeated import", () => {
+  it.each(
+    Object.entries({
+      "Journal.json": buildJournal({ text: "Text" }),
+      "Keep.json": buildKeepNote({ textContent: "Text" }),
+      "Notes.enex": buildEnex("<title>Text</title>"),
+      "Note.md": "Text",
+      "Bank.csv": FARE_ROW,
+    }),
+  )("of %s adds nothing", async (fileName, text) => {
+    const { importFiles } = await createImportLibrary()
+    await importFiles({ [fileName]: text })
+
+    const { memos, skippedItems } = await importFiles({ [fileName]: text })
+
+    expect(memos).toHaveLength(1)
+    expect(skippedItems).toMatchObject([{ code: "importDuplicate" }])
+  })
+
+  it("adds only the further one of identical fares in an overlapping statement", async () => {
+    const { importFiles } = await createImportLibrary()
+    await importFiles({ "Bank.csv": FARE_ROW.repeat(2) })
+
+    expect((await importFiles({ "Later.csv": FARE_ROW.repeat(3) })).memos).toHaveLength(3)
+  })
+
+  it("adds the rest after a cancellation", async () => {
+    const { importFiles } = await createImportLibrary()
+    const files = { "Bank.csv": FARE_ROW.repeat(600) }
+    const controller = new AbortController()
+
+    const { report } = await importFiles(files, { signal: controller.signal, reportProgress: () => controller.abort() })
+
+    expect(report).toMatchObject({ isCancelled: true, memoCount: 250 })
+    expect((await importFiles(files)).memos).toHaveLength(600)
+  })
+
+  it("adds the attachments that a full disk interrupted", async () => {
+    const { importFiles, services } = await createImportLibrary()
+    const files = { "Note.md": "![](a.pdf) ![](b.pdf)", "a.pdf": FILE_HEADERS.pdf, "b.pdf": FILE_HEADERS.pdf }
+    const freeSpace = vi.spyOn(services.fileStore, "getFreeByteCount").mockResolvedValueOnce(1000).mockResolvedValue(0)
+    await expect(importFiles(files)).rejects.toMatchObject({ code: "freeSpaceInsufficient" })
+    freeSpace.mockRestore()
+
+    const { memos } = await importFiles(files)
+
+    expect(memos).toMatchObject([{ attachments: [{ fileName: "a.pdf", status: "ready" }, { fileName: "b.pdf", status: "ready" }] }])
+  })
+})
+
+describe("an import", () => {
+  it("adds an entry once if two files hold it", async () => {
+    const journal = buildJournal({ text: "Text" })
+
+    expect((await importIntoEmptyLibrary({ "A.json": journal, "B.json": journal })).memos).toHaveLength(1)
+  })
+
+  it("continues Content past the limit in a second memo", async () => {
+    const text = "word ".repeat(25_000).trim()
+
+    const { memos } = await importIntoEmptyLibrary({ "Novel.txt": text })
+
+    expect(memos.map(memo => memo.title)).toEqual(["Novel", "Novel (2)"])
+    expect(memos.map(memo => memo.content).join("")).toBe(text)
+  })
+
+  it("repeats a title or tag that is too long in Content", async () => {
+    const [title, name] = ["t".repeat(201), "n".repeat(41)]
+
+    const { memos } = await importIntoEmptyLibrary({ "Note.json": buildKeepNote({ title, labels: [{ name }] }) })
+
+    expect(memos).toMatchObject([{ title: title.slice(1), tags: [name.slice(1)], content: `${title}\n\n${name}` }])
+  })
+
+  it("joins tag levels past the depth limit", async () => {
+    const { memos } = await importIntoEmptyLibrary({ "Journal.json": buildJournal({ tags: ["a/b//c/d/e/f"] }) })
+
+    expect(memos[0].tags).toEqual(["a › b › c › d › e/f"])
+  })
+
+  it("stores one spelling of a category", async () => {
+    const { memos } = await importIntoEmptyLibrary({ "Bank.csv": "Date,Amount,Category\n2027-04-14,-1.00,Food\n2027-04-15,-2.00,FOOD" })
+
+    expect(memos.map(memo => memo.moneyEntries[0].category)).toEqual(["Food", "Food"])
+  })
+
+  it("indexes the memos for search", async () => {
+    const { database, importFiles } = await createImportLibrary()
+
+    await importFiles({ "Note.md": "Crème" })
+
+    expect(await database.select().from(memoSearchTexts)).toMatchObject([{ indexedText: expect.stringContaining("creme") }])
+  })
+
+  it("continues after a damaged file", async () => {
+    const { memos, skippedItems } = await importIntoEmptyLibrary({ "Bad.json": "{", "Good.md": "Text" })
+
+    expect(memos).toHaveLength(1)
+    expect(skippedItems).toMatchObject([{ name: "Bad.json", code: "importJsonInvalid" }])
+  })
+
+  it("refuses a file past 100 MB without reading it", async () => {
+    const { database, services } = await createImportLibrary()
+    const pickedDocument = { uri: "content://unreadable", fileName: "Journal.json", mime: null, byteCount: 100_000_001 }
+
+    await expect(importDocuments(database, services, [pickedDocument])).rejects.toMatchObject({ code: "importFileTooLarge" })
+  })
+})
