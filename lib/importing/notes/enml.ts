@@ -94,6 +94,7 @@ export function convertEnmlToText(enml: string): string {
     const isUrlHidden = /^https?:/.test(element.href) && !line.includes(element.href.replace(/\/$/, ""))
     if (isUrlHidden) appendText(` (${element.href})`)
     separateBlock(element)
+    if (element.name === "li") listMarker = ""
     const endsParagraph = PARAGRAPH_TAG_PATTERN.test(element.name) && element.listDepth === 0
     if (endsParagraph && lines.at(-1)) endLine()
   }
