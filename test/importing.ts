@@ -11,7 +11,10 @@ import { getTagTree } from "@/lib/tags/tagRepository"
 import { findTagNodes, formatTagPath } from "@/lib/tags/tagTree"
 import { openImportSource, planImport } from "@/lib/workflows/importDocuments"
 
-const IDLE_JOB: JobContext = { signal: new AbortController().signal, reportProgress: () => undefined }
+const IDLE_JOB: JobContext = {
+  signal: new AbortController().signal,
+  reportProgress: () => undefined,
+}
 
 /** Imports as a user in the United States who accepts the proposed mapping. */
 export async function importDocuments(
@@ -32,16 +35,25 @@ export async function importDocuments(
 /** Reads every memo with its Content, tag paths, amounts and attachments. */
 export async function readImportedMemos(database: Database) {
   const tagTree = await getTagTree(database)
-  const groupByMemo = <Row extends { memoKey: number }>(rows: Row[]) => Map.groupBy(rows, row => row.memoKey)
+  const groupByMemo = <Row extends { memoKey: number }>(rows: Row[]) =>
+    Map.groupBy(rows, row => row.memoKey)
   const links = groupByMemo(await database.select().from(memoTags))
   const entries = groupByMemo(await database.select().from(moneyEntries))
-  const files = groupByMemo(await database.select().from(attachments).orderBy(attachments.sortIndex))
-  const rows = await database.select().from(memos).innerJoin(memoContents, eq(memoContents.memoKey, memos.key)).orderBy(memos.key)
+  const files = groupByMemo(
+    await database.select().from(attachments).orderBy(attachments.sortIndex),
+  )
+  const rows = await database
+    .select()
+    .from(memos)
+    .innerJoin(memoContents, eq(memoContents.memoKey, memos.key))
+    .orderBy(memos.key)
 
   return rows.map(({ memos: memo, memo_contents: { content } }) => ({
     ...memo,
     content,
-    tags: findTagNodes(tagTree, links.get(memo.key)?.map(link => link.tagId) ?? []).map(node => formatTagPath(node)).sort(),
+    tags: findTagNodes(tagTree, links.get(memo.key)?.map(link => link.tagId) ?? [])
+      .map(node => formatTagPath(node))
+      .sort(),
     moneyEntries: entries.get(memo.key) ?? [],
     attachments: files.get(memo.key) ?? [],
   }))

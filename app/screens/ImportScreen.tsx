@@ -36,11 +36,19 @@ export function ImportScreen() {
         </View>
       )}
       <CurrentStep flow={flow} />
-      <ProgressDialog job={readingJob} title={t("importing.reading")} message={t("importing.readingMessage")} fraction={readingJob.progress} />
+      <ProgressDialog
+        job={readingJob}
+        title={t("importing.reading")}
+        message={t("importing.readingMessage")}
+        fraction={readingJob.progress}
+      />
       <ProgressDialog
         job={writingJob}
         title={t("importing.writing")}
-        message={t("importing.writingMessage", { done: Math.round((writingJob.progress ?? 0) * total), total })}
+        message={t("importing.writingMessage", {
+          done: Math.round((writingJob.progress ?? 0) * total),
+          total,
+        })}
         fraction={writingJob.progress}
       />
     </Screen>

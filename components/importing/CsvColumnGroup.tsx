@@ -8,7 +8,18 @@ import { takeCharacters } from "@/lib/text/characters"
 
 import type { CsvMappingProps } from "./CsvQuestions"
 
-const EDITABLE_ROLES = ["date", "description", "amount", "debit", "credit", "direction", "currency", "category", "note", "tags"] as const
+const EDITABLE_ROLES = [
+  "date",
+  "description",
+  "amount",
+  "debit",
+  "credit",
+  "direction",
+  "currency",
+  "category",
+  "note",
+  "tags",
+] as const
 const MAX_LABEL_LENGTH = 32
 
 export function CsvColumnGroup({ table, mapping, onChange }: CsvMappingProps) {
@@ -17,7 +28,10 @@ export function CsvColumnGroup({ table, mapping, onChange }: CsvMappingProps) {
   function formatColumnLabel({ index, name, values }: CsvColumn): string {
     const label = name || values[0]
     return label
-      ? t("importing.csv.column", { number: index + 1, name: takeCharacters(label, MAX_LABEL_LENGTH) })
+      ? t("importing.csv.column", {
+          number: index + 1,
+          name: takeCharacters(label, MAX_LABEL_LENGTH),
+        })
       : t("importing.csv.emptyColumn", { number: index + 1 })
   }
 

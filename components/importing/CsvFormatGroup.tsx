@@ -11,7 +11,11 @@ import { DATE_ORDERS } from "@/lib/dates/writtenDate"
 
 import { listSeparatorOptions, type CsvMappingProps } from "./CsvQuestions"
 
-export function CsvFormatGroup({ mapping, onChange, children }: PropsWithChildren<CsvMappingProps>) {
+export function CsvFormatGroup({
+  mapping,
+  onChange,
+  children,
+}: PropsWithChildren<CsvMappingProps>) {
   const { t } = useTranslation()
   const [currencySheet, openCurrencySheet] = useSheet()
   return (
@@ -19,7 +23,10 @@ export function CsvFormatGroup({ mapping, onChange, children }: PropsWithChildre
       <ListGroup>
         <OptionSettingRow
           title={t("importing.csv.dateOrder")}
-          options={DATE_ORDERS.map(value => ({ value, label: t(`importing.csv.dateOrders.${value}`) }))}
+          options={DATE_ORDERS.map(value => ({
+            value,
+            label: t(`importing.csv.dateOrders.${value}`),
+          }))}
           value={mapping.dateOrder}
           onChange={dateOrder => onChange({ ...mapping, dateOrder })}
         />
@@ -37,10 +44,19 @@ export function CsvFormatGroup({ mapping, onChange, children }: PropsWithChildre
             onChange={positiveDirection => onChange({ ...mapping, positiveDirection })}
           />
         )}
-        <ListRow hasChevron title={t("importing.csv.defaultCurrency")} value={mapping.currency} onPress={openCurrencySheet} />
+        <ListRow
+          hasChevron
+          title={t("importing.csv.defaultCurrency")}
+          value={mapping.currency}
+          onPress={openCurrencySheet}
+        />
         {children}
       </ListGroup>
-      <CurrencySheet {...currencySheet} currency={mapping.currency} onSelect={currency => onChange({ ...mapping, currency })} />
+      <CurrencySheet
+        {...currencySheet}
+        currency={mapping.currency}
+        onSelect={currency => onChange({ ...mapping, currency })}
+      />
     </>
   )
 }

@@ -17,12 +17,30 @@ export function CsvPreview({ table, mapping }: ParsedCsv) {
   const { t } = useTranslation()
   if (!isCompleteMapping(mapping)) {
     const hasQuestion = !mapping.dateOrder || !mapping.decimalSeparator
-    return <Banner icon={Info} message={t(hasQuestion ? "importing.csv.previewUnavailable" : "importing.csv.columnsMissing")} />
+    return (
+      <Banner
+        icon={Info}
+        message={t(
+          hasQuestion ? "importing.csv.previewUnavailable" : "importing.csv.columnsMissing",
+        )}
+      />
+    )
   }
-  const items = [...readCsvItems({ ...table, rows: table.rows.slice(0, PREVIEW_ROW_COUNT) }, mapping)]
+  const items = [
+    ...readCsvItems(
+      { ...table, rows: table.rows.slice(0, PREVIEW_ROW_COUNT), summaryRows: [] },
+      mapping,
+    ),
+  ]
   return (
     <ListGroup hasIconRows>
-      {items.map((item, index) => (isSkippedItem(item) ? <SkippedItemRow key={index} item={item} /> : <PreviewRow key={index} memo={item} />))}
+      {items.map((item, index) =>
+        isSkippedItem(item) ? (
+          <SkippedItemRow key={index} item={item} />
+        ) : (
+          <PreviewRow key={index} memo={item} />
+        ),
+      )}
     </ListGroup>
   )
 }

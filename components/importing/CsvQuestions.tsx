@@ -57,7 +57,13 @@ export function DecimalSeparatorQuestion({ mapping, onChange }: CsvMappingProps)
       <SectionHeader title={t("importing.csv.decimalQuestion")} />
       <ListGroup className="border-2 border-brand">
         {listSeparatorOptions(t).map(({ value, label }) => (
-          <ListRow key={value} hasChevron isEmphasized title={label} onPress={() => onChange({ ...mapping, decimalSeparator: value })} />
+          <ListRow
+            key={value}
+            hasChevron
+            isEmphasized
+            title={label}
+            onPress={() => onChange({ ...mapping, decimalSeparator: value })}
+          />
         ))}
       </ListGroup>
     </>

@@ -16,14 +16,27 @@ import type { ImportFlow } from "./useImportFlow"
 export function CsvStep({ flow, source }: { flow: ImportFlow; source: CsvSource }) {
   const { t } = useTranslation()
   const { table, mapping } = source
-  const mappingProps: CsvMappingProps = { table, mapping, onChange: nextMapping => flow.editSource({ ...source, mapping: nextMapping }) }
+  const mappingProps: CsvMappingProps = {
+    table,
+    mapping,
+    onChange: nextMapping => flow.editSource({ ...source, mapping: nextMapping }),
+  }
   return (
     <StepLayout
-      mainAction={<Button label={t("importing.csv.continue")} disabled={!isCompleteMapping(mapping)} onPress={() => flow.createPlan(source)} />}
+      mainAction={
+        <Button
+          label={t("importing.csv.continue")}
+          disabled={!isCompleteMapping(mapping)}
+          onPress={() => flow.createPlan(source)}
+        />
+      }
     >
       {!mapping.dateOrder && <DateOrderQuestion {...mappingProps} />}
       {!mapping.decimalSeparator && <DecimalSeparatorQuestion {...mappingProps} />}
-      <SectionHeader title={t("importing.preview")} detail={t("importing.csv.rowCount", { count: table.rows.length })} />
+      <SectionHeader
+        title={t("importing.preview")}
+        detail={t("importing.csv.rowCount", { count: table.rows.length })}
+      />
       <CsvPreview table={table} mapping={mapping} />
       <SectionHeader title={t("importing.csv.columns")} />
       <CsvColumnGroup {...mappingProps} />
@@ -31,7 +44,12 @@ export function CsvStep({ flow, source }: { flow: ImportFlow; source: CsvSource 
       <CsvFormatGroup {...mappingProps}>
         <EncodingRow flow={flow} source={source} />
       </CsvFormatGroup>
-      <Button variant="plain" label={t("importing.chooseOtherFiles")} className="mt-2" onPress={flow.chooseFiles} />
+      <Button
+        variant="plain"
+        label={t("importing.chooseOtherFiles")}
+        className="mt-2"
+        onPress={flow.chooseFiles}
+      />
     </StepLayout>
   )
 }

@@ -38,8 +38,14 @@ function PlanHeading({ plan }: { plan: ImportPlan }) {
   ]
   const emptyStatus = plan.duplicates.length > 0 ? "nothingNew" : "nothingFound"
   return (
-    <StepHeading title={t(`importing.summary.${plan.memoCount > 0 ? "ready" : emptyStatus}`)} message={lines.filter(Boolean).join("\n")}>
-      <IconTile size={60} {...(formats[0] ? FORMAT_APPEARANCES[formats[0]] : UNKNOWN_FORMAT_APPEARANCE)} />
+    <StepHeading
+      title={t(`importing.summary.${plan.memoCount > 0 ? "ready" : emptyStatus}`)}
+      message={lines.filter(Boolean).join("\n")}
+    >
+      <IconTile
+        size={60}
+        {...(formats[0] ? FORMAT_APPEARANCES[formats[0]] : UNKNOWN_FORMAT_APPEARANCE)}
+      />
     </StepHeading>
   )
 }
@@ -48,14 +54,19 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
   const { t } = useTranslation()
   const hasMemos = plan.memoCount > 0
   const hasEncodingChoice =
-    source.type === "notes" && (source.encoding !== undefined || plan.skippedItems.some(item => item.code === "importEncodingInvalid"))
+    source.type === "notes" &&
+    (source.encoding !== undefined ||
+      plan.skippedItems.some(item => item.code === "importEncodingInvalid"))
 
   return (
     <StepLayout
       skipped={{ title: t("importing.summary.skipped"), items: plan.skippedItems }}
       mainAction={
         hasMemos ? (
-          <Button label={t("importing.summary.import", { count: plan.memoCount })} onPress={() => flow.writingJob.startJob(plan)} />
+          <Button
+            label={t("importing.summary.import", { count: plan.memoCount })}
+            onPress={() => flow.writingJob.startJob(plan)}
+          />
         ) : (
           <Button label={t("importing.chooseOtherFiles")} onPress={flow.chooseFiles} />
         )
@@ -75,8 +86,16 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
       )}
       <ListGroup className="mt-4">
         {hasEncodingChoice && <EncodingRow flow={flow} source={source} />}
-        {source.type === "csv" && <ListRow hasChevron title={t("importing.csv.changeColumns")} onPress={() => flow.editSource(source)} />}
-        {hasMemos && <ListRow hasChevron title={t("importing.chooseOtherFiles")} onPress={flow.chooseFiles} />}
+        {source.type === "csv" && (
+          <ListRow
+            hasChevron
+            title={t("importing.csv.changeColumns")}
+            onPress={() => flow.editSource(source)}
+          />
+        )}
+        {hasMemos && (
+          <ListRow hasChevron title={t("importing.chooseOtherFiles")} onPress={flow.chooseFiles} />
+        )}
       </ListGroup>
     </StepLayout>
   )

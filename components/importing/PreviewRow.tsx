@@ -14,8 +14,14 @@ export function PreviewRow({ memo }: { memo: ImportedMemo }) {
   const { t } = useTranslation()
   const { formatDate, formatSignedMoney } = useFormatter()
   const entry = memo.moneyEntries.length === 1 ? memo.moneyEntries[0] : undefined
-  const dateText = memo.eventTime ? formatDate(memo.eventTime.eventDate, "medium") : t("common.today")
-  const titleSource = { ...memo, contentExcerpt: createExcerpt(memo.content), firstCategory: entry?.category }
+  const dateText = memo.eventTime
+    ? formatDate(memo.eventTime.eventDate, "medium")
+    : t("common.today")
+  const titleSource = {
+    ...memo,
+    contentExcerpt: createExcerpt(memo.content),
+    firstCategory: entry?.category,
+  }
   return (
     <ItemRow
       {...FORMAT_APPEARANCES[memo.format]}
@@ -23,7 +29,12 @@ export function PreviewRow({ memo }: { memo: ImportedMemo }) {
       subtitle={[dateText, entry?.category].filter(Boolean).join(" · ")}
     >
       {entry && (
-        <Text isTabular weight="semibold" color={entry.direction === "income" ? "green-text" : "foreground"} className="max-w-[45%]">
+        <Text
+          isTabular
+          weight="semibold"
+          color={entry.direction === "income" ? "green-text" : "foreground"}
+          className="max-w-[45%]"
+        >
           {formatSignedMoney(toSignedMoney(entry))}
         </Text>
       )}

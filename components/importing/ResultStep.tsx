@@ -11,25 +11,46 @@ import type { ImportReport } from "@/lib/importing/importWriter"
 import { StepHeading } from "./StepHeading"
 import { StepLayout } from "./StepLayout"
 
-export function ResultStep({ report, onChooseFiles }: { report: ImportReport; onChooseFiles: () => void }) {
+export function ResultStep({
+  report,
+  onChooseFiles,
+}: {
+  report: ImportReport
+  onChooseFiles: () => void
+}) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const { attachmentCount, isCancelled } = report
-  const attachmentText = attachmentCount > 0 ? t("importing.result.attachments", { count: attachmentCount }) : undefined
+  const attachmentText =
+    attachmentCount > 0 ? t("importing.result.attachments", { count: attachmentCount }) : undefined
   return (
     <StepLayout
       skipped={{ title: t("importing.result.skipped"), items: report.skippedItems }}
       mainAction={
-        <Button label={t("importing.result.showMemos")} onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Memos" }))} />
+        <Button
+          label={t("importing.result.showMemos")}
+          onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Memos" }))}
+        />
       }
     >
       <StepHeading
         title={t("importing.result.imported", { count: report.memoCount })}
         message={isCancelled ? t("importing.result.cancelled") : attachmentText}
       >
-        <IconTile isRound size={72} icon={isCancelled ? Pause : Check} hue={isCancelled ? "orange" : "green"} />
+        <IconTile
+          isRound
+          size={72}
+          icon={isCancelled ? Pause : Check}
+          hue={isCancelled ? "orange" : "green"}
+        />
       </StepHeading>
-      <Button isCompact variant="secondary" label={t("importing.result.importMore")} className="self-center" onPress={onChooseFiles} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t("importing.result.importMore")}
+        className="self-center"
+        onPress={onChooseFiles}
+      />
     </StepLayout>
   )
 }

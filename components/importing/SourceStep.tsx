@@ -16,9 +16,17 @@ import { StepLayout } from "./StepLayout"
 export function SourceStep({ onChooseFiles }: { onChooseFiles: () => void }) {
   const { t } = useTranslation()
   return (
-    <StepLayout mainAction={<Button icon={FolderOpen} label={t("importing.chooseFiles")} onPress={onChooseFiles} />}>
+    <StepLayout
+      mainAction={
+        <Button icon={FolderOpen} label={t("importing.chooseFiles")} onPress={onChooseFiles} />
+      }
+    >
       <StepHeading title={t("importing.introTitle")} message={t("importing.introMessage")}>
-        <CardFanIllustration left={FORMAT_APPEARANCES.dayOne} center={{ icon: Download, hue: "blue" }} right={FORMAT_APPEARANCES.csv} />
+        <CardFanIllustration
+          left={FORMAT_APPEARANCES.dayOne}
+          center={{ icon: Download, hue: "blue" }}
+          right={FORMAT_APPEARANCES.csv}
+        />
       </StepHeading>
       <ListGroup hasIconRows>
         {IMPORT_FORMATS.map(format => (

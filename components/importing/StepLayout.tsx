@@ -29,7 +29,11 @@ export function StepLayout({ skipped, mainAction, children }: StepLayoutProps) {
         ListFooterComponent={<View className="h-4" />}
         renderItem={({ item, index }) => (
           <GroupedListItem
-            header={skipped && <SectionHeader title={skipped.title} detail={formatInteger(items.length)} />}
+            header={
+              skipped && (
+                <SectionHeader title={skipped.title} detail={formatInteger(items.length)} />
+              )
+            }
             isFirstInGroup={index === 0}
             isLastInGroup={index === items.length - 1}
           >

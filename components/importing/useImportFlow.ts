@@ -9,7 +9,12 @@ import type { TextEncoding } from "@/lib/importing/textEncodings"
 import type { JobContext } from "@/lib/jobs/job"
 import { useJob, type Job } from "@/lib/jobs/useJob"
 import { useServices } from "@/lib/services/servicesContext"
-import { openImportSource, planImport, readCsvSource, type ImportSource } from "@/lib/workflows/importDocuments"
+import {
+  openImportSource,
+  planImport,
+  readCsvSource,
+  type ImportSource,
+} from "@/lib/workflows/importDocuments"
 
 interface ImportState {
   source?: ImportSource
@@ -36,7 +41,10 @@ export function useImportFlow(): ImportFlow {
   const { documentPicker, fileStore, haptics } = services
   const [state, setState] = useState<ImportState>({})
 
-  const readingJob = useJob((runStep: ReadingStep, job: JobContext) => runStep(job), { onSuccess: setState, hasInlineError: true })
+  const readingJob = useJob((runStep: ReadingStep, job: JobContext) => runStep(job), {
+    onSuccess: setState,
+    hasInlineError: true,
+  })
   const writingJob = useJob(
     (plan: ImportPlan, job: JobContext) => writeImportPlan(database, services, plan, job),
     {

@@ -22,7 +22,12 @@ function createZoneFormats(timeZone: string): ZoneFormats | null {
   try {
     return {
       day: new Intl.DateTimeFormat("en-GB", { timeZone, day: "numeric" }),
-      time: new Intl.DateTimeFormat("en-GB", { timeZone, hour: "2-digit", minute: "2-digit", hourCycle: "h23" }),
+      time: new Intl.DateTimeFormat("en-GB", {
+        timeZone,
+        hour: "2-digit",
+        minute: "2-digit",
+        hourCycle: "h23",
+      }),
     }
   } catch {
     return null

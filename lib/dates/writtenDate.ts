@@ -79,7 +79,10 @@ const DATE_SYNTAXES = [
 
 /** Inside a longer line, these would match reference numbers and quantities. */
 const STANDALONE_SYNTAXES = [
-  defineSyntax(String.raw`^(\d{4})(\d{2})(\d{2})(?:[0-2]\d[0-5]\d[0-5]\d(?:\.\d{3})?(?:\[.*\])?)?`, getYearFirstCandidates),
+  defineSyntax(
+    String.raw`^(\d{4})(\d{2})(\d{2})(?:[0-2]\d[0-5]\d[0-5]\d(?:\.\d{3})?(?:\[.*\])?)?`,
+    getYearFirstCandidates,
+  ),
   defineSyntax(String.raw`^(\d{4}|\d{1,2}) (\d{1,2}) (\d{4}|\d{1,2})`, getNumericCandidates),
 ]
 

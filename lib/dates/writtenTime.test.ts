@@ -15,7 +15,10 @@ describe("parseWrittenTime in Berlin", () => {
   ])("reads %s", (text, instant, eventUtcOffsetMinutes) => {
     setTimeZone("Europe/Berlin")
 
-    expect(parseWrittenTime(text, "dayFirst")).toMatchObject({ eventAt: Date.parse(instant), eventUtcOffsetMinutes })
+    expect(parseWrittenTime(text, "dayFirst")).toMatchObject({
+      eventAt: Date.parse(instant),
+      eventUtcOffsetMinutes,
+    })
   })
 })
 

@@ -8,8 +8,11 @@ const UTC_ZONE_PATTERN = /^ ?(Z|UTC|GMT)$/i
 
 /** Combines `date` with the time of day and zone in `timeText`. Without a time, it is noon. */
 export function applyWrittenTime(date: IsoDate, timeText: string): EventTime {
-  const [, hourText, minuteText, secondText = 0, meridiem, zone = ""] = TIME_PATTERN.exec(timeText) ?? []
-  const hour = meridiem ? (Number(hourText) % 12) + (/p/i.test(meridiem) ? 12 : 0) : Number(hourText)
+  const [, hourText, minuteText, secondText = 0, meridiem, zone = ""] =
+    TIME_PATTERN.exec(timeText) ?? []
+  const hour = meridiem
+    ? (Number(hourText) % 12) + (/p/i.test(meridiem) ? 12 : 0)
+    : Number(hourText)
   const isValidTime = hour < 24 && Number(minuteText) < 60 && Number(secondText) < 60
   if (!isValidTime) return createEventTime(toLocalDate(date).getTime())
 
@@ -20,7 +23,10 @@ export function applyWrittenTime(date: IsoDate, timeText: string): EventTime {
     return createEventTime(toLocalDate(date, minuteOfDay).getTime() + milliseconds)
   }
   // "Z" fixes the instant but not the writer's zone, so the phone's offset applies to it.
-  const instant = toWallClock(Date.parse(date) + milliseconds, minuteOfDay - (utcOffsetMinutes ?? 0))
+  const instant = toWallClock(
+    Date.parse(date) + milliseconds,
+    minuteOfDay - (utcOffsetMinutes ?? 0),
+  )
   return createEventTime(instant.getTime(), utcOffsetMinutes)
 }
 

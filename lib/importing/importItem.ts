@@ -68,8 +68,15 @@ export function toSkippedItem(name: string, error: unknown): SkippedItem {
   return { name, code: error.code, values: error.values }
 }
 
-export function toMoneyEntryAmount({ amountMinor, currency }: Money): Pick<MoneyEntryFields, "direction" | "amountMinor" | "currency"> {
-  return { direction: amountMinor < 0 ? "expense" : "income", amountMinor: Math.abs(amountMinor), currency }
+export function toMoneyEntryAmount({
+  amountMinor,
+  currency,
+}: Money): Pick<MoneyEntryFields, "direction" | "amountMinor" | "currency"> {
+  return {
+    direction: amountMinor < 0 ? "expense" : "income",
+    amountMinor: Math.abs(amountMinor),
+    currency,
+  }
 }
 
 export function splitTagPath(tag: string): string[] {

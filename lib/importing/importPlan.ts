@@ -6,7 +6,15 @@ import { sumByCurrency, type Money } from "@/lib/money/amounts"
 import type { FileStore } from "@/lib/services/fileServices"
 import { normalizeName } from "@/lib/text/names"
 
-import { createItemName, getAttachmentName, isSkippedItem, type ImportedMemo, type ImportFormat, type ImportItem, type SkippedItem } from "./importItem"
+import {
+  createItemName,
+  getAttachmentName,
+  isSkippedItem,
+  type ImportedMemo,
+  type ImportFormat,
+  type ImportItem,
+  type SkippedItem,
+} from "./importItem"
 import { partitionByPresence } from "./importRepository"
 import { applyMemoLimits } from "./memoLimits"
 
@@ -38,7 +46,11 @@ function addToPlan(plan: ImportPlan, memo: ImportedMemo): void {
   }
   for (const { uri, fileName } of memo.attachments) {
     if (uri) plan.attachmentCount += 1
-    else plan.skippedItems.push({ name: getAttachmentName(memo, fileName), code: "importAttachmentMissing" })
+    else
+      plan.skippedItems.push({
+        name: getAttachmentName(memo, fileName),
+        code: "importAttachmentMissing",
+      })
   }
 }
 
@@ -50,15 +62,26 @@ export async function createImportPlan(
   { directoryUri, signal }: { directoryUri: string; signal: AbortSignal },
 ): Promise<ImportPlan> {
   const plan: ImportPlan = {
-    batchUris: [], formats: new Set(), memoCount: 0, attachmentCount: 0, tagPaths: new Set(), dates: new Set(),
-    totals: { income: [], expense: [] }, previewMemos: [], skippedItems: [], duplicates: [],
+    batchUris: [],
+    formats: new Set(),
+    memoCount: 0,
+    attachmentCount: 0,
+    tagPaths: new Set(),
+    dates: new Set(),
+    totals: { income: [], expense: [] },
+    previewMemos: [],
+    skippedItems: [],
+    duplicates: [],
   }
   const seenImportKeys = new Set<string>()
   let batch: ImportedMemo[] = []
   let textLength = 0
 
   function addDuplicate(memo: ImportedMemo): void {
-    plan.duplicates.push({ name: createItemName(memo.title, memo.content), code: "importDuplicate" })
+    plan.duplicates.push({
+      name: createItemName(memo.title, memo.content),
+      code: "importDuplicate",
+    })
   }
 
   async function flushBatch(): Promise<void> {
@@ -78,7 +101,8 @@ export async function createImportPlan(
     for (const memo of applyMemoLimits(item)) {
       batch.push(memo)
       textLength += memo.content.length
-      if (batch.length >= MAX_BATCH_MEMO_COUNT || textLength >= MAX_BATCH_TEXT_LENGTH) await flushBatch()
+      if (batch.length >= MAX_BATCH_MEMO_COUNT || textLength >= MAX_BATCH_TEXT_LENGTH)
+        await flushBatch()
     }
   }
 

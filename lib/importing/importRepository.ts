@@ -30,7 +30,12 @@ export async function partitionByPresence(
   const rows = await database
     .select({ id: memos.id, importKey: memos.importKey })
     .from(memos)
-    .where(or(and(isNotNull(memos.importKey), isInList(memos.importKey, importKeys)), isInList(memos.id, ids)))
+    .where(
+      or(
+        and(isNotNull(memos.importKey), isInList(memos.importKey, importKeys)),
+        isInList(memos.id, ids),
+      ),
+    )
   const knownKeys = new Set<unknown>(rows.flatMap(row => [row.id, row.importKey]))
   const { newMemos = [], duplicates = [] } = Object.groupBy(batch, memo =>
     knownKeys.has(memo.importKey) || knownKeys.has(memo.exportedMemoId) ? "duplicates" : "newMemos",
@@ -55,7 +60,11 @@ function toMemoRow(database: Database, memo: ImportedMemo): MemoRow {
   }
 }
 
-async function insertTagLinks(transaction: Database, batch: InsertedMemo[], tagIds: TagIdCache): Promise<void> {
+async function insertTagLinks(
+  transaction: Database,
+  batch: InsertedMemo[],
+  tagIds: TagIdCache,
+): Promise<void> {
   const links: (typeof memoTags.$inferInsert)[] = []
   for (const { memoKey, tagPaths } of batch) {
     for (const path of tagPaths) {
@@ -75,19 +84,36 @@ async function insertMoneyEntries(transaction: Database, batch: InsertedMemo[]):
     for (const { customDate, ...fields } of entries) {
       const id = transaction.createId()
       const normalizedCategory = normalizeName(fields.category)
-      const category = spellings.get(normalizedCategory) ?? (await resolveCategorySpelling(transaction, fields.category, id))
+      const category =
+        spellings.get(normalizedCategory) ??
+        (await resolveCategorySpelling(transaction, fields.category, id))
       spellings.set(normalizedCategory, category)
       const occurredOn = customDate ?? eventDate
-      rows.push({ ...fields, id, memoKey, category, normalizedCategory, occurredOn, hasCustomDate: occurredOn !== eventDate })
+      rows.push({
+        ...fields,
+        id,
+        memoKey,
+        category,
+        normalizedCategory,
+        occurredOn,
+        hasCustomDate: occurredOn !== eventDate,
+      })
     }
   }
   await insertRows(transaction, moneyEntries, rows)
 }
 
 /** Inserts the memos with their tags and amounts, and returns their keys. */
-export function insertImportedMemos(database: Database, batch: ImportedMemo[], tagIds: TagIdCache): Promise<number[]> {
+export function insertImportedMemos(
+  database: Database,
+  batch: ImportedMemo[],
+  tagIds: TagIdCache,
+): Promise<number[]> {
   return database.runTransaction(async transaction => {
-    const insertedMemos = await insertMemoBatch(transaction, batch.map(memo => toMemoRow(database, memo)))
+    const insertedMemos = await insertMemoBatch(
+      transaction,
+      batch.map(memo => toMemoRow(database, memo)),
+    )
     const memoKeys = insertedMemos.map(memo => memo.memoKey)
     await insertTagLinks(transaction, insertedMemos, tagIds)
     await insertMoneyEntries(transaction, insertedMemos)
@@ -96,11 +122,18 @@ export function insertImportedMemos(database: Database, batch: ImportedMemo[], t
   })
 }
 
-export async function findImportedMemo(database: Database, importKey: string): Promise<Memo | undefined> {
+export async function findImportedMemo(
+  database: Database,
+  importKey: string,
+): Promise<Memo | undefined> {
   return database.select().from(memos).where(eq(memos.importKey, importKey)).get()
 }
 
-export function setImportKey(database: Database, memoKey: number, importKey: string): Promise<void> {
+export function setImportKey(
+  database: Database,
+  memoKey: number,
+  importKey: string,
+): Promise<void> {
   return database.runTransaction(async transaction => {
     await transaction.update(memos).set({ importKey }).where(eq(memos.key, memoKey))
   })

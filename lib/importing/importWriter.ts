@@ -9,7 +9,13 @@ import { yieldToEventLoop, type JobContext } from "@/lib/jobs/job"
 
 import { getAttachmentName, toSkippedItem, type ImportedMemo, type SkippedItem } from "./importItem"
 import type { ImportPlan } from "./importPlan"
-import { findImportedMemo, insertImportedMemos, partitionByPresence, setImportKey, type TagIdCache } from "./importRepository"
+import {
+  findImportedMemo,
+  insertImportedMemos,
+  partitionByPresence,
+  setImportKey,
+  type TagIdCache,
+} from "./importRepository"
 import { readTextFile } from "./sourceFiles"
 
 /** With less free space, a failed write is blamed on the disk and not on the file. */
@@ -23,7 +29,11 @@ export interface ImportReport {
 }
 
 /** Returns the attachments that `memoKey` still lacks, and removes their interrupted copies. */
-async function prepareSources(database: Database, memoKey: number, memo: ImportedMemo): Promise<AttachmentSource[]> {
+async function prepareSources(
+  database: Database,
+  memoKey: number,
+  memo: ImportedMemo,
+): Promise<AttachmentSource[]> {
   const sources = memo.attachments.flatMap<AttachmentSource>(({ uri, fileName, isAudio }) =>
     uri ? { uri, fileName: fileName || null, kind: isAudio ? "audio" : undefined } : [],
   )
@@ -46,18 +56,28 @@ export async function writeImportPlan(
   plan: ImportPlan,
   { signal, reportProgress }: JobContext,
 ): Promise<ImportReport> {
-  const report: ImportReport = { memoCount: 0, attachmentCount: 0, skippedItems: [...plan.skippedItems], isCancelled: false }
+  const report: ImportReport = {
+    memoCount: 0,
+    attachmentCount: 0,
+    skippedItems: [...plan.skippedItems],
+    isCancelled: false,
+  }
   const tagIds: TagIdCache = new Map()
 
   async function attachFiles(memoKey: number, memo: ImportedMemo): Promise<void> {
     const sources = await prepareSources(database, memoKey, memo)
-    const { attachments, failures } = await importAttachments(database, services, { memoKey, sources })
+    const { attachments, failures } = await importAttachments(database, services, {
+      memoKey,
+      sources,
+    })
     report.attachmentCount += attachments.length
     for (const { fileName, error } of failures) {
       const name = getAttachmentName(memo, fileName ?? "")
       const isRefusal = error instanceof ValidationError && error.code !== "storageFull"
       if (!isRefusal) await assertFreeSpace(services.fileStore, MIN_FREE_BYTE_COUNT)
-      report.skippedItems.push(isRefusal ? toSkippedItem(name, error) : { name, code: "importAttachmentFailed" })
+      report.skippedItems.push(
+        isRefusal ? toSkippedItem(name, error) : { name, code: "importAttachmentFailed" },
+      )
     }
     await setImportKey(database, memoKey, memo.importKey)
   }
@@ -66,7 +86,9 @@ export async function writeImportPlan(
   async function writeMemoWithFiles(memo: ImportedMemo): Promise<void> {
     const importKey = `${memo.importKey}:incomplete`
     const interruptedMemo = await findImportedMemo(database, importKey)
-    const memoKeys = interruptedMemo ? [interruptedMemo.key] : await insertImportedMemos(database, [{ ...memo, importKey }], tagIds)
+    const memoKeys = interruptedMemo
+      ? [interruptedMemo.key]
+      : await insertImportedMemos(database, [{ ...memo, importKey }], tagIds)
     for (const memoKey of memoKeys) await attachFiles(memoKey, memo)
   }
 

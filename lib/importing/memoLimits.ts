@@ -1,4 +1,9 @@
-import { MAX_CATEGORY_LENGTH, MAX_NOTE_LENGTH, MAX_TAG_NAME_LENGTH, MAX_TITLE_LENGTH } from "@/lib/database/schema"
+import {
+  MAX_CATEGORY_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_TAG_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+} from "@/lib/database/schema"
 import { splitContent } from "@/lib/memos/content"
 import { createContinuationTitle } from "@/lib/memos/memoTitle"
 import { MAX_TAG_DEPTH } from "@/lib/tags/tagRules"
@@ -19,7 +24,11 @@ function limitTagDepth(path: string[]): string[] {
 }
 
 /** Exports write 0, 0 for a note that has no location. */
-function cleanLocation({ lat = NaN, lng = NaN, label }: ImportedMemo["location"] = {}): ImportedMemo["location"] {
+function cleanLocation({
+  lat = NaN,
+  lng = NaN,
+  label,
+}: ImportedMemo["location"] = {}): ImportedMemo["location"] {
   const hasCoordinates = Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
   return { ...(hasCoordinates && { lat, lng }), label: label || undefined }
 }
@@ -48,8 +57,17 @@ export function applyMemoLimits(memo: ImportedMemo): ImportedMemo[] {
     category: limitLength(cleanName(entry.category), MAX_CATEGORY_LENGTH),
     note: limitLength(entry.note, MAX_NOTE_LENGTH),
   }))
-  const [content, ...laterParts] = splitContent(joinParagraphs([removeNullCharacters(memo.content), ...overflowTexts]))
-  const firstMemo = { ...memo, title, content, tagPaths, moneyEntries, location: cleanLocation(memo.location) }
+  const [content, ...laterParts] = splitContent(
+    joinParagraphs([removeNullCharacters(memo.content), ...overflowTexts]),
+  )
+  const firstMemo = {
+    ...memo,
+    title,
+    content,
+    tagPaths,
+    moneyEntries,
+    location: cleanLocation(memo.location),
+  }
 
   const continuations = laterParts.map((part, index) => ({
     ...firstMemo,

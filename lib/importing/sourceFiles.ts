@@ -56,7 +56,11 @@ export async function readWholeFile(fileStore: FileStore, uri: string): Promise<
 }
 
 /** Refuses bytes that are invalid in `encoding`, so that no character is replaced silently. */
-export async function readTextFile(fileStore: FileStore, uri: string, encoding = "utf-8"): Promise<string> {
+export async function readTextFile(
+  fileStore: FileStore,
+  uri: string,
+  encoding = "utf-8",
+): Promise<string> {
   const bytes = await readWholeFile(fileStore, uri)
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? encoding, { fatal: true }).decode(bytes)

@@ -44,7 +44,11 @@ export async function stageDocuments(
   const listings: SourceFile[][] = []
   for (const [index, { uri, fileName, mime, modifiedAt }] of documents.entries()) {
     job.signal.throwIfAborted()
-    const localUri = await ensureLocalFile(services.fileStore, uri, `${directoryUri}sources/${index}/`)
+    const localUri = await ensureLocalFile(
+      services.fileStore,
+      uri,
+      `${directoryUri}sources/${index}/`,
+    )
     if (getFileType(fileName) === "zip" || mime === "application/zip") {
       const outputUri = `${directoryUri}archives/${index}/`
       await unpackArchive(services, localUri, outputUri, job)

@@ -2,7 +2,13 @@ import { describe, expect, it, vi } from "vitest"
 
 import { memoSearchTexts } from "@/lib/database/schema"
 import { FILE_HEADERS } from "@/test/attachmentBuilders"
-import { buildEnex, buildJournal, buildKeepNote, createImportLibrary, importIntoEmptyLibrary } from "@/test/importFixtures"
+import {
+  buildEnex,
+  buildJournal,
+  buildKeepNote,
+  createImportLibrary,
+  importIntoEmptyLibrary,
+} from "@/test/importFixtures"
 import { importDocuments } from "@/test/importing"
 
 const FARE_ROW = "2027-04-14,Bus,-2.75\n"
@@ -38,7 +44,10 @@ describe("a repeated import", () => {
     const files = { "Bank.csv": FARE_ROW.repeat(600) }
     const controller = new AbortController()
 
-    const { report } = await importFiles(files, { signal: controller.signal, reportProgress: () => controller.abort() })
+    const { report } = await importFiles(files, {
+      signal: controller.signal,
+      reportProgress: () => controller.abort(),
+    })
 
     expect(report).toMatchObject({ isCancelled: true, memoCount: 250 })
     expect((await importFiles(files)).memos).toHaveLength(600)
@@ -46,14 +55,28 @@ describe("a repeated import", () => {
 
   it("adds the attachments that a full disk interrupted", async () => {
     const { importFiles, services } = await createImportLibrary()
-    const files = { "Note.md": "![](a.pdf) ![](b.pdf)", "a.pdf": FILE_HEADERS.pdf, "b.pdf": FILE_HEADERS.pdf }
-    const freeSpace = vi.spyOn(services.fileStore, "getFreeByteCount").mockResolvedValueOnce(1000).mockResolvedValue(0)
+    const files = {
+      "Note.md": "![](a.pdf) ![](b.pdf)",
+      "a.pdf": FILE_HEADERS.pdf,
+      "b.pdf": FILE_HEADERS.pdf,
+    }
+    const freeSpace = vi
+      .spyOn(services.fileStore, "getFreeByteCount")
+      .mockResolvedValueOnce(1000)
+      .mockResolvedValue(0)
     await expect(importFiles(files)).rejects.toMatchObject({ code: "freeSpaceInsufficient" })
     freeSpace.mockRestore()
 
     const { memos } = await importFiles(files)
 
-    expect(memos).toMatchObject([{ attachments: [{ fileName: "a.pdf", status: "ready" }, { fileName: "b.pdf", status: "ready" }] }])
+    expect(memos).toMatchObject([
+      {
+        attachments: [
+          { fileName: "a.pdf", status: "ready" },
+          { fileName: "b.pdf", status: "ready" },
+        ],
+      },
+    ])
   })
 })
 
@@ -61,7 +84,9 @@ describe("an import", () => {
   it("adds an entry once if two files hold it", async () => {
     const journal = buildJournal({ text: "Text" })
 
-    expect((await importIntoEmptyLibrary({ "A.json": journal, "B.json": journal })).memos).toHaveLength(1)
+    expect(
+      (await importIntoEmptyLibrary({ "A.json": journal, "B.json": journal })).memos,
+    ).toHaveLength(1)
   })
 
   it("continues Content past the limit in a second memo", async () => {
@@ -76,19 +101,27 @@ describe("an import", () => {
   it("repeats a title or tag that is too long in Content", async () => {
     const [title, name] = ["t".repeat(201), "n".repeat(41)]
 
-    const { memos } = await importIntoEmptyLibrary({ "Note.json": buildKeepNote({ title, labels: [{ name }] }) })
+    const { memos } = await importIntoEmptyLibrary({
+      "Note.json": buildKeepNote({ title, labels: [{ name }] }),
+    })
 
-    expect(memos).toMatchObject([{ title: title.slice(1), tags: [name.slice(1)], content: `${title}\n\n${name}` }])
+    expect(memos).toMatchObject([
+      { title: title.slice(1), tags: [name.slice(1)], content: `${title}\n\n${name}` },
+    ])
   })
 
   it("joins tag levels past the depth limit", async () => {
-    const { memos } = await importIntoEmptyLibrary({ "Journal.json": buildJournal({ tags: ["a/b//c/d/e/f"] }) })
+    const { memos } = await importIntoEmptyLibrary({
+      "Journal.json": buildJournal({ tags: ["a/b//c/d/e/f"] }),
+    })
 
     expect(memos[0].tags).toEqual(["a › b › c › d › e/f"])
   })
 
   it("stores one spelling of a category", async () => {
-    const { memos } = await importIntoEmptyLibrary({ "Bank.csv": "Date,Amount,Category\n2027-04-14,-1.00,Food\n2027-04-15,-2.00,FOOD" })
+    const { memos } = await importIntoEmptyLibrary({
+      "Bank.csv": "Date,Amount,Category\n2027-04-14,-1.00,Food\n2027-04-15,-2.00,FOOD",
+    })
 
     expect(memos.map(memo => memo.moneyEntries[0].category)).toEqual(["Food", "Food"])
   })
@@ -98,11 +131,16 @@ describe("an import", () => {
 
     await importFiles({ "Note.md": "Crème" })
 
-    expect(await database.select().from(memoSearchTexts)).toMatchObject([{ indexedText: expect.stringContaining("creme") }])
+    expect(await database.select().from(memoSearchTexts)).toMatchObject([
+      { indexedText: expect.stringContaining("creme") },
+    ])
   })
 
   it("continues after a damaged file", async () => {
-    const { memos, skippedItems } = await importIntoEmptyLibrary({ "Bad.json": "{", "Good.md": "Text" })
+    const { memos, skippedItems } = await importIntoEmptyLibrary({
+      "Bad.json": "{",
+      "Good.md": "Text",
+    })
 
     expect(memos).toHaveLength(1)
     expect(skippedItems).toMatchObject([{ name: "Bad.json", code: "importJsonInvalid" }])
@@ -110,8 +148,15 @@ describe("an import", () => {
 
   it("refuses a file past 100 MB without reading it", async () => {
     const { database, services } = await createImportLibrary()
-    const pickedDocument = { uri: "content://unreadable", fileName: "Journal.json", mime: null, byteCount: 100_000_001 }
+    const pickedDocument = {
+      uri: "content://unreadable",
+      fileName: "Journal.json",
+      mime: null,
+      byteCount: 100_000_001,
+    }
 
-    await expect(importDocuments(database, services, [pickedDocument])).rejects.toMatchObject({ code: "importFileTooLarge" })
+    await expect(importDocuments(database, services, [pickedDocument])).rejects.toMatchObject({
+      code: "importFileTooLarge",
+    })
   })
 })

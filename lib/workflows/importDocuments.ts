@@ -24,7 +24,11 @@ interface CsvFile {
 export type CsvSource = CsvFile & ParsedCsv & { type: "csv" }
 export type ImportSource = CsvSource | NoteSource
 
-export async function readCsvSource(database: Database, fileStore: FileStore, file: CsvFile): Promise<CsvSource> {
+export async function readCsvSource(
+  database: Database,
+  fileStore: FileStore,
+  file: CsvFile,
+): Promise<CsvSource> {
   const { currency } = await getSettings(database)
   const bytes = await readWholeFile(fileStore, file.uri)
   return { ...file, ...parseCsvFile(bytes, currency, file.encoding), type: "csv" }
@@ -50,7 +54,10 @@ export async function openImportSource(
   }
 }
 
-function* readCsvSourceItems({ table, mapping }: CsvSource, job: JobContext): Generator<ImportItem> {
+function* readCsvSourceItems(
+  { table, mapping }: CsvSource,
+  job: JobContext,
+): Generator<ImportItem> {
   if (!isCompleteMapping(mapping)) {
     throw new ValidationError("csvMappingIncomplete", "mapping lacks a column or an answer")
   }
@@ -62,12 +69,23 @@ function* readCsvSourceItems({ table, mapping }: CsvSource, job: JobContext): Ge
 }
 
 /** Parses `source` and counts what importing it would add. */
-export function planImport(database: Database, fileStore: FileStore, source: ImportSource, job: JobContext): Promise<ImportPlan> {
+export function planImport(
+  database: Database,
+  fileStore: FileStore,
+  source: ImportSource,
+  job: JobContext,
+): Promise<ImportPlan> {
   const { signal } = job
   // Rounding keeps the screen from rendering again for every item.
-  const readingJob = { signal, reportProgress: (fraction: number) => job.reportProgress(Math.round(fraction * 100) / 100) }
+  const readingJob = {
+    signal,
+    reportProgress: (fraction: number) => job.reportProgress(Math.round(fraction * 100) / 100),
+  }
   // Each plan has its own files, so a cancelled one leaves an earlier plan intact.
   const directoryUri = `${source.directoryUri}${database.createId()}/`
-  const items = source.type === "csv" ? readCsvSourceItems(source, readingJob) : readNotes(fileStore, { ...source, directoryUri }, readingJob)
+  const items =
+    source.type === "csv"
+      ? readCsvSourceItems(source, readingJob)
+      : readNotes(fileStore, { ...source, directoryUri }, readingJob)
   return createImportPlan(database, fileStore, items, { directoryUri, signal })
 }

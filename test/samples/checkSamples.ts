@@ -21,7 +21,10 @@ async function checkDirectory(directory: string) {
   let failureCount = 0
   for (const { row, checkRow } of checks) {
     const runCheck = async () => checkRow(path.resolve(directory, row.path), row)
-    const { isPassed, summary } = await runCheck().catch((error: unknown) => ({ isPassed: false, summary: String(error) }))
+    const { isPassed, summary } = await runCheck().catch((error: unknown) => ({
+      isPassed: false,
+      summary: String(error),
+    }))
     if (!isPassed) failureCount += 1
     console.log(`${isPassed ? "pass" : "FAIL"}  ${row.path}: ${summary}`)
   }

@@ -16,7 +16,8 @@ export interface AmountCell {
   currencies: string[]
 }
 
-const AMOUNT_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[eE]([+-]?\d{1,2}))?(\D*)$/u
+const AMOUNT_PATTERN =
+  /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[eE]([+-]?\d{1,2}))?(\D*)$/u
 const MINUS_PATTERN = /[-−–▲△]|\(.*\)/
 const AFFIX_SEPARATOR_PATTERN = /[-−–▲△+() ]+/
 
@@ -36,7 +37,8 @@ export function parseAmountCell(text: string): AmountCell | null {
   const [, prefix = "", digits = "", exponent, suffix = ""] = match
   const affixes = `${prefix} ${suffix}`
   const words = affixes.split(AFFIX_SEPARATOR_PATTERN).filter(Boolean)
-  if (words.some(word => !parseDirectionWord(word) && listUnitCurrencies(word).length === 0)) return null
+  if (words.some(word => !parseDirectionWord(word) && listUnitCurrencies(word).length === 0))
+    return null
 
   const positiveSign = affixes.includes("+") ? "+" : null
   return {

@@ -24,6 +24,7 @@ function hasNegativeValue(column: CsvColumn): boolean {
 function isRunningBalance(column: CsvColumn, columns: CsvColumn[]): boolean {
   const otherColumns = columns.filter(other => other !== column)
   return isMajority(column.cells.slice(1), (cell, index) => {
+    if (![cell, column.cells[index]].every(getSignedDigits)) return false
     const change = Math.abs(getSignedDigits(cell) - getSignedDigits(column.cells[index]))
     const adjacentCells = otherColumns.flatMap(other => other.cells.slice(index, index + 2))
     return change > 0 && adjacentCells.some(other => Math.abs(getSignedDigits(other)) === change)
@@ -31,7 +32,9 @@ function isRunningBalance(column: CsvColumn, columns: CsvColumn[]): boolean {
 }
 
 function areComplementary(left: CsvColumn, right: CsvColumn): boolean {
-  const filledCounts = left.cells.map((cell, index) => [cell, right.cells[index]].filter(getSignedDigits).length)
+  const filledCounts = left.cells.map(
+    (cell, index) => [cell, right.cells[index]].filter(getSignedDigits).length,
+  )
   return (
     [left, right].every(column => column.values.some(getSignedDigits)) &&
     !filledCounts.includes(2) &&
@@ -40,10 +43,18 @@ function areComplementary(left: CsvColumn, right: CsvColumn): boolean {
 }
 
 function findByName(columns: CsvColumn[]): AmountColumns | undefined {
-  const debit = findNamedColumn(columns.filter(column => !isNamed(column, "credit")), "debit")
-  const credit = findNamedColumn(columns.filter(column => !isNamed(column, "debit")), "credit")
+  const debit = findNamedColumn(
+    columns.filter(column => !isNamed(column, "credit")),
+    "debit",
+  )
+  const credit = findNamedColumn(
+    columns.filter(column => !isNamed(column, "debit")),
+    "credit",
+  )
   const hasSplitValues = [debit, credit].some(column => column?.values.length)
-  const otherColumns = columns.filter(column => column !== debit && column !== credit && column.values.length > 0)
+  const otherColumns = columns.filter(
+    column => column !== debit && column !== credit && column.values.length > 0,
+  )
   const amount = findNamedColumn(otherColumns, "amount")
   if (hasSplitValues && ((debit && credit) || !amount)) return { debit, credit }
   return amount && { amount }
@@ -58,13 +69,22 @@ function findByValues(columns: CsvColumn[]): AmountColumns {
   )
   const pairs = candidates.flatMap(debit =>
     candidates
-      .filter(credit => Math.abs(credit.index - debit.index) === 1 && areComplementary(debit, credit))
+      .filter(
+        credit => Math.abs(credit.index - debit.index) === 1 && areComplementary(debit, credit),
+      )
       .map(credit => ({ debit, credit })),
   )
-  const pair = findBest(pairs, ({ debit, credit }) => [hasMoneyNotation(debit) && hasMoneyNotation(credit), hasNegativeValue(debit)])
+  const pair = findBest(pairs, ({ debit, credit }) => [
+    hasMoneyNotation(debit) && hasMoneyNotation(credit),
+    hasNegativeValue(debit),
+  ])
   return (
     pair ?? {
-      amount: findBest(candidates, column => [hasMoneyNotation(column), column.values.length, column.values.some(value => /[.,]/.test(value))]),
+      amount: findBest(candidates, column => [
+        hasMoneyNotation(column),
+        column.values.length,
+        column.values.some(value => /[.,]/.test(value)),
+      ]),
     }
   )
 }

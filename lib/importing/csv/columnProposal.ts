@@ -7,18 +7,34 @@ import { findNamedColumn, isNamed, type CsvColumn } from "./csvColumns"
 import { expandSerialDate } from "./dateCell"
 import { findBest, isMajority } from "./ranking"
 
-export type ColumnRole = "date" | "description" | "amount" | "debit" | "credit" | "direction" | "currency" | "category" | "note" | "tags" | "status"
+export type ColumnRole =
+  | "date"
+  | "description"
+  | "amount"
+  | "debit"
+  | "credit"
+  | "direction"
+  | "currency"
+  | "category"
+  | "note"
+  | "tags"
+  | "status"
 
 export type ColumnsByRole = Partial<Record<ColumnRole, CsvColumn>>
 
 function hasDates(column: CsvColumn): boolean {
   const isNamedAsDate = isNamed(column, "date")
   if (!isNamedAsDate && isNamed(column, "amount", "debit", "credit")) return false
-  return isMajority(column.values, value => parseWrittenDate(isNamedAsDate ? expandSerialDate(value) : value))
+  return isMajority(column.values, value =>
+    parseWrittenDate(isNamedAsDate ? expandSerialDate(value) : value),
+  )
 }
 
 export function hasWords(column: CsvColumn): boolean {
-  return !hasDates(column) && column.values.some(value => /\p{L}/u.test(value) && !parseAmountCell(value))
+  return (
+    !hasDates(column) &&
+    column.values.some(value => /\p{L}/u.test(value) && !parseAmountCell(value))
+  )
 }
 
 function findDateColumn(columns: CsvColumn[]): CsvColumn | undefined {
@@ -33,8 +49,13 @@ function findDateColumn(columns: CsvColumn[]): CsvColumn | undefined {
 /** A marker column is only needed where the amounts of expenses are not already negative. */
 function findDirectionColumn(columns: CsvColumn[], amountColumn: CsvColumn): CsvColumn | undefined {
   return columns.find(({ cells, values }) => {
-    const nonIncomeAmounts = amountColumn.cells.filter((_, index) => parseDirectionWord(cells[index] ?? "") !== "income")
-    return isMajority(values, parseDirectionWord) && !isMajority(nonIncomeAmounts, cell => parseAmountCell(cell)?.sign === "-")
+    const nonIncomeAmounts = amountColumn.cells.filter(
+      (_, index) => parseDirectionWord(cells[index] ?? "") !== "income",
+    )
+    return (
+      isMajority(values, parseDirectionWord) &&
+      !isMajority(nonIncomeAmounts, cell => parseAmountCell(cell)?.sign === "-")
+    )
   })
 }
 
@@ -43,9 +64,13 @@ function countDistinctLetters({ values }: CsvColumn): number {
 }
 
 function findDescriptionColumn(columns: CsvColumn[]): CsvColumn | undefined {
-  const namedColumns = columns.filter(column => isNamed(column, "description") && !isNamed(column, "secondary"))
+  const namedColumns = columns.filter(
+    column => isNamed(column, "description") && !isNamed(column, "secondary"),
+  )
   // Some banks put the name of the account under "Description", the same in every row.
-  const varyingColumns = namedColumns.filter(column => hasWords(column) && new Set(column.values).size > 1)
+  const varyingColumns = namedColumns.filter(
+    column => hasWords(column) && new Set(column.values).size > 1,
+  )
   const textColumns = columns.filter(hasWords)
   const maxLetterCount = Math.max(...textColumns.map(countDistinctLetters))
   return (
@@ -59,15 +84,28 @@ function findDescriptionColumn(columns: CsvColumn[]): CsvColumn | undefined {
 export function proposeColumns(allColumns: CsvColumn[]): ColumnsByRole {
   const roles: ColumnsByRole = { date: findDateColumn(allColumns) }
   const nonDateColumns = allColumns.filter(column => !hasDates(column))
-  const listUnassigned = (): CsvColumn[] => nonDateColumns.filter(column => !Object.values(roles).includes(column))
+  const listUnassigned = (): CsvColumn[] =>
+    nonDateColumns.filter(column => !Object.values(roles).includes(column))
   const listMarkerCandidates = (): CsvColumn[] =>
-    listUnassigned().filter(column => !isNamed(column, "secondary", "description", "category", "note"))
+    listUnassigned().filter(
+      column => !isNamed(column, "secondary", "description", "category", "note"),
+    )
 
-  Object.assign(roles, findAmountColumns(listUnassigned().filter(column => isNamed(column, "amount") || !isNamed(column, "description", "category", "note"))))
+  Object.assign(
+    roles,
+    findAmountColumns(
+      listUnassigned().filter(
+        column => isNamed(column, "amount") || !isNamed(column, "description", "category", "note"),
+      ),
+    ),
+  )
   roles.direction = roles.amount && findDirectionColumn(listMarkerCandidates(), roles.amount)
   roles.currency = findBest(
     listMarkerCandidates().filter(column =>
-      isMajority(isNamed(column, "currency") ? column.values : column.cells, cell => listUnitCurrencies(cell).length),
+      isMajority(
+        isNamed(column, "currency") ? column.values : column.cells,
+        cell => listUnitCurrencies(cell).length,
+      ),
     ),
     column => [-Math.abs(column.index - (roles.amount?.index ?? 0))],
   )

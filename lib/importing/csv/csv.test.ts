@@ -34,16 +34,20 @@ describe("the proposed mapping", () => {
       "a plain file": HEADER + PLAIN_ROWS,
       "no header": PLAIN_ROWS,
       "a header in an unknown language": `Päivä,Saaja,Määrä\n${PLAIN_ROWS}`,
-      "title rows": `Statement\nBalance on,2027-04-30,99.00\n\nDate,Payee,Amount,Balance\n2027-04-14,Bakery,-12.50,1.00\n2027-04-02,Wages,3456.70,13.50`,
-      "a summary as wide as the table": `Opening balance,2027-04-01,99.00\n${HEADER}${PLAIN_ROWS}`,
+      "title rows": `Statement\nAccount,Everyday\n\nDate,Payee,Amount,Balance\n2027-04-14,Bakery,-12.50,1.00\n2027-04-02,Wages,3456.70,13.50`,
       "mixed line ends and empty rows": `Date,Description,Amount\r\n2027-04-14,Bakery,-12.50\r,,\n \n2027-04-02,Wages,3456.70`,
-      "semicolons and decimal commas": "sep=;\nWertstellung;Buchungstag;Empfänger;Betrag\n15.04.27;14.04.27;Bakery;-12,50\n03.04.27;02.04.27;Wages;3.456,70",
+      "semicolons and decimal commas":
+        "sep=;\nWertstellung;Buchungstag;Empfänger;Betrag\n15.04.27;14.04.27;Bakery;-12,50\n03.04.27;02.04.27;Wages;3.456,70",
       "tabs and month names": "14 Apr 2027\tBakery\t(12.50)\n2 Apr 2027\tWages\t$3,456.70",
       "spaces before quotes": `Date, Description, Amount\n2027-04-14, "Bakery", 12.50-\n2027-04-02, "Wages", "3,456.70"`,
-      "debit and credit columns": "Date,Details,Paid in,Paid out,Balance\n4/14/2027,Bakery,,12.50,9.00\n4/2/2027,Wages,3456.70,0.00,21.50",
-      "unnamed debit and credit columns": "14/04/2027,101,Bakery,12.50,,3444.20\n02/04/2027,,Wages,,3456.70,3456.70",
-      "a balance before the amount": "3444.20,-12.50,Bakery,20270414\n3456.70,3456.70,Wages,20270402",
-      "a marker column": "Datum;Naam;Af Bij;Bedrag\n20270414;Bakery;Af;12,50\n20270402;Wages;Bij;3456,70",
+      "debit and credit columns":
+        "Date,Details,Paid in,Paid out,Balance\n4/14/2027,Bakery,,12.50,9.00\n4/2/2027,Wages,3456.70,0.00,21.50",
+      "unnamed debit and credit columns":
+        "14/04/2027,101,Bakery,12.50,,3444.20\n02/04/2027,,Wages,,3456.70,3456.70",
+      "a balance before the amount":
+        "3444.20,-12.50,Bakery,20270414\n3456.70,3456.70,Wages,20270402",
+      "a marker column":
+        "Datum;Naam;Af Bij;Bedrag\n20270414;Bakery;Af;12,50\n20270402;Wages;Bij;3456,70",
       "CR markers": `${HEADER}2027-04-14,Bakery,12.50\n2027-04-02,Wages,3456.70 CR`,
       "a card's inverted signs": "2027-04-14,DEBIT,Bakery,12.50\n2027-04-02,CREDIT,Wages,-3456.70",
       "exponent notation": `${HEADER}2027-04-14,Bakery,-1.25E+01\n2027-04-02,Wages,3.4567e3`,
@@ -60,7 +64,9 @@ describe("the proposed mapping", () => {
   })
 
   it("reads a negative debit among positive ones as a refund", () => {
-    const rows = readRows("Date,Payee,Debit,Credit\n2027-04-14,A,5.00,\n2027-04-15,B,6.00,\n2027-04-16,A,-5.00,")
+    const rows = readRows(
+      "Date,Payee,Debit,Credit\n2027-04-14,A,5.00,\n2027-04-15,B,6.00,\n2027-04-16,A,-5.00,",
+    )
 
     expect(rows[2]).toBe("2027-04-16 A 500 USD")
   })
@@ -74,9 +80,12 @@ describe("the proposed mapping", () => {
     expect(readRows(text, "CAD")).toEqual([`2027-04-14 Tea ${expectedAmount}`])
   })
 
-  it.each(["01/02/2027,A,-1.00\n03/02/2027,B,-2.00", "27/04/05,A,-1.00\n27/04/20,B,-2.00"])("leaves the date order of %j open", rows => {
-    expect(parseText(HEADER + rows).mapping.dateOrder).toBeNull()
-  })
+  it.each(["01/02/2027,A,-1.00\n03/02/2027,B,-2.00", "27/04/05,A,-1.00\n27/04/20,B,-2.00"])(
+    "leaves the date order of %j open",
+    rows => {
+      expect(parseText(HEADER + rows).mapping.dateOrder).toBeNull()
+    },
+  )
 
   it("takes the date order from a row far down the file", () => {
     const text = `${HEADER}${"01/02/2027,A,-1.00\n".repeat(500)}01/13/2027,B,-2.00`
@@ -106,18 +115,30 @@ describe("a bad row", () => {
     expect(readRows(`${HEADER}${row}\n${PLAIN_ROWS}`)).toEqual([`row 2: ${code}`, ...EXPECTED_ROWS])
   })
 
+  it("is reported if it stands above the header", () => {
+    const rows = readRows(`2027-04-01,Opening balance,99.00\n${HEADER}${PLAIN_ROWS}`)
+
+    expect(rows).toEqual([...EXPECTED_ROWS, "row 1: csvAboveHeader"])
+  })
+
   it("does not absorb the next rows into an unclosed quote", () => {
-    expect(readRows(`${HEADER}2027-04-10,"Shop,-1.00\n${PLAIN_ROWS}`).slice(1)).toEqual(EXPECTED_ROWS)
+    expect(readRows(`${HEADER}2027-04-10,"Shop,-1.00\n${PLAIN_ROWS}`).slice(1)).toEqual(
+      EXPECTED_ROWS,
+    )
   })
 
   it("is skipped if the payment was declined", () => {
-    expect(readRows("Date,Payee,Amount,State\n2027-04-10,Shop,-1.00,DECLINED")).toEqual(["row 2: csvNotCompleted"])
+    expect(readRows("Date,Payee,Amount,State\n2027-04-10,Shop,-1.00,DECLINED")).toEqual([
+      "row 2: csvNotCompleted",
+    ])
   })
 })
 
 describe("a correction", () => {
   it("infers the notation of a newly chosen amount column", () => {
-    const { table, mapping } = parseText("Date;Payee;Amount;Billed (EUR)\n2027-04-14;Inn;-90.00;-80,50")
+    const { table, mapping } = parseText(
+      "Date;Payee;Amount;Billed (EUR)\n2027-04-14;Inn;-90.00;-80,50",
+    )
 
     const correctedMapping = assignColumn(table, mapping, "amount", mapping.columns[3])
 
@@ -127,6 +148,8 @@ describe("a correction", () => {
   it("decodes with the chosen encoding", () => {
     const bytes = Buffer.from("2027/04/14,\x93\x8c\x8b\x9e,-500", "latin1")
 
-    expect(describeRows(parseCsvFile(bytes, "JPY", "shift_jis"))).toEqual(["2027-04-14 東京 -500 JPY"])
+    expect(describeRows(parseCsvFile(bytes, "JPY", "shift_jis"))).toEqual([
+      "2027-04-14 東京 -500 JPY",
+    ])
   })
 })

@@ -28,7 +28,13 @@ export function sampleColumns({ columnNames, rows }: CsvTable): CsvColumn[] {
   return Array.from({ length: columnCount }, (_, index) => {
     const name = columnNames[index] ?? ""
     const cells = sampleRows.map(row => row.cells[index] ?? "")
-    return { index, name, ranks: rankHeaderName(name), cells, values: cells.filter(cell => !isBlankCell(cell)) }
+    return {
+      index,
+      name,
+      ranks: rankHeaderName(name),
+      cells,
+      values: cells.filter(cell => !isBlankCell(cell)),
+    }
   })
 }
 

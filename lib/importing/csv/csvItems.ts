@@ -12,7 +12,13 @@ import { isBlankCell } from "./csvColumns"
 import { chooseCurrency, listDetailColumns, type CompleteCsvMapping } from "./csvMapping"
 import type { CsvTable } from "./csvTable"
 import { expandSerialDate } from "./dateCell"
-import { createItemName, splitTagPath, toMoneyEntryAmount, toSkippedItem, type ImportItem } from "../importItem"
+import {
+  createItemName,
+  splitTagPath,
+  toMoneyEntryAmount,
+  toSkippedItem,
+  type ImportItem,
+} from "../importItem"
 import { createImportKeyFactory } from "../importKey"
 
 const AMOUNT_ROLES = ["amount", "debit", "credit"] as const
@@ -27,10 +33,18 @@ function readEventTime({ mapping, getCell }: MappedRow): EventTime {
   if (value === "") throw new ValidationError("csvDateMissing", "the date cell is empty")
   const eventTime = parseWrittenTime(expandSerialDate(value), mapping.dateOrder)
   if (eventTime) return eventTime
-  throw new ValidationError("importDateInvalid", `value "${value}" is not a ${mapping.dateOrder} date`, { value: createItemName(value) })
+  throw new ValidationError(
+    "importDateInvalid",
+    `value "${value}" is not a ${mapping.dateOrder} date`,
+    { value: createItemName(value) },
+  )
 }
 
-function readDirection({ mapping, getCell }: MappedRow, role: ColumnRole, amount: AmountCell): Direction {
+function readDirection(
+  { mapping, getCell }: MappedRow,
+  role: ColumnRole,
+  amount: AmountCell,
+): Direction {
   const isNegative = amount.sign === "-"
   if (role === "credit") return isNegative ? "expense" : "income"
   if (role === "debit") return isNegative === mapping.areDebitsNegative ? "expense" : "income"
@@ -38,7 +52,9 @@ function readDirection({ mapping, getCell }: MappedRow, role: ColumnRole, amount
   const value = getCell("direction")
   const markedDirection = amount.direction ?? parseDirectionWord(value)
   if (!markedDirection && !isBlankCell(value)) {
-    throw new ValidationError("csvDirectionUnknown", `value "${value}" is not a direction`, { value })
+    throw new ValidationError("csvDirectionUnknown", `value "${value}" is not a direction`, {
+      value,
+    })
   }
   const isPositiveExpense = mapping.positiveDirection === "expense"
   // Among positive expenses, a negative one is a refund.
@@ -48,9 +64,15 @@ function readDirection({ mapping, getCell }: MappedRow, role: ColumnRole, amount
 
 function readCurrency({ mapping, getCell }: MappedRow, amounts: AmountCell[]): string {
   const unit = getCell("currency")
-  if (isBlankCell(unit)) return chooseCurrency(amounts.flatMap(amount => amount.currencies), mapping.currency)
+  if (isBlankCell(unit))
+    return chooseCurrency(
+      amounts.flatMap(amount => amount.currencies),
+      mapping.currency,
+    )
   const candidates = listUnitCurrencies(unit)
-  return candidates.length > 0 ? chooseCurrency(candidates, mapping.currency) : getCurrency(unit).code
+  return candidates.length > 0
+    ? chooseCurrency(candidates, mapping.currency)
+    : getCurrency(unit).code
 }
 
 function readSignedMoney(row: MappedRow): Money {
@@ -58,13 +80,19 @@ function readSignedMoney(row: MappedRow): Money {
     const value = row.getCell(role)
     const amount = parseAmountCell(value)
     if (amount) return { ...amount, role }
-    throw new ValidationError("csvAmountInvalid", `value "${value}" is not an amount`, { value: createItemName(value) })
+    throw new ValidationError("csvAmountInvalid", `value "${value}" is not an amount`, {
+      value: createItemName(value),
+    })
   })
   const currency = readCurrency(row, amounts)
   let netMinor = 0
   for (const amount of amounts) {
     const amountMinor = parseAmount(amount.digits, currency, row.mapping.decimalSeparator)
-    netMinor += toSignedMoney({ amountMinor, currency, direction: readDirection(row, amount.role, amount) }).amountMinor
+    netMinor += toSignedMoney({
+      amountMinor,
+      currency,
+      direction: readDirection(row, amount.role, amount),
+    }).amountMinor
   }
   if (netMinor === 0) throw new ValidationError("csvAmountMissing", "the amount is empty or zero")
   assertStorableAmount(Math.abs(netMinor))
@@ -72,13 +100,26 @@ function readSignedMoney(row: MappedRow): Money {
 }
 
 /** An unquoted "1,234.50" spills into the next field, and would otherwise be read as 1. */
-function assertAmountIsWhole(table: CsvTable, { roles }: CompleteCsvMapping, cells: string[]): void {
+function assertAmountIsWhole(
+  table: CsvTable,
+  { roles }: CompleteCsvMapping,
+  cells: string[],
+): void {
   const columnCount = table.columnNames.length
   if (columnCount === 0 || cells.length <= columnCount) return
   const indexes = AMOUNT_ROLES.flatMap(role => roles[role]?.index ?? [])
-  if (indexes.some(index => /^\D*\d{1,3},\d{2,3}(\D|$)/.test(cells.slice(index, index + 2).join()))) {
-    throw new ValidationError("csvTooManyFields", `the row has ${cells.length} fields; the header has ${columnCount}`)
+  if (
+    indexes.some(index => /^\D*\d{1,3},\d{2,3}(\D|$)/.test(cells.slice(index, index + 2).join()))
+  ) {
+    throw new ValidationError(
+      "csvTooManyFields",
+      `the row has ${cells.length} fields; the header has ${columnCount}`,
+    )
   }
+}
+
+function createRowName(cells: string[]): string {
+  return createItemName(cells.filter(Boolean).join(" · "))
 }
 
 /** Yields an Income/Expense memo for each row of `table`, or the reason why it is skipped. */
@@ -90,14 +131,18 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
     const getCell = (role: ColumnRole): string => cells[mapping.roles[role]?.index ?? -1] ?? ""
     const status = getCell("status")
     if (isFailedStatus(status)) {
-      throw new ValidationError("csvNotCompleted", `status "${status}" marks a failed payment`, { value: status })
+      throw new ValidationError("csvNotCompleted", `status "${status}" marks a failed payment`, {
+        value: status,
+      })
     }
     assertAmountIsWhole(table, mapping, cells)
     const eventTime = readEventTime({ mapping, getCell })
     const amount = toMoneyEntryAmount(readSignedMoney({ mapping, getCell }))
     // Banks pad the parts of a description to a fixed width.
     const [title = "", ...details] = new Set(
-      [getCell("description"), ...detailColumns.map(column => cells[column.index] ?? "")].map(text => text.replace(/ {3,}/g, " ")),
+      [getCell("description"), ...detailColumns.map(column => cells[column.index] ?? "")].map(
+        text => text.replace(/ {3,}/g, " "),
+      ),
     )
     return {
       format: "csv",
@@ -109,7 +154,9 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
       eventTime,
       tagPaths: getCell("tags").split(",").map(splitTagPath),
       attachments: [],
-      moneyEntries: [{ ...amount, category: getCell("category"), note: getCell("note"), customDate: null }],
+      moneyEntries: [
+        { ...amount, category: getCell("category"), note: getCell("note"), customDate: null },
+      ],
     }
   }
 
@@ -117,7 +164,10 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
     try {
       yield readRow(cells)
     } catch (error) {
-      yield { ...toSkippedItem(createItemName(cells.filter(Boolean).join(" · ")), error), rowNumber }
+      yield { ...toSkippedItem(createRowName(cells), error), rowNumber }
     }
+  }
+  for (const { cells, rowNumber } of table.summaryRows) {
+    yield { name: createRowName(cells), rowNumber, code: "csvAboveHeader" }
   }
 }

@@ -2,7 +2,13 @@ import type { Direction } from "@/lib/database/schema"
 import type { DateOrder } from "@/lib/dates/writtenDate"
 import { getCurrency } from "@/lib/money/currencies"
 
-import { DECIMAL_SEPARATORS, inferDecimalSeparator, parseAmountCell, type AmountCell, type DecimalSeparator } from "./amountCell"
+import {
+  DECIMAL_SEPARATORS,
+  inferDecimalSeparator,
+  parseAmountCell,
+  type AmountCell,
+  type DecimalSeparator,
+} from "./amountCell"
 import { listUnitCurrencies } from "./cellVocabulary"
 import { hasWords, proposeColumns, type ColumnRole, type ColumnsByRole } from "./columnProposal"
 import { isNamed, listAllCells, sampleColumns, type CsvColumn } from "./csvColumns"
@@ -25,7 +31,10 @@ export interface CsvMapping {
   currency: string
 }
 
-export type CompleteCsvMapping = CsvMapping & { dateOrder: DateOrder; decimalSeparator: DecimalSeparator }
+export type CompleteCsvMapping = CsvMapping & {
+  dateOrder: DateOrder
+  decimalSeparator: DecimalSeparator
+}
 
 export function isCompleteMapping(mapping: CsvMapping): mapping is CompleteCsvMapping {
   const { roles, dateOrder, decimalSeparator } = mapping
@@ -51,7 +60,11 @@ function listAmountColumns({ amount, debit, credit }: ColumnsByRole): CsvColumn[
 function chooseDecimalSeparator(amounts: AmountCell[], currency: string): DecimalSeparator | null {
   const votes = amounts.flatMap(amount => inferDecimalSeparator(amount.digits) ?? [])
   if (votes.length > 0) {
-    return findBest(DECIMAL_SEPARATORS, separator => [votes.filter(vote => vote === separator).length]) ?? null
+    return (
+      findBest(DECIMAL_SEPARATORS, separator => [
+        votes.filter(vote => vote === separator).length,
+      ]) ?? null
+    )
   }
   const ambiguousAmount = amounts.find(amount => /[.,]/.test(amount.digits))
   if (!ambiguousAmount) return "."
@@ -64,19 +77,30 @@ function inferAmountNotation(
   { columns, roles, currency: defaultCurrency }: Pick<CsvMapping, "columns" | "roles" | "currency">,
 ): Omit<CsvMapping, "columns" | "roles" | "dateOrder"> {
   const amountColumns = listAmountColumns(roles)
-  const amounts = amountColumns.flatMap(column => listAllCells(table, column)).flatMap(cell => parseAmountCell(cell) ?? [])
-  const headerUnits = amountColumns.flatMap(column => column.name.match(/\b[A-Z]{3}\b|[A-Z]*\p{Sc}|円/gu) ?? [])
+  const amounts = amountColumns
+    .flatMap(column => listAllCells(table, column))
+    .flatMap(cell => parseAmountCell(cell) ?? [])
+  const headerUnits = amountColumns.flatMap(
+    column => column.name.match(/\b[A-Z]{3}\b|[A-Z]*\p{Sc}|円/gu) ?? [],
+  )
   const currency = chooseCurrency(headerUnits.flatMap(listUnitCurrencies), defaultCurrency)
-  const rowCurrencies = [...new Set(listAllCells(table, roles.currency))].map(unit => chooseCurrency(listUnitCurrencies(unit), currency))
+  const rowCurrencies = [...new Set(listAllCells(table, roles.currency))].map(unit =>
+    chooseCurrency(listUnitCurrencies(unit), currency),
+  )
   const finestCurrency = findBest(rowCurrencies, code => [getCurrency(code).exponent]) ?? currency
 
   // A list without signs or a balance comes from an expense app, not from an account.
-  const isStatement = amounts.some(amount => amount.sign) || columns.some(column => isNamed(column, "balance"))
-  const hasIncomeMarkers = roles.direction !== undefined || amounts.some(amount => amount.direction === "income")
+  const isStatement =
+    amounts.some(amount => amount.sign) || columns.some(column => isNamed(column, "balance"))
+  const hasIncomeMarkers =
+    roles.direction !== undefined || amounts.some(amount => amount.direction === "income")
   const debits = roles.debit?.values.flatMap(value => parseAmountCell(value) ?? []) ?? []
   return {
     currency,
-    areDebitsNegative: isMajority(debits.filter(debit => !debit.isZero), debit => debit.sign === "-"),
+    areDebitsNegative: isMajority(
+      debits.filter(debit => !debit.isZero),
+      debit => debit.sign === "-",
+    ),
     decimalSeparator: chooseDecimalSeparator(amounts, finestCurrency),
     positiveDirection: isStatement && !hasIncomeMarkers ? "income" : "expense",
   }
@@ -94,9 +118,15 @@ export function proposeMapping(table: CsvTable, currency: string): CsvMapping {
 }
 
 /** Gives `role` to `column`, and infers again what depends on that role. */
-export function assignColumn(table: CsvTable, mapping: CsvMapping, role: ColumnRole, column: CsvColumn | undefined): CsvMapping {
+export function assignColumn(
+  table: CsvTable,
+  mapping: CsvMapping,
+  role: ColumnRole,
+  column: CsvColumn | undefined,
+): CsvMapping {
   const roles = { ...mapping.roles, [role]: column }
-  if (role === "date") return { ...mapping, roles, dateOrder: inferDateOrder(listAllCells(table, column)) }
+  if (role === "date")
+    return { ...mapping, roles, dateOrder: inferDateOrder(listAllCells(table, column)) }
   if (!["amount", "debit", "credit", "direction"].includes(role)) return { ...mapping, roles }
 
   // One signed column and a pair of debit and credit columns exclude each other.

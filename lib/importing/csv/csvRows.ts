@@ -43,7 +43,8 @@ export function splitCsvRows(text: string, delimiter: string): CsvRow[] {
     step: ({ data, errors, meta }) => {
       if (errors.length === 0) addRow(data)
       // A stray quote would otherwise merge the following lines into one cell.
-      else unpaddedText.slice(startIndex, meta.cursor).replace(/\n$/, "").split("\n").forEach(addLine)
+      else
+        unpaddedText.slice(startIndex, meta.cursor).replace(/\n$/, "").split("\n").forEach(addLine)
       startIndex = meta.cursor
     },
   })

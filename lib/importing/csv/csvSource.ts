@@ -11,7 +11,11 @@ export interface ParsedCsv {
 }
 
 /** Reads the table in `bytes` and proposes its mapping. Without `encoding`, it is detected. */
-export function parseCsvFile(bytes: Uint8Array, currency: string, encoding?: TextEncoding): ParsedCsv {
+export function parseCsvFile(
+  bytes: Uint8Array,
+  currency: string,
+  encoding?: TextEncoding,
+): ParsedCsv {
   const text = legacyHookDecode(bytes, encoding ?? detectEncoding(bytes) ?? "utf-8")
   const table = parseCsvTable(text.replace(/\r\n?/g, "\n"))
   return { table, mapping: proposeMapping(table, currency) }

@@ -10,6 +10,8 @@ export interface CsvTable {
   /** Empty if the file has no header. */
   columnNames: string[]
   rows: CsvRow[]
+  /** Rows above the header that have a date and an amount, such as an opening balance. */
+  summaryRows: CsvRow[]
 }
 
 const DELIMITERS = [",", ";", "\t", "|"]
@@ -35,29 +37,41 @@ function countKnownNames({ cells }: CsvRow): number {
 }
 
 function hasOnlyLabels({ cells }: CsvRow): boolean {
-  return cells.filter(Boolean).length > 1 && !cells.some(cell => parseWrittenDate(cell) ?? parseAmountCell(cell))
+  return (
+    cells.filter(Boolean).length > 1 &&
+    !cells.some(cell => parseWrittenDate(cell) ?? parseAmountCell(cell))
+  )
+}
+
+function namesDateAndAmount({ cells }: CsvRow): boolean {
+  const terms = cells.flatMap(cell => Object.keys(rankHeaderName(cell)))
+  return terms.includes("date") && (terms.includes("amount") || terms.includes("debit"))
 }
 
 function findHeaderRow(rows: CsvRow[]): CsvRow | undefined {
-  const leadingRows = rows.slice(0, MAX_HEADER_INDEX)
-  const transactionRows = leadingRows.filter(isTransactionRow)
-  // An account summary above the header can resemble a transaction, but has fewer fields.
-  const medianLength = transactionRows[Math.floor(transactionRows.length / 2)]?.cells.filter(Boolean).length ?? 0
-  const firstRow = transactionRows.find(row => row.cells.filter(Boolean).length >= medianLength)
-  const candidates = leadingRows
-    .filter(row => row.rowNumber < (firstRow?.rowNumber ?? Infinity))
+  const topRows = rows.slice(0, MAX_HEADER_INDEX)
+  const firstRowNumber = topRows.find(isTransactionRow)?.rowNumber ?? Infinity
+  // An account summary above the header can resemble a transaction.
+  const candidates = topRows
     .filter(hasOnlyLabels)
-  return findBest(candidates, row => [countKnownNames(row), row.rowNumber])
+    .filter(row => row.rowNumber < firstRowNumber || namesDateAndAmount(row))
+  return findBest(candidates, row => [
+    namesDateAndAmount(row),
+    countKnownNames(row),
+    row.cells.filter(Boolean).length,
+  ])
 }
 
 /** Finds the table in `text`, below any title rows. */
 export function parseCsvTable(text: string): CsvTable {
   const allRows = splitCsvRows(text, chooseDelimiter(text))
   const { cells: columnNames, rowNumber } = findHeaderRow(allRows) ?? { cells: [], rowNumber: 0 }
-  const isRepeatedHeader = (row: CsvRow): boolean => row.cells.every((cell, index) => cell === columnNames[index])
+  const isRepeatedHeader = (row: CsvRow): boolean =>
+    row.cells.every((cell, index) => cell === columnNames[index])
   const rows = allRows.filter(row => row.rowNumber > rowNumber && !isRepeatedHeader(row))
   if (!rows.some(row => row.cells.length > 1)) {
     throw new ValidationError("csvNoRows", "text has no data row with two or more fields")
   }
-  return { columnNames, rows }
+  const summaryRows = allRows.filter(row => row.rowNumber < rowNumber && isTransactionRow(row))
+  return { columnNames, rows, summaryRows }
 }

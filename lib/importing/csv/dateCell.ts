@@ -1,5 +1,10 @@
 import { addDaysToIsoDate, countDaysBetween, type IsoDate } from "@/lib/dates/isoDate"
-import { DATE_ORDERS, isAmbiguousDate, parseWrittenDate, type DateOrder } from "@/lib/dates/writtenDate"
+import {
+  DATE_ORDERS,
+  isAmbiguousDate,
+  parseWrittenDate,
+  type DateOrder,
+} from "@/lib/dates/writtenDate"
 
 import { findBest } from "./ranking"
 
@@ -10,24 +15,36 @@ const DAYS_PER_YEAR = 365
 
 /** Turns a spreadsheet's day number into a written date, and returns other text unchanged. */
 export function expandSerialDate(cell: string): string {
-  return SERIAL_DATE_PATTERN.test(cell) ? addDaysToIsoDate(SPREADSHEET_EPOCH, parseInt(cell, 10)) : cell
+  return SERIAL_DATE_PATTERN.test(cell)
+    ? addDaysToIsoDate(SPREADSHEET_EPOCH, parseInt(cell, 10))
+    : cell
 }
 
 function countSpannedDays(sortedDates: IsoDate[]): number {
-  return countDaysBetween(sortedDates[0] ?? SPREADSHEET_EPOCH, sortedDates.at(-1) ?? SPREADSHEET_EPOCH)
+  return countDaysBetween(
+    sortedDates[0] ?? SPREADSHEET_EPOCH,
+    sortedDates.at(-1) ?? SPREADSHEET_EPOCH,
+  )
 }
 
 /** Returns the order under which most of `cells` are dates, or null if they do not decide it. */
 export function inferDateOrder(cells: string[]): DateOrder | null {
   const writtenDates = [...new Set(cells)].flatMap(cell => parseWrittenDate(cell) ?? [])
-  const listDates = (order: DateOrder): IsoDate[] => writtenDates.flatMap(date => date.candidates[order] ?? []).sort()
+  const listDates = (order: DateOrder): IsoDate[] =>
+    writtenDates.flatMap(date => date.candidates[order] ?? []).sort()
   const startsWithYear = cells.some(cell => /^\d{4}/.test(cell))
-  const bestOrder = findBest(DATE_ORDERS, order => [listDates(order).length, startsWithYear && order === "yearFirst"]) ?? "dayFirst"
-  const isTied = (order: DateOrder): boolean => order !== bestOrder && listDates(order).length === listDates(bestOrder).length
+  const bestOrder =
+    findBest(DATE_ORDERS, order => [
+      listDates(order).length,
+      startsWithYear && order === "yearFirst",
+    ]) ?? "dayFirst"
+  const isTied = (order: DateOrder): boolean =>
+    order !== bestOrder && listDates(order).length === listDates(bestOrder).length
 
   if (isTied("monthFirst") && writtenDates.some(isAmbiguousDate)) return null
   // 27/04/05 and 27/04/20 are valid day first too, but would then lie 15 years apart.
-  const excessDayCount = countSpannedDays(listDates(bestOrder)) - countSpannedDays(listDates("yearFirst"))
+  const excessDayCount =
+    countSpannedDays(listDates(bestOrder)) - countSpannedDays(listDates("yearFirst"))
   return isTied("yearFirst") && excessDayCount > DAYS_PER_YEAR ? null : bestOrder
 }
 

@@ -5,7 +5,15 @@ import { getZoneOffsetMinutes } from "@/lib/dates/timeZones"
 
 import { parseJson, parseRecord } from "./json"
 import type { NoteContext } from "./noteContext"
-import { createItemName, joinParagraphs, splitTagPath, toSkippedItem, type ImportedAttachment, type ImportedMemo, type ImportItem } from "../importItem"
+import {
+  createItemName,
+  joinParagraphs,
+  splitTagPath,
+  toSkippedItem,
+  type ImportedAttachment,
+  type ImportedMemo,
+  type ImportItem,
+} from "../importItem"
 import { getBaseName } from "../sourceFiles"
 
 const optionalText = z.string().nullish()
@@ -54,11 +62,15 @@ const entryNameSchema = z.object({ text: z.string() }).catch({ text: "" })
 type Entry = z.infer<typeof entrySchema>
 
 const MEDIA_LINK_PATTERN = /!\[[^\]]*\]\(dayone-moment:[^)]*\)/.source
-const MEDIA_PLACEHOLDER_PATTERN = new RegExp(`^(${MEDIA_LINK_PATTERN})+\\n*|${MEDIA_LINK_PATTERN}`, "gm")
+const MEDIA_PLACEHOLDER_PATTERN = new RegExp(
+  `^(${MEDIA_LINK_PATTERN})+\\n*|${MEDIA_LINK_PATTERN}`,
+  "gm",
+)
 const MARKDOWN_ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g
 
 function getPlainText({ text, richText }: Entry): string {
-  if (text) return text.replace(MEDIA_PLACEHOLDER_PATTERN, "").replace(MARKDOWN_ESCAPE_PATTERN, "$1")
+  if (text)
+    return text.replace(MEDIA_PLACEHOLDER_PATTERN, "").replace(MARKDOWN_ESCAPE_PATTERN, "$1")
   const runs = richText ? parseRecord(richTextSchema, parseJson(richText)).contents : []
   return runs.map(run => run.text).join("")
 }
@@ -87,14 +99,26 @@ function convertEntry(entry: Entry, context: NoteContext): ImportedMemo {
   const labelParts = new Set([location?.userLabel || location?.placeName, location?.localityName])
   return {
     format: "dayOne",
-    importKey: entry.uuid ? `dayOne:${entry.uuid}` : context.createImportKey("dayOne", [creationDate, text]),
+    importKey: entry.uuid
+      ? `dayOne:${entry.uuid}`
+      : context.createImportKey("dayOne", [creationDate, text]),
     template: "diary",
     title,
-    content: joinParagraphs([text.slice(headingLine.length), ...transcriptions.filter(transcription => !text.includes(transcription))]),
-    eventTime: createEventTime(creationDate, timeZone ? getZoneOffsetMinutes(timeZone, creationDate) : undefined),
+    content: joinParagraphs([
+      text.slice(headingLine.length),
+      ...transcriptions.filter(transcription => !text.includes(transcription)),
+    ]),
+    eventTime: createEventTime(
+      creationDate,
+      timeZone ? getZoneOffsetMinutes(timeZone, creationDate) : undefined,
+    ),
     updatedAt: entry.modifiedDate,
     isPinned: entry.isPinned,
-    location: { lat: location?.latitude, lng: location?.longitude, label: [...labelParts].filter(Boolean).join(", ") },
+    location: {
+      lat: location?.latitude,
+      lng: location?.longitude,
+      label: [...labelParts].filter(Boolean).join(", "),
+    },
     tagPaths: entry.tags?.map(splitTagPath) ?? [],
     attachments: listAttachments(entry, context),
     moneyEntries: [],
@@ -110,6 +134,9 @@ export function parseDayOneEntry(record: unknown, context: NoteContext): ImportI
   try {
     return convertEntry(parseRecord(entrySchema, record), context)
   } catch (error) {
-    return toSkippedItem(createItemName(entryNameSchema.parse(record).text, getBaseName(context.file.path)), error)
+    return toSkippedItem(
+      createItemName(entryNameSchema.parse(record).text, getBaseName(context.file.path)),
+      error,
+    )
   }
 }

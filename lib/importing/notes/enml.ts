@@ -2,7 +2,8 @@ import { Parser } from "htmlparser2"
 
 import { formatChecklistItem } from "../importItem"
 
-const BLOCK_TAG_PATTERN = /^(div|p|h[1-6]|ul|ol|li|dl|dt|dd|table|caption|tr|blockquote|pre|hr|center|address)$/
+const BLOCK_TAG_PATTERN =
+  /^(div|p|h[1-6]|ul|ol|li|dl|dt|dd|table|caption|tr|blockquote|pre|hr|center|address)$/
 const PARAGRAPH_TAG_PATTERN = /^(p|table)$/
 const HIDDEN_TAG_PATTERN = /^(style|script|title|en-crypt)$/
 /** A task group holds only a notice for older Evernote versions. */
@@ -20,15 +21,29 @@ interface OpenElement {
   childCount: number
 }
 
-const ROOT_ELEMENT: OpenElement = { name: "", style: "", href: "", isHidden: false, isPreformatted: false, isInCell: false, listDepth: 0, childCount: 0 }
+const ROOT_ELEMENT: OpenElement = {
+  name: "",
+  style: "",
+  href: "",
+  isHidden: false,
+  isPreformatted: false,
+  isInCell: false,
+  listDepth: 0,
+  childCount: 0,
+}
 
-function createElement(name: string, { style = "", href = "" }: Record<string, string>, parent: OpenElement): OpenElement {
+function createElement(
+  name: string,
+  { style = "", href = "" }: Record<string, string>,
+  parent: OpenElement,
+): OpenElement {
   return {
     name,
     style,
     href,
     isHidden: parent.isHidden || HIDDEN_TAG_PATTERN.test(name) || HIDDEN_STYLE_PATTERN.test(style),
-    isPreformatted: parent.isPreformatted || name === "pre" || PREFORMATTED_STYLE_PATTERN.test(style),
+    isPreformatted:
+      parent.isPreformatted || name === "pre" || PREFORMATTED_STYLE_PATTERN.test(style),
     isInCell: parent.isInCell || name === "td" || name === "th",
     listDepth: parent.listDepth + (name === "ul" || name === "ol" ? 1 : 0),
     childCount: 0,
@@ -36,7 +51,8 @@ function createElement(name: string, { style = "", href = "" }: Record<string, s
 }
 
 function getListMarker(item: OpenElement, list: OpenElement): string {
-  if (/--en-todo: ?true/.test(list.style)) return formatChecklistItem("", /--en-checked: ?true/.test(item.style))
+  if (/--en-todo: ?true/.test(list.style))
+    return formatChecklistItem("", /--en-checked: ?true/.test(item.style))
   return list.name === "ol" ? `${list.childCount}. ` : "- "
 }
 
@@ -73,7 +89,8 @@ export function convertEnmlToText(enml: string): string {
     separateBlock(element)
 
     if (name === "li" || parent.name === "tr") parent.childCount += 1
-    if (name === "li") listMarker = "  ".repeat(Math.max(element.listDepth - 1, 0)) + getListMarker(element, parent)
+    if (name === "li")
+      listMarker = "  ".repeat(Math.max(element.listDepth - 1, 0)) + getListMarker(element, parent)
     else if (parent.name === "tr" && parent.childCount > 1) appendText(" | ")
     else if (name === "en-todo") appendText(formatChecklistItem("", attributes.checked === "true"))
     else if (name === "hr") appendText("---")
@@ -91,7 +108,8 @@ export function convertEnmlToText(enml: string): string {
   function handleCloseTag(): void {
     const element = openElements.pop() ?? rootElement
     if (element.isHidden) return
-    const isUrlHidden = /^https?:/.test(element.href) && !line.includes(element.href.replace(/\/$/, ""))
+    const isUrlHidden =
+      /^https?:/.test(element.href) && !line.includes(element.href.replace(/\/$/, ""))
     if (isUrlHidden) appendText(` (${element.href})`)
     separateBlock(element)
     if (element.name === "li") listMarker = ""
@@ -101,7 +119,9 @@ export function convertEnmlToText(enml: string): string {
 
   const handlers = { onopentag: handleOpenTag, ontext: handleText, onclosetag: handleCloseTag }
   // An HTML parser would read the end tag in <br></br> as a second line break.
-  new Parser(handlers, { recognizeSelfClosing: true, recognizeCDATA: true }).end(enml.replaceAll("</br>", ""))
+  new Parser(handlers, { recognizeSelfClosing: true, recognizeCDATA: true }).end(
+    enml.replaceAll("</br>", ""),
+  )
   endLine()
   return lines.join("\n").trim()
 }

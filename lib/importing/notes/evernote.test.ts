@@ -9,12 +9,21 @@ import { convertEnmlToText } from "./enml"
 
 describe("convertEnmlToText", () => {
   it.each([
-    ["<div>One</div>\n<div><br/></div><div>Two <b>bold</b> &amp;&nbsp;more<br></br></div>", "One\n\nTwo bold & more"],
+    [
+      "<div>One</div>\n<div><br/></div><div>Two <b>bold</b> &amp;&nbsp;more<br></br></div>",
+      "One\n\nTwo bold & more",
+    ],
     ['<div><en-todo checked="true"/>Paid</div><div><en-todo/>Open</div>', "- [x] Paid\n- [ ] Open"],
-    ['<ul style="--en-todo:true;"><li style="--en-checked:true;"><div>Paid</div></li></ul>', "- [x] Paid"],
+    [
+      '<ul style="--en-todo:true;"><li style="--en-checked:true;"><div>Paid</div></li></ul>',
+      "- [x] Paid",
+    ],
     ["<ol><li>A</li><ul><li>B</li></ul><li>C</li></ol>", "1. A\n  - B\n2. C"],
     ["<ul><li>A</li><li></li></ul><div>After</div>", "- A\nAfter"],
-    ["<table><tr><td><div>A</div></td><td><div>B</div></td></tr><tr><td>C</td><td>D</td></tr></table>", "A | B\nC | D"],
+    [
+      "<table><tr><td><div>A</div></td><td><div>B</div></td></tr><tr><td>C</td><td>D</td></tr></table>",
+      "A | B\nC | D",
+    ],
     ['<a href="https://example.com/a">Site</a>', "Site (https://example.com/a)"],
     ["<pre>if a:\n    b</pre>", "if a:\n    b"],
     ['<div style="display:none">x</div><en-crypt>c2VjcmV0</en-crypt>Shown', "Shown"],
@@ -33,7 +42,13 @@ describe("an ENEX file", () => {
     const { memos } = await importIntoEmptyLibrary({ "Notes.enex": buildEnex(note) })
 
     expect(memos).toMatchObject([
-      { title: "Tea & cake", content: "a < b\n\n- [x] Book", eventAt: Date.UTC(2020, 1, 29, 10, 15), tags: ["Food", "Friends"], lat: -33.9 },
+      {
+        title: "Tea & cake",
+        content: "a < b\n\n- [x] Book",
+        eventAt: Date.UTC(2020, 1, 29, 10, 15),
+        tags: ["Food", "Friends"],
+        lat: -33.9,
+      },
     ])
   })
 
@@ -46,7 +61,9 @@ describe("an ENEX file", () => {
 
     const [memo] = (await importFiles({ "Notes.enex": buildEnex(note) })).memos
 
-    const storedBytes = await readFile(new URL(resolveStoredPath(services.fileStore, memo.attachments[0].fileUri)))
+    const storedBytes = await readFile(
+      new URL(resolveStoredPath(services.fileStore, memo.attachments[0].fileUri)),
+    )
     expect(storedBytes.equals(pdfBytes)).toBe(true)
     expect(memo.content).toBe(text)
   })
@@ -61,9 +78,12 @@ describe("an ENEX file", () => {
   })
 
   it("reports a resource of an unsupported type and keeps its note", async () => {
-    const resource = "<resource><data>AAECAw==</data><resource-attributes><file-name>a.docx</file-name></resource-attributes></resource>"
+    const resource =
+      "<resource><data>AAECAw==</data><resource-attributes><file-name>a.docx</file-name></resource-attributes></resource>"
 
-    const { memos, skippedItems } = await importIntoEmptyLibrary({ "Notes.enex": buildEnex(`<title>Lease</title>${resource}`) })
+    const { memos, skippedItems } = await importIntoEmptyLibrary({
+      "Notes.enex": buildEnex(`<title>Lease</title>${resource}`),
+    })
 
     expect(memos).toMatchObject([{ title: "Lease", attachments: [] }])
     expect(skippedItems).toMatchObject([{ name: "Lease › a.docx", code: "attachmentUnsupported" }])

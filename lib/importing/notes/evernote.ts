@@ -8,17 +8,32 @@ import type { FileStore } from "@/lib/services/fileServices"
 import { createEnexStream, type EnexNote } from "./enexStream"
 import { convertEnmlToText } from "./enml"
 import type { NoteContext } from "./noteContext"
-import { createItemName, formatChecklistItem, joinParagraphs, splitTagPath, type ImportItem } from "../importItem"
+import {
+  createItemName,
+  formatChecklistItem,
+  joinParagraphs,
+  splitTagPath,
+  type ImportItem,
+} from "../importItem"
 import { getNonzeroFileSize } from "../sourceFiles"
 
 const CHUNK_BYTE_COUNT = 256 * 1024
 const BYTE_ORDER_MARK_LENGTH = 3
 
-function* convertNote({ fields, resources, tasks }: EnexNote, context: NoteContext): Generator<ImportItem> {
+function* convertNote(
+  { fields, resources, tasks }: EnexNote,
+  context: NoteContext,
+): Generator<ImportItem> {
   const getField = (name: string): string => fields[name]?.[0] ?? ""
   const title = getField("title")
-  const checklist = tasks.map(task => formatChecklistItem(task.title?.[0] ?? "", task.taskStatus?.[0] === "completed"))
-  const content = joinParagraphs([convertEnmlToText(getField("content")), checklist.join("\n"), getField("source-url")])
+  const checklist = tasks.map(task =>
+    formatChecklistItem(task.title?.[0] ?? "", task.taskStatus?.[0] === "completed"),
+  )
+  const content = joinParagraphs([
+    convertEnmlToText(getField("content")),
+    checklist.join("\n"),
+    getField("source-url"),
+  ])
   const name = createItemName(title, content)
   if (getField("deleted") || getField("active") === "false") {
     yield { name, code: "importNoteTrashed" }
@@ -37,7 +52,11 @@ function* convertNote({ fields, resources, tasks }: EnexNote, context: NoteConte
     content,
     eventTime,
     updatedAt: parseWrittenTime(getField("updated"), "yearFirst")?.eventAt,
-    location: { lat: parseFloat(getField("latitude")), lng: parseFloat(getField("longitude")), label: getField("place-name") },
+    location: {
+      lat: parseFloat(getField("latitude")),
+      lng: parseFloat(getField("longitude")),
+      label: getField("place-name"),
+    },
     tagPaths: fields.tag?.map(splitTagPath) ?? [],
     attachments: resources.map(resource => ({
       uri: resource.isDamaged || !resource.fields.data ? null : resource.uri,

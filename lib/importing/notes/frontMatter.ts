@@ -13,7 +13,11 @@ export interface FrontMatter {
 
 function parseFields(yamlText: string): [string, unknown][] | undefined {
   // The failsafe schema keeps 1.10 and 007 as they are written.
-  const yamlDocument = parseDocument(yamlText, { schema: "failsafe", customTags: ["null"], logLevel: "error" })
+  const yamlDocument = parseDocument(yamlText, {
+    schema: "failsafe",
+    customTags: ["null"],
+    logLevel: "error",
+  })
   if (yamlDocument.errors.length > 0 || !isMap(yamlDocument.contents)) {
     return yamlText.trim() === "" ? [] : undefined
   }
@@ -30,7 +34,9 @@ export function splitFrontMatter(text: string): FrontMatter {
   const [block = "", yamlText] = FRONT_MATTER_PATTERN.exec(text) ?? []
   const entries = yamlText === undefined ? undefined : parseFields(yamlText)
   const fields = new Map(entries?.filter(([, value]) => value !== null))
-  const writtenKeys = new Map([...fields.keys()].map(key => [key.toLowerCase().replace(/[ _-]/g, ""), key]))
+  const writtenKeys = new Map(
+    [...fields.keys()].map(key => [key.toLowerCase().replace(/[ _-]/g, ""), key]),
+  )
 
   return {
     body: entries ? text.slice(block.length) : text,
@@ -43,6 +49,9 @@ export function splitFrontMatter(text: string): FrontMatter {
       }
       return undefined
     },
-    formatRemainingFields: () => (fields.size > 0 ? stringify(fields, { schema: "failsafe", customTags: ["null"], lineWidth: 0 }).trimEnd() : ""),
+    formatRemainingFields: () =>
+      fields.size > 0
+        ? stringify(fields, { schema: "failsafe", customTags: ["null"], lineWidth: 0 }).trimEnd()
+        : "",
   }
 }

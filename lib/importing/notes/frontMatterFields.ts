@@ -18,11 +18,16 @@ export const textField = z.string()
 export const textListField = z.array(textField)
 export const numberField = textField.transform(Number).pipe(z.number())
 export const booleanField = z.stringbool()
-export const timeField = textField.transform(parseUnambiguousTime).pipe(z.custom<EventTime>(Boolean))
+export const timeField = textField
+  .transform(parseUnambiguousTime)
+  .pipe(z.custom<EventTime>(Boolean))
 
 /** A list, or one string whose tags are separated by commas, or else by spaces. */
 export const tagsField = z
-  .union([z.array(textField.nullable()), textField.transform(text => text.split(text.includes(",") ? "," : " "))])
+  .union([
+    z.array(textField.nullable()),
+    textField.transform(text => text.split(text.includes(",") ? "," : " ")),
+  ])
   .transform(tags => tags.map(tag => tag ?? ""))
 
 export const amountsField = z.array(
@@ -35,8 +40,19 @@ export const amountsField = z.array(
   }),
 )
 
-export function toMoneyEntry({ date, amount, currency, category, note }: z.infer<typeof amountsField>[number]): MoneyEntryFields {
+export function toMoneyEntry({
+  date,
+  amount,
+  currency,
+  category,
+  note,
+}: z.infer<typeof amountsField>[number]): MoneyEntryFields {
   const magnitude = parseAmount(amount.replace("-", ""), currency, ".")
   const amountMinor = amount.startsWith("-") ? -magnitude : magnitude
-  return validateMoneyEntry({ ...toMoneyEntryAmount({ amountMinor, currency }), category, note, customDate: date })
+  return validateMoneyEntry({
+    ...toMoneyEntryAmount({ amountMinor, currency }),
+    category,
+    note,
+    customDate: date,
+  })
 }

@@ -9,14 +9,27 @@ async function importNote(data: string | Uint8Array, fileName = "Note.md") {
 
 describe("a Markdown file", () => {
   it("takes its fields from front matter with Windows line ends", async () => {
-    const memo = await importNote("\uFEFF---\r\nTitle: 1.10\r\ncreated: 2020-02-29 23:30:00-08:00\r\n---\r\n\r\nOne\r\nTwo\r\n")
+    const memo = await importNote(
+      "\uFEFF---\r\nTitle: 1.10\r\ncreated: 2020-02-29 23:30:00-08:00\r\n---\r\n\r\nOne\r\nTwo\r\n",
+    )
 
-    expect(memo).toMatchObject({ title: "1.10", content: "One\nTwo", eventDate: "2020-02-29", eventUtcOffsetMinutes: -480 })
+    expect(memo).toMatchObject({
+      title: "1.10",
+      content: "One\nTwo",
+      eventDate: "2020-02-29",
+      eventUtcOffsetMinutes: -480,
+    })
   })
 
-  it.each(["[a/b, '#c']", "a/b, c", "a/b c", "\n  - a/b\n  -\n  - c"])("reads the tags %j", async tags => {
-    expect((await importNote(`---\ntags: ${tags}\n---\nText #ignored`)).tags).toEqual(["a › b", "c"])
-  })
+  it.each(["[a/b, '#c']", "a/b, c", "a/b c", "\n  - a/b\n  -\n  - c"])(
+    "reads the tags %j",
+    async tags => {
+      expect((await importNote(`---\ntags: ${tags}\n---\nText #ignored`)).tags).toEqual([
+        "a › b",
+        "c",
+      ])
+    },
+  )
 
   it("keeps unknown and unreadable fields as text", async () => {
     const memo = await importNote("---\nauthor: Ada\ndate: 01/02/2020\n---\nText")
@@ -35,16 +48,21 @@ describe("a Markdown file", () => {
     expect(await importNote("# Plum jam!\n\nText", fileName)).toMatchObject(expectedText)
   })
 
-  it.each(["2019-07-08.md", "2019_07_08 Monday.txt", "201907081230.md"])("takes its day from the name %s", async fileName => {
-    expect((await importNote("Text", fileName)).eventDate).toBe("2019-07-08")
-  })
+  it.each(["2019-07-08.md", "2019_07_08 Monday.txt", "201907081230.md"])(
+    "takes its day from the name %s",
+    async fileName => {
+      expect((await importNote("Text", fileName)).eventDate).toBe("2019-07-08")
+    },
+  )
 
   it("reads UTF-16 with a byte order mark", async () => {
     expect((await importNote(Buffer.from("\uFEFFGrüße", "utf16le"))).content).toBe("Grüße")
   })
 
   it("is skipped instead of garbled when it is in another encoding", async () => {
-    const { memos, skippedItems } = await importIntoEmptyLibrary({ "Note.txt": Buffer.from("Grüße", "latin1") })
+    const { memos, skippedItems } = await importIntoEmptyLibrary({
+      "Note.txt": Buffer.from("Grüße", "latin1"),
+    })
 
     expect(memos).toEqual([])
     expect(skippedItems).toMatchObject([{ code: "importEncodingInvalid" }])
@@ -61,15 +79,30 @@ describe("a ZIP of Markdown files", () => {
       },
     })
 
-    expect(memos).toMatchObject([{ content: "See the [ticket](../files/my%20ticket.pdf).", attachments: [{ kind: "image" }, { kind: "pdf" }] }])
+    expect(memos).toMatchObject([
+      {
+        content: "See the [ticket](../files/my%20ticket.pdf).",
+        attachments: [{ kind: "image" }, { kind: "pdf" }],
+      },
+    ])
   })
 
   it("ignores metadata, and reports trashed notes and unlinked files", async () => {
     const { memos, skippedItems } = await importIntoEmptyLibrary({
-      "Vault.zip": { "A.md": "Text", "__MACOSX/._A.md": "x", ".DS_Store": "x", ".obsidian/app.json": "{}", ".trash/B.md": "x", "C.docx": "x" },
+      "Vault.zip": {
+        "A.md": "Text",
+        "__MACOSX/._A.md": "x",
+        ".DS_Store": "x",
+        ".obsidian/app.json": "{}",
+        ".trash/B.md": "x",
+        "C.docx": "x",
+      },
     })
 
     expect(memos).toMatchObject([{ title: "A" }])
-    expect(skippedItems).toEqual([{ name: "B.md", code: "importNoteTrashed" }, { name: "C.docx", code: "importFormatUnknown" }])
+    expect(skippedItems).toEqual([
+      { name: "B.md", code: "importNoteTrashed" },
+      { name: "C.docx", code: "importFormatUnknown" },
+    ])
   })
 })

@@ -2,13 +2,27 @@ import { z } from "zod"
 
 import { TEMPLATES } from "@/lib/database/schema"
 import { createEventTime, type EventTime } from "@/lib/dates/eventTime"
-import { findWrittenDate, isAmbiguousDate, parseWrittenDate, resolveWrittenDate } from "@/lib/dates/writtenDate"
+import {
+  findWrittenDate,
+  isAmbiguousDate,
+  parseWrittenDate,
+  resolveWrittenDate,
+} from "@/lib/dates/writtenDate"
 import { applyWrittenTime } from "@/lib/dates/writtenTime"
 import type { MemoText } from "@/lib/memos/memoRepository"
 import { normalizeSearchText } from "@/lib/search/normalization"
 
 import { splitFrontMatter } from "./frontMatter"
-import { amountsField, booleanField, numberField, tagsField, textField, textListField, timeField, toMoneyEntry } from "./frontMatterFields"
+import {
+  amountsField,
+  booleanField,
+  numberField,
+  tagsField,
+  textField,
+  textListField,
+  timeField,
+  toMoneyEntry,
+} from "./frontMatterFields"
 import { extractExportedFiles, extractLinkedFiles } from "./markdownLinks"
 import type { NoteContext } from "./noteContext"
 import { joinParagraphs, splitTagPath, type ImportedMemo } from "../importItem"
@@ -27,15 +41,20 @@ function toComparableText(text: string): string {
 function deriveTitle(stem: string, content: string): MemoText {
   const [headingLine = "", heading = ""] = /^# +(.+)\n*/.exec(content) ?? []
   const [stemText, headingText] = [toComparableText(stem), toComparableText(heading)]
-  const isTitle = headingText !== "" && (stemText.includes(headingText) || headingText.includes(stemText))
-  return isTitle ? { title: heading, content: content.slice(headingLine.length) } : { title: stem, content }
+  const isTitle =
+    headingText !== "" && (stemText.includes(headingText) || headingText.includes(stemText))
+  return isTitle
+    ? { title: heading, content: content.slice(headingLine.length) }
+    : { title: stem, content }
 }
 
 /** Daily notes are named after their day. A two-digit year could be a version number instead. */
 function deriveEventTime({ path, modifiedAt }: SourceFile): EventTime | undefined {
   const stem = getStem(path)
-  const writtenDate = findWrittenDate(stem.replaceAll("_", "-")) ?? parseWrittenDate(stem.slice(0, "YYYYMMDD".length))
-  const date = writtenDate && !isAmbiguousDate(writtenDate) && resolveWrittenDate(writtenDate, "dayFirst")
+  const writtenDate =
+    findWrittenDate(stem.replaceAll("_", "-")) ?? parseWrittenDate(stem.slice(0, "YYYYMMDD".length))
+  const date =
+    writtenDate && !isAmbiguousDate(writtenDate) && resolveWrittenDate(writtenDate, "dayFirst")
   if (date && stem.includes(date.slice(0, "YYYY".length))) return applyWrittenTime(date, "")
   return modifiedAt ? createEventTime(modifiedAt) : undefined
 }

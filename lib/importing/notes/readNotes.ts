@@ -11,7 +11,13 @@ import type { NoteContext } from "./noteContext"
 import { createFileIndex } from "../fileIndex"
 import { isSkippedItem, toSkippedItem, type ImportItem } from "../importItem"
 import { createImportKeyFactory } from "../importKey"
-import { getBaseName, getDirectoryPath, getFileType, readTextFile, type SourceFile } from "../sourceFiles"
+import {
+  getBaseName,
+  getDirectoryPath,
+  getFileType,
+  readTextFile,
+  type SourceFile,
+} from "../sourceFiles"
 import type { TextEncoding } from "../textEncodings"
 
 export interface NoteSource {
@@ -23,8 +29,19 @@ export interface NoteSource {
 }
 
 /** Recognizes the format of each file, and yields its notes and whatever is left out. */
-export async function* readNotes(fileStore: FileStore, { files, directoryUri, encoding }: NoteSource, job: JobContext): AsyncGenerator<ImportItem> {
-  const { json = [], enex = [], text = [], csv = [], zip = [], other = [] } = Object.groupBy(files, file => getFileType(file.path) ?? "other")
+export async function* readNotes(
+  fileStore: FileStore,
+  { files, directoryUri, encoding }: NoteSource,
+  job: JobContext,
+): AsyncGenerator<ImportItem> {
+  const {
+    json = [],
+    enex = [],
+    text = [],
+    csv = [],
+    zip = [],
+    other = [],
+  } = Object.groupBy(files, file => getFileType(file.path) ?? "other")
   const sharedContext = { ...createFileIndex(other), createImportKey: createImportKeyFactory() }
   const keepDirectoryPaths = new Set<string>()
   const attachedUris = new Set<string | null>()
@@ -35,23 +52,36 @@ export async function* readNotes(fileStore: FileStore, { files, directoryUri, en
     return path.endsWith(".txt") && keepDirectoryPaths.has(getDirectoryPath(path))
   }
 
-  function* readJsonNotes(value: unknown, context: NoteContext, fileJob: JobContext): Generator<ImportItem> {
+  function* readJsonNotes(
+    value: unknown,
+    context: NoteContext,
+    fileJob: JobContext,
+  ): Generator<ImportItem> {
     if (isKeepNote(value)) {
       keepDirectoryPaths.add(getDirectoryPath(context.file.path))
       yield parseKeepNote(value, context)
       return
     }
     const entries = findDayOneEntries(value)
-    if (!entries) throw new ValidationError("importFormatUnknown", `path ${context.file.path} has no known JSON structure`)
+    if (!entries)
+      throw new ValidationError(
+        "importFormatUnknown",
+        `path ${context.file.path} has no known JSON structure`,
+      )
     for (const [index, entry] of entries.entries()) {
       fileJob.reportProgress(index / entries.length)
       yield parseDayOneEntry(entry, context)
     }
   }
 
-  async function readFileNotes(file: SourceFile, index: number, fileJob: JobContext): Promise<Iterable<ImportItem> | AsyncIterable<ImportItem>> {
+  async function readFileNotes(
+    file: SourceFile,
+    index: number,
+    fileJob: JobContext,
+  ): Promise<Iterable<ImportItem> | AsyncIterable<ImportItem>> {
     const context = { ...sharedContext, file }
-    if (file.path.includes("/.trash/")) return [{ name: getBaseName(file.path), code: "importNoteTrashed" }]
+    if (file.path.includes("/.trash/"))
+      return [{ name: getBaseName(file.path), code: "importNoteTrashed" }]
     switch (getFileType(file.path)) {
       case "enex":
         return readEvernoteNotes(fileStore, context, `${directoryUri}resources/${index}/`, fileJob)
@@ -66,7 +96,8 @@ export async function* readNotes(fileStore: FileStore, { files, directoryUri, en
   const noteFiles = [...json, ...enex, ...text]
   for (const [index, file] of noteFiles.entries()) {
     if (isKeepCompanion(file)) continue
-    const reportProgress = (fraction: number): void => job.reportProgress((index + fraction) / noteFiles.length)
+    const reportProgress = (fraction: number): void =>
+      job.reportProgress((index + fraction) / noteFiles.length)
     reportProgress(0)
     try {
       for await (const item of await readFileNotes(file, index, { ...job, reportProgress })) {

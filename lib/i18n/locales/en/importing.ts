@@ -3,12 +3,16 @@ export const importing = {
   chooseFiles: "Choose files",
   chooseOtherFiles: "Choose other files",
   introTitle: "Bring your past along",
-  introMessage: "Choose an export from another app. You’ll see what it holds before anything is added.",
+  introMessage:
+    "Choose an export from another app. You’ll see what it holds before anything is added.",
   formats: {
     dayOne: { name: "Day One", hint: "Export a journal as JSON, then choose the ZIP." },
     keep: { name: "Google Keep", hint: "Export Keep at Google Takeout, then choose the ZIP." },
     evernote: { name: "Evernote", hint: "Export notebooks as ENEX files on a computer." },
-    markdown: { name: "Markdown or text", hint: "Choose .md or .txt files, or a ZIP of their folder." },
+    markdown: {
+      name: "Markdown or text",
+      hint: "Choose .md or .txt files, or a ZIP of their folder.",
+    },
     csv: { name: "Bank or expense app", hint: "Download your transactions as a CSV file." },
   },
   reading: "Reading your files",
@@ -95,6 +99,7 @@ export const importing = {
 }
 
 export const importErrors = {
+  csvAboveHeader: "This row is above the column names, so it isn’t part of the table.",
   csvAmountInvalid: "“{{value}}” isn’t an amount that Sheaf can read.",
   csvAmountMissing: "The amount is empty or zero.",
   csvDateMissing: "This row has no date.",
@@ -110,11 +115,14 @@ export const importErrors = {
   importDateIgnored: "Sheaf can’t read the date “{{value}}”, so this memo gets today’s.",
   importDateInvalid: "“{{value}}” isn’t a date that Sheaf can read.",
   importDuplicate: "It’s already in Sheaf.",
-  importEncodingInvalid: "This file uses another text encoding. Choose that encoding, or save the file as UTF-8.",
-  importEnexIncomplete: "This isn’t a complete Evernote export, so notes may be missing. Export it again.",
+  importEncodingInvalid:
+    "This file uses another text encoding. Choose that encoding, or save the file as UTF-8.",
+  importEnexIncomplete:
+    "This isn’t a complete Evernote export, so notes may be missing. Export it again.",
   importFieldInvalid: "Its “{{field}}” is missing or damaged.",
   importFileEmpty: "This file is empty.",
-  importFileTooLarge: "This file is over {{megabytes, number}} MB. Export it in smaller parts, such as a year at a time.",
+  importFileTooLarge:
+    "This file is over {{megabytes, number}} MB. Export it in smaller parts, such as a year at a time.",
   importFormatUnknown: "Sheaf can’t import this kind of file, and no note links to it.",
   importIsBackup: "This is a Sheaf backup. Open it in More › Back up and restore.",
   importJsonInvalid: "This file is damaged or incomplete: it isn’t valid JSON. Export it again.",
@@ -124,9 +132,21 @@ export const importErrors = {
 
 export const importTips = {
   import: [
-    { title: "Importing twice is safe", body: "Sheaf recognizes what it has already imported, and adds only the rest." },
-    { title: "Choose the whole ZIP", body: "Photos and recordings come along when they are in the same ZIP as the notes." },
-    { title: "Check a bank file’s preview", body: "If a date, a sign or a letter looks wrong, change the columns or the text encoding below it." },
-    { title: "Your files stay as they are", body: "Sheaf reads them on this phone, and doesn’t change or upload them." },
+    {
+      title: "Importing twice is safe",
+      body: "Sheaf recognizes what it has already imported, and adds only the rest.",
+    },
+    {
+      title: "Choose the whole ZIP",
+      body: "Photos and recordings come along when they are in the same ZIP as the notes.",
+    },
+    {
+      title: "Check a bank file’s preview",
+      body: "If a date, a sign or a letter looks wrong, change the columns or the text encoding below it.",
+    },
+    {
+      title: "Your files stay as they are",
+      body: "Sheaf reads them on this phone, and doesn’t change or upload them.",
+    },
   ],
 }
