@@ -18,7 +18,7 @@ import {
 import { partitionByPresence } from "./importRepository"
 import { applyMemoLimits } from "./memoLimits"
 
-const MAX_BATCH_MEMO_COUNT = 250
+const MAX_BATCH_MEMO_COUNT = 1000
 const MAX_BATCH_TEXT_LENGTH = 1_000_000
 const PREVIEW_MEMO_COUNT = 3
 

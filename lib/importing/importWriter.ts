@@ -16,7 +16,7 @@ import {
   setImportKey,
   type TagIdCache,
 } from "./importRepository"
-import { readTextFile } from "./sourceFiles"
+import { decodeText, readWholeFile } from "./fileReading"
 
 /** With less free space, a failed write is blamed on the disk and not on the file. */
 const MIN_FREE_BYTE_COUNT = 200_000_000
@@ -101,7 +101,8 @@ export async function writeImportPlan(
 
   try {
     for (const batchUri of plan.batchUris) {
-      const batch = JSON.parse(await readTextFile(services.fileStore, batchUri)) as ImportedMemo[]
+      const bytes = await readWholeFile(services.fileStore, batchUri)
+      const batch = JSON.parse(decodeText(bytes)) as ImportedMemo[]
       const { newMemos } = await partitionByPresence(database, batch)
       const { textOnly = [], withFiles = [] } = Object.groupBy(newMemos, memo =>
         memo.attachments.some(attachment => attachment.uri) ? "withFiles" : "textOnly",

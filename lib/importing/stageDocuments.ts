@@ -5,7 +5,8 @@ import type { JobContext } from "@/lib/jobs/job"
 import type { PickedDocument } from "@/lib/services/fileServices"
 import type { Services } from "@/lib/services/services"
 
-import { assertWholeFileSize, getFileType, type SourceFile } from "./sourceFiles"
+import { assertWholeFileSize } from "./fileReading"
+import { getFileType, type SourceFile } from "./sourceFiles"
 
 export type StagingServices = Pick<Services, "archiver" | "fileStore">
 

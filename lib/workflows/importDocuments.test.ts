@@ -41,7 +41,7 @@ describe("a repeated import", () => {
 
   it("adds the rest after a cancellation", async () => {
     const { importFiles } = await createImportLibrary()
-    const files = { "Bank.csv": FARE_ROW.repeat(600) }
+    const files = { "Bank.csv": FARE_ROW.repeat(1200) }
     const controller = new AbortController()
 
     const { report } = await importFiles(files, {
@@ -49,8 +49,8 @@ describe("a repeated import", () => {
       reportProgress: () => controller.abort(),
     })
 
-    expect(report).toMatchObject({ isCancelled: true, memoCount: 250 })
-    expect((await importFiles(files)).memos).toHaveLength(600)
+    expect(report).toMatchObject({ isCancelled: true, memoCount: 1000 })
+    expect((await importFiles(files)).memos).toHaveLength(1200)
   })
 
   it("adds the attachments that a full disk interrupted", async () => {

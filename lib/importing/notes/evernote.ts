@@ -15,7 +15,7 @@ import {
   splitTagPath,
   type ImportItem,
 } from "../importItem"
-import { getNonzeroFileSize } from "../sourceFiles"
+import { getNonzeroFileSize } from "../fileReading"
 
 const CHUNK_BYTE_COUNT = 256 * 1024
 const BYTE_ORDER_MARK_LENGTH = 3

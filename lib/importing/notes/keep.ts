@@ -41,7 +41,7 @@ const noteSchema = z.object({
   isTrashed: z.boolean().nullish(),
   isPinned: z.boolean().catch(false),
   createdTimestampUsec: timestamp,
-  userEditedTimestampUsec: timestamp,
+  userEditedTimestampUsec: timestamp.catch(undefined),
 })
 
 type Note = z.infer<typeof noteSchema>

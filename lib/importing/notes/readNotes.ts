@@ -9,15 +9,10 @@ import { isKeepNote, parseKeepNote } from "./keep"
 import { parseMarkdownNote } from "./markdown"
 import type { NoteContext } from "./noteContext"
 import { createFileIndex } from "../fileIndex"
+import { decodeText, prefetchFiles, readWholeFile, type PrefetchedFile } from "../fileReading"
 import { isSkippedItem, toSkippedItem, type ImportItem } from "../importItem"
 import { createImportKeyFactory } from "../importKey"
-import {
-  getBaseName,
-  getDirectoryPath,
-  getFileType,
-  readTextFile,
-  type SourceFile,
-} from "../sourceFiles"
+import { getBaseName, getDirectoryPath, getFileType, type SourceFile } from "../sourceFiles"
 import type { TextEncoding } from "../textEncodings"
 
 export interface NoteSource {
@@ -75,32 +70,32 @@ export async function* readNotes(
   }
 
   async function readFileNotes(
-    file: SourceFile,
-    index: number,
+    { file, index, bytes }: PrefetchedFile,
     fileJob: JobContext,
   ): Promise<Iterable<ImportItem> | AsyncIterable<ImportItem>> {
     const context = { ...sharedContext, file }
     if (file.path.includes("/.trash/"))
       return [{ name: getBaseName(file.path), code: "importNoteTrashed" }]
-    switch (getFileType(file.path)) {
-      case "enex":
-        return readEvernoteNotes(fileStore, context, `${directoryUri}resources/${index}/`, fileJob)
-      case "json":
-        return readJsonNotes(parseJson(await readTextFile(fileStore, file.uri)), context, fileJob)
-      default:
-        return [parseMarkdownNote(await readTextFile(fileStore, file.uri, encoding), context)]
+    const fileType = getFileType(file.path)
+    if (fileType === "enex") {
+      return readEvernoteNotes(fileStore, context, `${directoryUri}resources/${index}/`, fileJob)
     }
+    const allBytes = bytes ?? (await readWholeFile(fileStore, file.uri))
+    return fileType === "json"
+      ? readJsonNotes(parseJson(decodeText(allBytes)), context, fileJob)
+      : [parseMarkdownNote(decodeText(allBytes, encoding), context)]
   }
 
   // JSON comes first, because it tells which text files belong to Keep.
   const noteFiles = [...json, ...enex, ...text]
-  for (const [index, file] of noteFiles.entries()) {
+  for await (const prefetchedFile of prefetchFiles(fileStore, noteFiles)) {
+    const { file, index } = prefetchedFile
     if (isKeepCompanion(file)) continue
     const reportProgress = (fraction: number): void =>
       job.reportProgress((index + fraction) / noteFiles.length)
     reportProgress(0)
     try {
-      for await (const item of await readFileNotes(file, index, { ...job, reportProgress })) {
+      for await (const item of await readFileNotes(prefetchedFile, { ...job, reportProgress })) {
         if (!isSkippedItem(item)) item.attachments.forEach(({ uri }) => attachedUris.add(uri))
         yield item
       }
