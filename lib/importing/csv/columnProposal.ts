@@ -22,9 +22,11 @@ export type ColumnRole =
 
 export type ColumnsByRole = Partial<Record<ColumnRole, CsvColumn>>
 
+const TEXT_TERMS = ["description", "category", "note", "tags"] as const
+
 function hasDates(column: CsvColumn): boolean {
   const isNamedAsDate = isNamed(column, "date")
-  if (!isNamedAsDate && isNamed(column, "amount", "debit", "credit")) return false
+  if (!isNamedAsDate && isNamed(column, "amount", "debit", "credit", ...TEXT_TERMS)) return false
   return isMajority(column.values, value =>
     parseWrittenDate(isNamedAsDate ? expandSerialDate(value) : value),
   )
@@ -87,15 +89,13 @@ export function proposeColumns(allColumns: CsvColumn[]): ColumnsByRole {
   const listUnassigned = (): CsvColumn[] =>
     nonDateColumns.filter(column => !Object.values(roles).includes(column))
   const listMarkerCandidates = (): CsvColumn[] =>
-    listUnassigned().filter(
-      column => !isNamed(column, "secondary", "description", "category", "note"),
-    )
+    listUnassigned().filter(column => !isNamed(column, "secondary", ...TEXT_TERMS))
 
   Object.assign(
     roles,
     findAmountColumns(
       listUnassigned().filter(
-        column => isNamed(column, "amount") || !isNamed(column, "description", "category", "note"),
+        column => isNamed(column, "amount") || !isNamed(column, ...TEXT_TERMS),
       ),
     ),
   )

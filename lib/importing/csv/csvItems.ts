@@ -10,11 +10,12 @@ import { isFailedStatus, listUnitCurrencies, parseDirectionWord } from "./cellVo
 import type { ColumnRole } from "./columnProposal"
 import { isBlankCell } from "./csvColumns"
 import { chooseCurrency, listDetailColumns, type CompleteCsvMapping } from "./csvMapping"
-import type { CsvTable } from "./csvTable"
+import { splitCsvRows } from "./csvRows"
+import { isSheafExport, type CsvTable } from "./csvTable"
 import { expandSerialDate } from "./dateCell"
 import {
   createItemName,
-  splitTagPath,
+  splitExportedTagPath,
   toMoneyEntryAmount,
   toSkippedItem,
   type ImportItem,
@@ -118,6 +119,16 @@ function assertAmountIsWhole(
   }
 }
 
+function parseTagsCell(cell: string): string[][] {
+  const tags = cell === "" ? [] : splitCsvRows(cell, ",").flatMap(row => row.cells)
+  return tags.map(splitExportedTagPath)
+}
+
+/** Banks pad the parts of a description to a fixed width. */
+function removePadding(text: string): string {
+  return text.replace(/ {3,}/g, " ")
+}
+
 function createRowName(cells: string[]): string {
   return createItemName(cells.filter(Boolean).join(" · "))
 }
@@ -125,6 +136,7 @@ function createRowName(cells: string[]): string {
 /** Yields an Income/Expense memo for each row of `table`, or the reason why it is skipped. */
 export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Generator<ImportItem> {
   const createImportKey = createImportKeyFactory()
+  const keepsSpacing = isSheafExport(table)
   const detailColumns = listDetailColumns(mapping)
 
   function readRow(cells: string[]): ImportItem {
@@ -138,10 +150,9 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
     assertAmountIsWhole(table, mapping, cells)
     const eventTime = readEventTime({ mapping, getCell })
     const amount = toMoneyEntryAmount(readSignedMoney({ mapping, getCell }))
-    // Banks pad the parts of a description to a fixed width.
     const [title = "", ...details] = new Set(
       [getCell("description"), ...detailColumns.map(column => cells[column.index] ?? "")].map(
-        text => text.replace(/ {3,}/g, " "),
+        text => (keepsSpacing ? text : removePadding(text)),
       ),
     )
     return {
@@ -152,7 +163,7 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
       title,
       content: details.filter(Boolean).join("\n"),
       eventTime,
-      tagPaths: getCell("tags").split(",").map(splitTagPath),
+      tagPaths: parseTagsCell(getCell("tags")),
       attachments: [],
       moneyEntries: [
         { ...amount, category: getCell("category"), note: getCell("note"), customDate: null },

@@ -12,7 +12,7 @@ import {
 import { listUnitCurrencies } from "./cellVocabulary"
 import { hasWords, proposeColumns, type ColumnRole, type ColumnsByRole } from "./columnProposal"
 import { isNamed, listAllCells, sampleColumns, type CsvColumn } from "./csvColumns"
-import type { CsvTable } from "./csvTable"
+import { isSheafExport, type CsvTable } from "./csvTable"
 import { inferDateOrder } from "./dateCell"
 import { findBest, isMajority } from "./ranking"
 
@@ -90,8 +90,10 @@ function inferAmountNotation(
   const finestCurrency = findBest(rowCurrencies, code => [getCurrency(code).exponent]) ?? currency
 
   // A list without signs or a balance comes from an expense app, not from an account.
-  const isStatement =
-    amounts.some(amount => amount.sign) || columns.some(column => isNamed(column, "balance"))
+  const isSigned =
+    isSheafExport(table) ||
+    amounts.some(amount => amount.sign) ||
+    columns.some(column => isNamed(column, "balance"))
   const hasIncomeMarkers =
     roles.direction !== undefined || amounts.some(amount => amount.direction === "income")
   const debits = roles.debit?.values.flatMap(value => parseAmountCell(value) ?? []) ?? []
@@ -102,7 +104,7 @@ function inferAmountNotation(
       debit => debit.sign === "-",
     ),
     decimalSeparator: chooseDecimalSeparator(amounts, finestCurrency),
-    positiveDirection: isStatement && !hasIncomeMarkers ? "income" : "expense",
+    positiveDirection: isSigned && !hasIncomeMarkers ? "income" : "expense",
   }
 }
 

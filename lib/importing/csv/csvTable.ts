@@ -1,5 +1,6 @@
 import { parseWrittenDate } from "@/lib/dates/writtenDate"
 import { ValidationError } from "@/lib/errors/validationError"
+import { CSV_COLUMN_NAMES } from "@/lib/export/csvExport"
 
 import { parseAmountCell } from "./amountCell"
 import { splitCsvRows, type CsvRow } from "./csvRows"
@@ -17,6 +18,10 @@ export interface CsvTable {
 const DELIMITERS = [",", ";", "\t", "|"]
 const SAMPLE_LENGTH = 20_000
 const MAX_HEADER_INDEX = 60
+
+export function isSheafExport({ columnNames }: CsvTable): boolean {
+  return columnNames.join() === CSV_COLUMN_NAMES.join()
+}
 
 export function isTransactionRow({ cells }: CsvRow): boolean {
   const dateIndex = cells.findIndex(cell => parseWrittenDate(cell))

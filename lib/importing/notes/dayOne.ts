@@ -2,6 +2,7 @@ import { z } from "zod"
 
 import { createEventTime } from "@/lib/dates/eventTime"
 import { getZoneOffsetMinutes } from "@/lib/dates/timeZones"
+import { parseWrittenTime } from "@/lib/dates/writtenTime"
 
 import { parseJson, parseRecord } from "./json"
 import type { NoteContext } from "./noteContext"
@@ -17,7 +18,11 @@ import {
 import { getBaseName } from "../sourceFiles"
 
 const optionalText = z.string().nullish()
-const timestamp = z.iso.datetime({ offset: true }).transform(text => Date.parse(text))
+const timestamp = z
+  .string()
+  .transform(text => parseWrittenTime(text, "yearFirst")?.eventAt)
+  .pipe(z.number())
+const coordinate = z.coerce.number().optional().catch(undefined)
 
 const mediaListSchema = z
   .array(
@@ -42,8 +47,8 @@ const entrySchema = z.object({
   tags: z.array(z.string()).nullish(),
   location: z
     .object({
-      latitude: z.number().optional().catch(undefined),
-      longitude: z.number().optional().catch(undefined),
+      latitude: coordinate,
+      longitude: coordinate,
       userLabel: optionalText,
       placeName: optionalText,
       localityName: optionalText,

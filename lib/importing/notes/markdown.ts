@@ -25,7 +25,12 @@ import {
 } from "./frontMatterFields"
 import { extractExportedFiles, extractLinkedFiles } from "./markdownLinks"
 import type { NoteContext } from "./noteContext"
-import { joinParagraphs, splitTagPath, type ImportedMemo } from "../importItem"
+import {
+  joinParagraphs,
+  splitExportedTagPath,
+  splitTagPath,
+  type ImportedMemo,
+} from "../importItem"
 import { getStem, type SourceFile } from "../sourceFiles"
 
 const CREATED_KEYS = ["created", "createdat", "datecreated", "creationdate"]
@@ -95,7 +100,9 @@ export function parseMarkdownNote(fileText: string, context: NoteContext): Impor
     template: template && template !== "cycle" ? template : "general",
     title: memoText.title,
     content: joinParagraphs([memoText.content, formatRemainingFields()]),
-    tagPaths: tags.map(tag => splitTagPath(exportedMemoId ? tag : tag.trim().replace(/^#/, ""))),
+    tagPaths: tags.map(tag =>
+      exportedMemoId ? splitExportedTagPath(tag) : splitTagPath(tag.trim().replace(/^#/, "")),
+    ),
     attachments,
   }
 }
