@@ -11,24 +11,21 @@ import { getTagTree } from "@/lib/tags/tagRepository"
 import { findTagNodes, formatTagPath } from "@/lib/tags/tagTree"
 import { openImportSource, planImport } from "@/lib/workflows/importDocuments"
 
-const IDLE_JOB: JobContext = {
-  signal: new AbortController().signal,
-  reportProgress: () => undefined,
-}
+import { createTestJob } from "./jobs"
 
 /** Imports as a user in the United States who accepts the proposed mapping. */
 export async function importDocuments(
   database: Database,
   services: ImportServices & StagingServices,
   documents: PickedDocument[],
-  writingJob = IDLE_JOB,
+  writingJob: JobContext = createTestJob(),
 ) {
-  const source = await openImportSource(database, services, documents, IDLE_JOB)
+  const source = await openImportSource(database, services, documents, createTestJob())
   if (source.type === "csv") {
     source.mapping.dateOrder ??= "monthFirst"
     source.mapping.decimalSeparator ??= "."
   }
-  const plan = await planImport(database, services.fileStore, source, IDLE_JOB)
+  const plan = await planImport(database, services.fileStore, source, createTestJob())
   return { plan, report: await writeImportPlan(database, services, plan, writingJob) }
 }
 

@@ -59,8 +59,8 @@ const memoList = fc.array(
       unit: fc.oneof(fragment, fc.constantFrom("\n", " ", "---\n", "![](a.png)")),
     }),
     eventTime,
-    tagPaths: fc.array(fc.array(fragment, { minLength: 1, maxLength: 3 }), { maxLength: 2 }),
-    moneyEntries: fc.array(amount, { minLength: 1, maxLength: 3 }),
+    tagPaths: fc.array(fragment, { maxLength: 3 }),
+    entries: fc.array(amount, { minLength: 1, maxLength: 3 }),
   }),
   { minLength: 1, maxLength: 6 },
 )
@@ -166,9 +166,7 @@ describe("a CSV export", () => {
   )
 
   it("of income alone imports back as income", async () => {
-    const library = await createLibrary([
-      { moneyEntries: [{ direction: "income", amountMinor: 500 }] },
-    ])
+    const library = await createLibrary([{ entries: [{ direction: "income", amountMinor: 500 }] }])
 
     expect(await exportAndImport(library, exportAmountsCsv)).toMatchObject([
       { moneyEntries: [{ direction: "income" }] },

@@ -10,6 +10,7 @@ import {
   importIntoEmptyLibrary,
 } from "@/test/importFixtures"
 import { importDocuments } from "@/test/importing"
+import { createTestJob } from "@/test/jobs"
 
 const FARE_ROW = "2027-04-14,Bus,-2.75\n"
 
@@ -42,12 +43,9 @@ describe("a repeated import", () => {
   it("adds the rest after a cancellation", async () => {
     const { importFiles } = await createImportLibrary()
     const files = { "Bank.csv": FARE_ROW.repeat(1200) }
-    const controller = new AbortController()
+    const job = createTestJob((_, cancelJob) => cancelJob())
 
-    const { report } = await importFiles(files, {
-      signal: controller.signal,
-      reportProgress: () => controller.abort(),
-    })
+    const { report } = await importFiles(files, job)
 
     expect(report).toMatchObject({ isCancelled: true, memoCount: 1000 })
     expect((await importFiles(files)).memos).toHaveLength(1200)
