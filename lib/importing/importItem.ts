@@ -30,7 +30,6 @@ export interface ImportedMemo {
   /** Defaults to the time of the import. */
   eventTime?: EventTime
   createdAt?: number
-  updatedAt?: number
   isPinned?: boolean
   location?: { lat?: number; lng?: number; label?: string }
   tagPaths: string[][]

@@ -56,7 +56,8 @@ function toMemoRow(database: Database, memo: ImportedMemo): MemoRow {
     placeLabel: memo.location?.label,
     pinnedAt: memo.isPinned ? now : NOT_PINNED,
     createdAt,
-    updatedAt: memo.updatedAt ?? createdAt,
+    // Not the source's time: the backup reminder must count the import as a change.
+    updatedAt: now,
   }
 }
 

@@ -73,7 +73,7 @@ export async function writeImportPlan(
     report.attachmentCount += attachments.length
     for (const { fileName, error } of failures) {
       const name = getAttachmentName(memo, fileName ?? "")
-      const isRefusal = error instanceof ValidationError && error.code !== "storageFull"
+      const isRefusal = error instanceof ValidationError && error.code !== "freeSpaceInsufficient"
       if (!isRefusal) await assertFreeSpace(services.fileStore, MIN_FREE_BYTE_COUNT)
       report.skippedItems.push(
         isRefusal ? toSkippedItem(name, error) : { name, code: "importAttachmentFailed" },

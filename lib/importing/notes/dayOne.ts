@@ -117,7 +117,6 @@ function convertEntry(entry: Entry, context: NoteContext): ImportedMemo {
       creationDate,
       timeZone ? getZoneOffsetMinutes(timeZone, creationDate) : undefined,
     ),
-    updatedAt: entry.modifiedDate,
     isPinned: entry.isPinned,
     location: {
       lat: location?.latitude,

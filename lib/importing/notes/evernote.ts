@@ -51,7 +51,6 @@ function* convertNote(
     title,
     content,
     eventTime,
-    updatedAt: parseWrittenTime(getField("updated"), "yearFirst")?.eventAt,
     location: {
       lat: parseFloat(getField("latitude")),
       lng: parseFloat(getField("longitude")),

@@ -87,7 +87,6 @@ export function parseKeepNote(record: unknown, context: NoteContext): ImportItem
     title: note.title,
     content,
     eventTime: time === undefined ? undefined : createEventTime(time),
-    updatedAt: note.userEditedTimestampUsec,
     isPinned: note.isPinned,
     tagPaths: note.labels?.map(label => splitTagPath(label.name)) ?? [],
     attachments: listAttachments(note, context),

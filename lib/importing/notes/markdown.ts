@@ -77,12 +77,13 @@ export function parseMarkdownNote(fileText: string, context: NoteContext): Impor
   const title = takeField(["title"], textField)
   const memoText = title === undefined ? deriveTitle(stem, content) : { title, content }
   const createdTime = takeField(CREATED_KEYS, timeField)
+  const updatedTime = takeField(UPDATED_KEYS, timeField)
   const tags = takeField(["tags", "tag"], tagsField) ?? []
 
   const metadata = {
-    eventTime: takeField(["date"], timeField) ?? createdTime ?? deriveEventTime(context.file),
+    eventTime:
+      takeField(["date"], timeField) ?? createdTime ?? updatedTime ?? deriveEventTime(context.file),
     createdAt: createdTime?.eventAt,
-    updatedAt: takeField(UPDATED_KEYS, timeField)?.eventAt,
     isPinned: takeField(["pinned"], booleanField),
     location: {
       lat: takeField(["latitude", "lat"], numberField),
