@@ -30,3 +30,21 @@ export async function renderImage(
   surface.dispose()
   return bytes
 }
+
+export async function decodeImage(bytes: Uint8Array) {
+  const canvasKit = await loadCanvasKit()
+  const image = canvasKit.MakeImageFromEncoded(bytes)!
+  const pixelFormat = {
+    width: 1,
+    height: 1,
+    alphaType: canvasKit.AlphaType.Unpremul,
+    colorSpace: canvasKit.ColorSpace.SRGB,
+    colorType: canvasKit.ColorType.RGBA_8888,
+  }
+  return {
+    bytes: Buffer.from(bytes),
+    width: image.width(),
+    height: image.height(),
+    getPixel: (x: number, y: number) => Array.from(image.readPixels(x, y, pixelFormat)!),
+  }
+}
