@@ -4,7 +4,7 @@ import type { Attachment } from "@/lib/attachments/attachmentRepository"
 
 import { insertAttachment } from "./attachmentBuilders"
 import { insertMemo } from "./builders"
-import { pressControl } from "./interactions"
+import { findControl, pressControl } from "./interactions"
 import { renderApp } from "./renderApp"
 
 /** Launches the app, and opens a memo titled "Kyoto" that has the given attachments. */
@@ -21,6 +21,7 @@ export async function renderMemoWithAttachments(
     },
   })
   await pressControl(/^Kyoto/)
+  await findControl(attachments.length > 0 ? /, 1 of / : "Add file")
   return { ...services, database, attachments }
 }
 

@@ -1,10 +1,9 @@
-import { Asset } from "expo-asset"
 
 import { storeRecognizedLines } from "@/lib/attachments/attachmentRepository"
 import type { AttachmentSource } from "@/lib/attachments/attachmentSource"
 import { importAttachments } from "@/lib/attachments/importAttachments"
+import { Asset } from "expo-asset"
 
-import { flattenToJpeg } from "../services/attachments/browserMedia"
 import coastSvg from "./images/coast.svg"
 import mountainSvg from "./images/mountain.svg"
 import ramenSvg from "./images/ramen.svg"
@@ -12,6 +11,7 @@ import shrineSvg from "./images/shrine.svg"
 import sketchSvg from "./images/sketch.svg"
 import type { SampleContext } from "./sampleContext"
 import { createSampleAudio, createSamplePdf } from "./sampleFiles"
+import { flattenToJpeg } from "../services/attachments/browserMedia"
 
 const IMAGE_WIDTH = 1024
 const AUDIO_DURATION_SECONDS = 42

@@ -25,7 +25,9 @@ describe("stored images", () => {
     [1025, 1025, 1024, 1024],
     [5000, 1, 1024, 1],
   ])("stores %i×%i as %i×%i", async (sourceWidth, sourceHeight, width, height) => {
-    const { attachment, image } = await importImage(await createImageBytes(sourceWidth, sourceHeight))
+    const { attachment, image } = await importImage(
+      await createImageBytes(sourceWidth, sourceHeight),
+    )
 
     expect(image).toMatchObject({ width, height })
     expect(attachment).toMatchObject({ width, height, bytes: image.bytes.length })

@@ -32,7 +32,9 @@ describe("accepted files", () => {
   it("gives a video a poster and a duration", async () => {
     const { fileStore, importSources, listStoredPaths } = await createAttachmentFixture()
 
-    const result = await importSources(await writeSourceFile(fileStore, "a.mp4", FILE_HEADERS.video))
+    const result = await importSources(
+      await writeSourceFile(fileStore, "a.mp4", FILE_HEADERS.video),
+    )
 
     expect(result.attachments).toMatchObject([{ durationMs: 42_000 }])
     expect(listStoredPaths()).toContain(result.attachments[0]?.posterUri)

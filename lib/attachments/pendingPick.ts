@@ -3,6 +3,7 @@ import { z } from "zod"
 
 import type { Database } from "@/lib/database/database"
 import { ATTACHMENT_KINDS, attachments } from "@/lib/database/schema"
+import { createMemo, findMemo } from "@/lib/memos/memoRepository"
 import type { FlagStore } from "@/lib/services/attachmentServices"
 
 import { createFilePath } from "./attachmentPaths"
@@ -40,8 +41,15 @@ export async function recordInterruptedPick(
 ): Promise<void> {
   const pick = await findPendingPick(flagStore)
   if (!pick) return
-  const { attachmentId: id, memoKey, kind } = pick
+  const { attachmentId: id, kind } = pick
   if ((await database.$count(attachments, eq(attachments.id, id))) > 0) return
+
+  // When Android destroys the activity behind the camera, the editor closes and discards a new,
+  // empty memo. The photo still needs one.
+  const { key: memoKey } =
+    (await findMemo(database, pick.memoKey)) ??
+    (await createMemo(database, { template: "general", isProvisional: true }))
+  await storePendingPick(flagStore, { ...pick, memoKey })
   const fileUri = createFilePath(id, "bin")
   await appendAttachments(database, memoKey, [
     { id, kind, fileUri, status: "failed", mime: "application/octet-stream", bytes: 0 },

@@ -1,5 +1,6 @@
 import { failInterruptedWrites } from "@/lib/attachments/attachmentRepository"
 import { recordInterruptedPick } from "@/lib/attachments/pendingPick"
+import { deleteUncommittedFiles } from "@/lib/backup/restoredFiles"
 import type { Database } from "@/lib/database/database"
 import { openDatabase } from "@/lib/database/openDatabase"
 import { logError } from "@/lib/errors/logError"
@@ -18,6 +19,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
   const database = await openDatabase(services)
   await initializeSettings(database, services.getDeviceLocale())
   await deleteTemporaryDirectories(services.fileStore).catch(logError)
+  await deleteUncommittedFiles(database, services.fileStore).catch(logError)
   // On a full disk the repairs fail, and the memos must still be readable.
   await failInterruptedWrites(database).catch(logError)
   // This comes first, because its failed attachment keeps an otherwise empty memo.

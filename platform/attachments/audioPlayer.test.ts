@@ -8,7 +8,9 @@ vi.mock("expo-audio", () => library)
 const STATUS = { playing: false, didJustFinish: false, currentTime: 0, duration: 0, error: null }
 
 function mockNativePlayer() {
-  const addListener = vi.fn((_name: string, _listener: (status: object) => void) => ({ remove: vi.fn() }))
+  const addListener = vi.fn((_name: string, _listener: (status: object) => void) => ({
+    remove: vi.fn(),
+  }))
   const nativePlayer = {
     addListener,
     play: vi.fn(),
@@ -30,7 +32,12 @@ it("converts between seconds and milliseconds", async () => {
   nativePlayer.emitStatus({ playing: true, currentTime: 1.5, duration: 42 })
 
   expect(nativePlayer.seekTo).toHaveBeenCalledWith(1.5, 0, 0)
-  expect(onStatus).toHaveBeenCalledWith({ isPlaying: true, positionMs: 1500, durationMs: 42_000, hasError: false })
+  expect(onStatus).toHaveBeenCalledWith({
+    isPlaying: true,
+    positionMs: 1500,
+    durationMs: 42_000,
+    hasError: false,
+  })
 })
 
 it("plays with the silent switch on", async () => {

@@ -17,7 +17,12 @@ const ENCODING = {
 } as const
 
 function mockManipulator() {
-  const image = { width: 2048, height: 1536, saveAsync: vi.fn(async () => OUTPUT), release: vi.fn() }
+  const image = {
+    width: 2048,
+    height: 1536,
+    saveAsync: vi.fn(async () => OUTPUT),
+    release: vi.fn(),
+  }
   const context = { renderAsync: vi.fn(async () => image), resize: vi.fn(), release: vi.fn() }
   const flattenToJpeg = vi.fn(async () => ({ ...OUTPUT, uri: "file:///cache/flattened" }))
   manipulate.mockReturnValue(context)

@@ -11,7 +11,9 @@ const { player, preview } = vi.hoisted(() => ({
   player: {
     status: "loading",
     play: vi.fn(),
-    addListener: vi.fn((_name: string, _listener: (event: object) => void) => ({ remove: vi.fn() })),
+    addListener: vi.fn((_name: string, _listener: (event: object) => void) => ({
+      remove: vi.fn(),
+    })),
   },
 }))
 

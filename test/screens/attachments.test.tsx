@@ -139,7 +139,9 @@ describe("strip and row", () => {
     await pressButtons("Back")
 
     const row = await findControl(/^Kyoto.*3 attachments/)
-    expect(listImageUris(row)).toEqual([`${fileStore.documentDirectory}${attachments[1]?.posterUri}`])
+    expect(listImageUris(row)).toEqual([
+      `${fileStore.documentDirectory}${attachments[1]?.posterUri}`,
+    ])
   })
 
   it("deletes the files with their memo", async () => {

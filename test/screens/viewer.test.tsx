@@ -69,7 +69,10 @@ describe("pages", () => {
 
     await pressButtons(/^3D model/, "View in 3D")
 
-    expect(modelPreview?.previewModel).toHaveBeenCalledWith(expect.stringMatching(/\.usdz$/), "Chair")
+    expect(modelPreview?.previewModel).toHaveBeenCalledWith(
+      expect.stringMatching(/\.usdz$/),
+      "Chair",
+    )
   })
 
   it("offers to share a model where the system has no 3D viewer", async () => {
@@ -97,8 +100,13 @@ describe("pages", () => {
   it("opens attachments after the document directory has moved", async () => {
     const services = await renderMemoWithAttachments({ kind: "image" }, { kind: "pdf" })
     const fileStore = createNodeFileStore(createTemporaryDirectory())
-    await rename(new URL(services.fileStore.documentDirectory), new URL(fileStore.documentDirectory))
-    const [photoUri, pdfUri] = services.attachments.map(({ fileUri }) => resolveStoredPath(fileStore, fileUri))
+    await rename(
+      new URL(services.fileStore.documentDirectory),
+      new URL(fileStore.documentDirectory),
+    )
+    const [photoUri, pdfUri] = services.attachments.map(({ fileUri }) =>
+      resolveStoredPath(fileStore, fileUri),
+    )
 
     await relaunchApp({ ...services, fileStore })
 
@@ -121,7 +129,10 @@ describe("actions", () => {
   })
 
   it("deletes an attachment with its file, and shows its neighbor", async () => {
-    const { attachments, fileStore } = await renderMemoWithAttachments({ kind: "image" }, { kind: "pdf" })
+    const { attachments, fileStore } = await renderMemoWithAttachments(
+      { kind: "image" },
+      { kind: "pdf" },
+    )
 
     await pressButtons(/^PDF/, "Delete")
     await expectText("Delete this PDF?")

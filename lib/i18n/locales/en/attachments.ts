@@ -45,8 +45,7 @@ export const attachments = {
   sourceMissingTitle: "Choose the file again",
   takePhoto: "Take photo",
   viewer: {
-    missingMessage:
-      "It’s no longer on this phone. If you have a backup that includes it, restoring brings it back.",
+    missingMessage: "It’s no longer on this phone. A backup may still have it.",
     missingTitle: "This file is missing",
     modelHint: "To see this model, share it with an app that opens USDZ files.",
     page: "Page {{position, number}} of {{total, number}}",
