@@ -66,6 +66,11 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
     })
   }
 
+  function dismissOverlays(): void {
+    setSelectedBounds(null)
+    if (positionRequest.isError) positionRequest.reset()
+  }
+
   function createMarker(cluster: MemoCluster): MapMarker {
     const { lat, lng, memoCount, bounds, memo } = cluster
     const isPin = memoCount === 1
@@ -92,7 +97,7 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
         markers={clusterQuery.data?.map(createMarker) ?? []}
         userCoordinates={positionRequest.data ?? null}
         onViewportChange={setViewport}
-        onPress={() => setSelectedBounds(null)}
+        onPress={dismissOverlays}
       />
       <MapOverlay className="absolute inset-x-0 top-3 gap-2">
         <MapOverlay className="flex-row items-center gap-2 pr-4">

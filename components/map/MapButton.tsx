@@ -6,5 +6,5 @@ import { IconButton } from "@/components/ui/IconButton"
 export function MapButton(
   props: Pick<ComponentProps<typeof IconButton>, "icon" | "label" | "onPress">,
 ) {
-  return <IconButton {...props} className="bg-card shadow-md" />
+  return <IconButton {...props} className="border border-border bg-card shadow-md" />
 }

@@ -15,7 +15,7 @@ import { clipShape, createShape, simplifyVertices, type Shape } from "./shapes"
 /** Detail below this size on screen is not drawn. */
 const TOLERANCE_POINTS = 1.5
 const MAX_GRATICULE_SPACING_POINTS = 120
-const MAX_GRATICULE_STEP = 20
+const MAX_GRATICULE_STEP = 30
 
 type LayerName = "land" | "borders"
 
@@ -67,8 +67,8 @@ export function createGraticulePath(camera: Camera, size: Size): string {
   const { resolution } = camera
   const { left, top } = getViewportRectangle(camera, size)
   const { south, north, west, east } = getViewportBounds(camera, size)
-  const maxStep = Math.min(MAX_GRATICULE_SPACING_POINTS * resolution * 360, MAX_GRATICULE_STEP)
-  const step = roundDownToNiceNumber(maxStep)
+  const maxStep = MAX_GRATICULE_SPACING_POINTS * resolution * 360
+  const step = Math.min(roundDownToNiceNumber(maxStep), MAX_GRATICULE_STEP)
   const meridians = listMultiples(step, west, east)
     .map(lng => (projectCoordinates({ lat: 0, lng }).x - left) / resolution)
     .map(x => `M${x.toFixed(1)} 0V${size.height}`)

@@ -5,6 +5,7 @@ import { clampValue, MAX_MAP_LATITUDE } from "./projection"
 /** Fractions of the span. The vertical one also clears the controls and the height of a pin. */
 const LNG_PADDING = 0.2
 const LAT_PADDING = 0.35
+const MAX_LNG_PADDING_DEGREES = 25
 
 export const WORLD_BOUNDS: GeoBounds = { south: -45, north: 65, west: -125, east: 145 }
 
@@ -46,7 +47,8 @@ export function padBounds(bounds: GeoBounds, minSpan: number): GeoBounds {
   const latSpan = north - south
   const lngSpan = east - west
   const latPadding = Math.max(latSpan * LAT_PADDING, (minSpan - latSpan) / 2)
-  const lngPadding = clampValue(lngSpan * LNG_PADDING, (minSpan - lngSpan) / 2, (360 - lngSpan) / 2)
+  const maxLngPadding = Math.min(MAX_LNG_PADDING_DEGREES, (360 - lngSpan) / 2)
+  const lngPadding = clampValue(lngSpan * LNG_PADDING, (minSpan - lngSpan) / 2, maxLngPadding)
   return {
     south: Math.max(south - latPadding, -MAX_MAP_LATITUDE),
     north: Math.min(north + latPadding, MAX_MAP_LATITUDE),

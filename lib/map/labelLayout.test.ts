@@ -20,7 +20,7 @@ it("moves a city's name out from under a cluster", () => {
   expect(labels[0]).toMatchObject({ text: "Lisbon", offsetY: 32 })
 })
 
-it("omits a caption that would overlap another", () => {
+it("moves a caption above its pin where it would overlap another", () => {
   const markers = [
     { lat: 37, lng: -11, memoCount: 1, caption: "Whale watching" },
     { lat: 37, lng: -10.2, memoCount: 1, caption: "Second sighting" },
@@ -28,5 +28,5 @@ it("omits a caption that would overlap another", () => {
 
   const captions = layOutLabels(markers, CAMERA, SIZE).filter(label => label.kind === "caption")
 
-  expect(captions).toMatchObject([{ text: "Whale watching" }])
+  expect(captions).toMatchObject([{ offsetY: 10 }, { offsetY: -50 }])
 })

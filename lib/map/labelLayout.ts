@@ -15,7 +15,9 @@ const MARKER_RADIUS = 20
 const WIDE_CHARACTER_PATTERN = /[\u{2e80}-\u{10ffff}]/gu
 
 /** Vertical distances from a label's anchor, in order of preference. */
-const OFFSETS_BY_KIND = { caption: [10], city: [13, -13, 32], country: [0, 18, -18] }
+const OFFSETS_BY_KIND = { caption: [10, -50], city: [13, -13], country: [0, 18, -18] }
+/** For a city whose dot is hidden by a marker. */
+const COVERED_CITY_OFFSETS = [32]
 
 export type LabelKind = keyof typeof OFFSETS_BY_KIND
 
@@ -52,6 +54,10 @@ function createBox({ x, y }: Point, width: number, height: number): Rectangle {
   return { left: x - width / 2, right: x + width / 2, top: y - height / 2, bottom: y + height / 2 }
 }
 
+function overlapsAny(box: Rectangle, otherBoxes: Rectangle[]): boolean {
+  return otherBoxes.some(otherBox => hasOverlap(box, otherBox))
+}
+
 /** Lists the labels that suit the zoom level, most important first. */
 function listCandidates(markers: LabeledMarker[], camera: Camera): LabelCandidate[] {
   const zoomLevel = getZoomLevel(camera)
@@ -76,7 +82,7 @@ function listCandidates(markers: LabeledMarker[], camera: Camera): LabelCandidat
 /** Positions each label that fits without touching a marker or a more important label. */
 export function layOutLabels(markers: LabeledMarker[], camera: Camera, size: Size): MapLabel[] {
   const canvas = { left: 0, top: 0, right: size.width, bottom: size.height }
-  const occupiedBoxes = markers.map(marker => {
+  const markerBoxes = markers.map(marker => {
     const { x, y } = toScreenPoint(projectCoordinates(marker), camera, size)
     // A pin stands on its coordinates, and a cluster is centered on them.
     const center = { x, y: marker.memoCount > 1 ? y : y - MARKER_RADIUS }
@@ -84,18 +90,22 @@ export function layOutLabels(markers: LabeledMarker[], camera: Camera, size: Siz
   })
 
   const labels: MapLabel[] = []
+  const labelBoxes: Rectangle[] = []
   for (const { kind, text, point } of listCandidates(markers, camera)) {
     const anchor = toScreenPoint(point, camera, size)
-    if (!hasOverlap(createBox(anchor, 1, 1), canvas)) continue
+    const anchorBox = createBox(anchor, LABEL_GAP, LABEL_GAP)
+    if (!hasOverlap(anchorBox, canvas)) continue
+    if (kind === "city" && overlapsAny(anchorBox, labelBoxes)) continue
+
+    const isCoveredCity = kind === "city" && overlapsAny(anchorBox, markerBoxes)
     const width = estimateTextWidth(text) + LABEL_GAP
     const getBox = (offset: number): Rectangle =>
       createBox({ x: anchor.x, y: anchor.y + offset }, width, LINE_HEIGHT)
-    const offsetY = OFFSETS_BY_KIND[kind].find(offset => {
-      const box = getBox(offset)
-      return !occupiedBoxes.some(occupiedBox => hasOverlap(occupiedBox, box))
-    })
+    const offsetY = (isCoveredCity ? COVERED_CITY_OFFSETS : OFFSETS_BY_KIND[kind]).find(
+      offset => !overlapsAny(getBox(offset), [...markerBoxes, ...labelBoxes]),
+    )
     if (offsetY === undefined) continue
-    occupiedBoxes.push(getBox(offsetY), createBox(anchor, LABEL_GAP, LABEL_GAP))
+    labelBoxes.push(getBox(offsetY), anchorBox)
     labels.push({ kind, text, anchor, offsetY })
   }
   return labels

@@ -81,7 +81,7 @@ function MeasuredMap({
         </View>
       </GestureDetector>
       <MapLegend camera={drawnCamera} />
-      <View className="absolute right-4 bottom-4 flex-row rounded-card bg-card shadow-md">
+      <View className="absolute right-4 bottom-4 flex-row rounded-card border border-border bg-card shadow-md">
         <IconButton
           icon={Minus}
           label={t("map.zoomOut")}

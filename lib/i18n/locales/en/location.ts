@@ -54,8 +54,8 @@ export const map = {
 }
 
 export const locationErrors = {
-  locationPermissionDenied: "Sheaf isn’t allowed to use your location. The map still works.",
-  locationServiceOff: "Location is turned off on this phone. The map still works.",
+  locationPermissionDenied: "Sheaf isn’t allowed to use your location.",
+  locationServiceOff: "Location is turned off on this phone.",
   locationUnavailable: "Your position couldn’t be found. Try again outdoors, or use the map.",
 }
 
