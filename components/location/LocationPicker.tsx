@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -6,12 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useRootNavigation } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { useDiscardConfirmation } from "@/components/navigation/useDiscardConfirmation"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { Button } from "@/components/ui/Button"
-import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
 import { Text } from "@/components/ui/Text"
 import { TextField } from "@/components/ui/TextField"
-import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import { toCoordinates } from "@/lib/location/coordinates"
 import { useSetMemoLocation } from "@/lib/location/locationQueries"
@@ -36,36 +35,23 @@ export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
   const formatCoordinates = useFormatCoordinates()
-  const requestConfirmation = useRequestConfirmation()
   const setLocation = useSetMemoLocation()
   const storedLabel = memo.placeLabel ?? ""
   const [pickedCoordinates, setPickedCoordinates] = useState<Coordinates | null>(null)
   const [placeLabel, setPlaceLabel] = useState(storedLabel)
   const coordinates = pickedCoordinates ?? toCoordinates(memo)
   const statusText = coordinates ? formatCoordinates(coordinates, 4) : t("location.pickerHint")
+  const hasChanges = pickedCoordinates !== null || placeLabel !== storedLabel
+  const isSaved = setLocation.isSuccess
 
-  async function requestClose(): Promise<void> {
-    const hasChanges = pickedCoordinates !== null || placeLabel !== storedLabel
-    const canClose =
-      !hasChanges ||
-      (await requestConfirmation({
-        title: t("common.discardTitle"),
-        message: t("common.discardMessage"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.keepEditing"),
-        isDestructive: true,
-      }))
-    if (canClose) navigation.goBack()
-  }
-
-  function saveLocation(): void {
-    setLocation.mutate(
-      { memoKey: memo.key, coordinates, placeLabel },
-      { onSuccess: () => navigation.goBack() },
-    )
-  }
-
-  useAndroidBack(true, () => void requestClose())
+  useDiscardConfirmation(hasChanges && !isSaved, {
+    title: t("common.discardTitle"),
+    message: t("common.discardMessage"),
+    cancelLabel: t("common.keepEditing"),
+  })
+  useEffect(() => {
+    if (isSaved) navigation.goBack()
+  }, [isSaved, navigation])
   useAnnouncement(statusText)
 
   return (
@@ -73,7 +59,7 @@ export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
       <ScreenHeader
         title={t("location.pickerTitle")}
         tipsScreenId="location"
-        onClose={() => void requestClose()}
+        onClose={() => navigation.goBack()}
       />
       <PickerMap
         initialCenter={coordinates ?? defaultCenter}
@@ -100,8 +86,8 @@ export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
           <Button
             isCompact
             label={t("common.save")}
-            disabled={!coordinates || setLocation.isPending || setLocation.isSuccess}
-            onPress={saveLocation}
+            disabled={!coordinates || setLocation.isPending || isSaved}
+            onPress={() => setLocation.mutate({ memoKey: memo.key, coordinates, placeLabel })}
             className="min-w-20"
           />
         </View>

@@ -11,6 +11,7 @@ import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { usePositionRequest } from "@/lib/location/locationQueries"
 import { containsBounds, createPointBounds, padBounds } from "@/lib/map/bounds"
+import { shiftViewportToReveal } from "@/lib/map/camera"
 import {
   canSplitCluster,
   createClusterGrid,
@@ -66,6 +67,12 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
     })
   }
 
+  function openCallout(cluster: MemoCluster): void {
+    setSelectedBounds(cluster.bounds)
+    // The callout can cover the lower half of the map.
+    setTargetBounds(shiftViewportToReveal(viewport, cluster) ?? targetBounds)
+  }
+
   function dismissOverlays(): void {
     setSelectedBounds(null)
     if (positionRequest.isError) positionRequest.reset()
@@ -86,7 +93,7 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
         : t("map.memoCount", { count: memoCount }),
       isSelected: selectedBounds !== null && containsBounds(bounds, selectedBounds),
       onPress: () =>
-        canSplitCluster(cluster) ? showBounds(bounds, MIN_CLUSTER_SPAN) : setSelectedBounds(bounds),
+        canSplitCluster(cluster) ? showBounds(bounds, MIN_CLUSTER_SPAN) : openCallout(cluster),
     }
   }
 

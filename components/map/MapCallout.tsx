@@ -42,7 +42,7 @@ export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
   if (query.error) return <QueryErrorBanner query={query} />
   if (memos.length === 0) return null
   return (
-    <View className="max-h-80 w-full max-w-md shrink rounded-card border border-border bg-card shadow-lg">
+    <View className="max-h-64 w-full max-w-md shrink rounded-card border border-border bg-card shadow-lg">
       <Card className="shrink">
         {memoCount > 1 && (
           <View className="flex-row items-center border-b border-border pr-1 pl-4">

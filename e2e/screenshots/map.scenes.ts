@@ -58,3 +58,11 @@ defineScene("first locations", { dataset: "empty" }, async (page, captureScreens
   await pressControl(page, "2 memos here")
   await captureScreenshot("map-shared-location")
 })
+
+defineScene("photo suggestion", {}, async (page, captureScreenshot) => {
+  await pressControl(page, "Search")
+  await fillField(page, "Search", "shoyu")
+  await pressControl(page, /^Weeknight/)
+  await page.getByText("Use the photo’s date and place").scrollIntoViewIfNeeded()
+  await captureScreenshot("photo-suggestion")
+})

@@ -1,6 +1,7 @@
 import { useMutation, type UseQueryResult } from "@tanstack/react-query"
 import { useId } from "react"
 
+import type { PhotoMetadata } from "@/lib/attachments/attachmentSource"
 import { useDatabaseMutation, type Mutation } from "@/lib/database/useDatabaseMutation"
 import { useDatabaseQuery } from "@/lib/database/useDatabaseQuery"
 import type { Coordinates } from "@/lib/services/locationServices"
@@ -14,7 +15,6 @@ import {
   setTimeAndCoordinates,
   type SetTimeAndCoordinatesInput,
 } from "./photoMetadataRepository"
-import type { PhotoMetadata } from "./photoSuggestion"
 
 export type PositionRequest = Mutation<void, Coordinates>
 

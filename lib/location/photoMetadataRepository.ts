@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm"
 
+import type { PhotoMetadata } from "@/lib/attachments/attachmentSource"
 import type { Database } from "@/lib/database/database"
 import { attachments } from "@/lib/database/schema"
 import type { EventTime } from "@/lib/dates/eventTime"
@@ -7,7 +8,6 @@ import { setMemoEventTime, touchMemos } from "@/lib/memos/memoRepository"
 import type { Coordinates } from "@/lib/services/locationServices"
 
 import { setMemoLocation } from "./locationRepository"
-import type { PhotoMetadata } from "./photoSuggestion"
 
 /** An omitted field keeps its stored value. */
 export interface SetTimeAndCoordinatesInput {
@@ -20,13 +20,9 @@ export async function listPhotoMetadata(
   database: Database,
   memoKey: number,
 ): Promise<PhotoMetadata[]> {
+  const { capturedAt, capturedUtcOffsetMinutes, capturedLat, capturedLng } = attachments
   return database
-    .select({
-      capturedAt: attachments.capturedAt,
-      utcOffsetMinutes: attachments.capturedUtcOffsetMinutes,
-      lat: attachments.capturedLat,
-      lng: attachments.capturedLng,
-    })
+    .select({ capturedAt, capturedUtcOffsetMinutes, capturedLat, capturedLng })
     .from(attachments)
     .where(and(eq(attachments.memoKey, memoKey), eq(attachments.kind, "image")))
     .orderBy(attachments.sortIndex)

@@ -1,3 +1,4 @@
+import type { PhotoMetadata } from "@/lib/attachments/attachmentSource"
 import { createEventTime, type EventTime } from "@/lib/dates/eventTime"
 import { toWallClock } from "@/lib/dates/isoDate"
 import type { Memo } from "@/lib/memos/memoRepository"
@@ -8,20 +9,13 @@ import { calculateDistanceMeters, toCoordinates } from "./coordinates"
 /** Two GPS fixes of one location can differ by this much. */
 const SAME_LOCATION_METERS = 150
 
-export interface PhotoMetadata {
-  /** The camera's wall clock, as YYYY-MM-DDTHH:MM:SS. */
-  capturedAt: string | null
-  utcOffsetMinutes: number | null
-  lat: number | null
-  lng: number | null
-}
-
 export interface PhotoSuggestion {
   eventTime?: EventTime
   coordinates?: Coordinates
 }
 
-function getCaptureTime({ capturedAt, utcOffsetMinutes }: PhotoMetadata): EventTime | null {
+function getCaptureTime(photo: PhotoMetadata): EventTime | null {
+  const { capturedAt, capturedUtcOffsetMinutes: utcOffsetMinutes } = photo
   if (capturedAt === null || Number.isNaN(Date.parse(capturedAt))) return null
   if (utcOffsetMinutes === null) return createEventTime(Date.parse(capturedAt))
   const instant = toWallClock(Date.parse(`${capturedAt}Z`), -utcOffsetMinutes)
@@ -41,7 +35,9 @@ export function createPhotoSuggestion(
   const eventTime = hasSameDate ? undefined : captureTimes[0]
 
   const memoCoordinates = toCoordinates(memo)
-  const positions = photos.flatMap(photo => toCoordinates(photo) ?? [])
+  const positions = photos.flatMap(
+    photo => toCoordinates({ lat: photo.capturedLat, lng: photo.capturedLng }) ?? [],
+  )
   const hasSameLocation =
     memoCoordinates &&
     positions.some(

@@ -30,13 +30,22 @@ export function createSystemScreenTracker(services: Services): SystemScreenTrack
     }
   }
 
-  const { authenticator, documentPicker, locator, mediaPicker, shareSheet } = services
+  const {
+    authenticator,
+    directoryPicker,
+    documentPicker,
+    locator,
+    mediaPicker,
+    scheduler,
+    shareSheet,
+  } = services
   const trackedServices: Services = {
     ...services,
     authenticator: {
       ...authenticator,
       authenticateUser: trackCalls(authenticator.authenticateUser),
     },
+    directoryPicker: { pickDirectory: trackCalls(directoryPicker.pickDirectory) },
     documentPicker: { pickDocuments: trackCalls(documentPicker.pickDocuments) },
     locator: { ...locator, requestPermission: trackCalls(locator.requestPermission) },
     mediaPicker: {
@@ -44,6 +53,11 @@ export function createSystemScreenTracker(services: Services): SystemScreenTrack
       captureWithCamera: trackCalls(mediaPicker.captureWithCamera),
       pickFromLibrary: trackCalls(mediaPicker.pickFromLibrary),
       requestCameraPermission: trackCalls(mediaPicker.requestCameraPermission),
+    },
+    scheduler: {
+      ...scheduler,
+      requestExactAlarmPermission: trackCalls(scheduler.requestExactAlarmPermission),
+      requestNotificationPermission: trackCalls(scheduler.requestNotificationPermission),
     },
     shareSheet: {
       shareFile: trackCalls(shareSheet.shareFile),

@@ -5,7 +5,7 @@ import { clampValue, MAX_MAP_LATITUDE } from "./projection"
 /** Fractions of the span. The vertical one also clears the controls and the height of a pin. */
 const LNG_PADDING = 0.2
 const LAT_PADDING = 0.35
-const MAX_LNG_PADDING_DEGREES = 25
+const MAX_LNG_PADDING_DEGREES = 30
 
 export const WORLD_BOUNDS: GeoBounds = { south: -45, north: 65, west: -125, east: 145 }
 

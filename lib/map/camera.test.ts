@@ -1,6 +1,14 @@
 import { expect, it } from "vitest"
 
-import { fitCamera, getCoordinatesAt, getZoomLevel, toScreenPoint, zoomCamera } from "./camera"
+import {
+  fitCamera,
+  getCoordinatesAt,
+  getZoomLevel,
+  getViewportBounds,
+  shiftViewportToReveal,
+  toScreenPoint,
+  zoomCamera,
+} from "./camera"
 import { projectCoordinates } from "./projection"
 
 const SIZE = { width: 400, height: 600 }
@@ -33,4 +41,13 @@ it("limits zoom to between one world width and level 19", () => {
 
   expect(zoomCamera(PACIFIC_CAMERA, 1e-9, focus, SIZE).resolution).toBe(1 / SIZE.width)
   expect(getZoomLevel(zoomCamera(PACIFIC_CAMERA, 1e9, focus, SIZE))).toBe(19)
+})
+
+it("moves a point in the lower half up to the middle, at the same scale", () => {
+  const coordinates = getCoordinatesAt({ x: 50, y: 550 }, PACIFIC_CAMERA, SIZE)
+
+  const viewport = shiftViewportToReveal(getViewportBounds(PACIFIC_CAMERA, SIZE), coordinates)!
+
+  const point = toScreenPoint(projectCoordinates(coordinates), fitCamera(viewport, SIZE), SIZE)
+  expect(point).toEqual({ x: expect.closeTo(50), y: expect.closeTo(300) })
 })

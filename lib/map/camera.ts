@@ -115,3 +115,15 @@ export function getViewportCenter(viewport: GeoBounds): Coordinates {
   const { left, top, right, bottom } = projectBounds(viewport)
   return toValidCoordinates({ x: (left + right) / 2, y: (top + bottom) / 2 })
 }
+
+/** Returns `viewport` moved south until `coordinates` leave its lower half, or null if not needed. */
+export function shiftViewportToReveal(
+  viewport: GeoBounds,
+  coordinates: Coordinates,
+): GeoBounds | null {
+  const { top, bottom } = projectBounds(viewport)
+  const shift = projectCoordinates(coordinates).y - (top + bottom) / 2
+  if (shift <= 0) return null
+  const shiftLatitude = (y: number): number => toValidCoordinates({ x: 0, y: y + shift }).lat
+  return { ...viewport, north: shiftLatitude(top), south: shiftLatitude(bottom) }
+}

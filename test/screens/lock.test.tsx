@@ -5,6 +5,7 @@ import { afterEach, expect, it, vi } from "vitest"
 import type { AuthenticationResult } from "@/lib/services/lockServices"
 import { getSettings, updateSettings } from "@/lib/settings/settingsRepository"
 
+import { insertMemo } from "../builders"
 import { createFakeServices } from "../fakes/services"
 import {
   expectNoText,
@@ -170,6 +171,20 @@ it("does not prompt again after the system's passcode screen is cancelled", asyn
 
   await expectText(LOCKED_TITLE)
   expect(services.authenticator.authenticateUser).toHaveBeenCalledOnce()
+})
+
+it("shows a tapped notification's memo only after unlocking", async () => {
+  const { services, database } = await renderWithLock("cancelled")
+  const { id: memoId } = await insertMemo(database, { title: "Diagnosis" })
+  const notification = { id: "1", title: "Sheaf", body: "", memoId, deliveredAt: 0 }
+
+  await act(() => services.scheduler.emitResponse({ action: "open", notification }))
+  const title = await screen.findByDisplayValue("Diagnosis", { includeHiddenElements: true })
+  expect(title).not.toBeVisible()
+
+  services.authenticator.authenticateUser.mockResolvedValue("success")
+  await pressControl("Unlock")
+  expect(await screen.findByDisplayValue("Diagnosis")).toBeVisible()
 })
 
 it("announces nothing from behind the lock screen", async () => {

@@ -18,5 +18,3 @@ export const lockErrors = {
   authenticationFailed: "Your phone couldn’t confirm it’s you. Try again, or use its passcode.",
   passcodeNotSet: "Set a passcode in your phone’s settings first, then turn on App lock.",
 }
-
-export const lockTips = {}
