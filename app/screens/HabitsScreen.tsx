@@ -9,12 +9,12 @@ import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { Screen } from "@/components/ui/Screen"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { useHabits } from "@/lib/habits/habitQueries"
-import { useUpcomingReminders } from "@/lib/schedules/scheduleQueries"
+import { useReminderAgenda } from "@/lib/schedules/scheduleQueries"
 
 export function HabitsScreen() {
   const { t } = useTranslation()
   const habitsQuery = useHabits(useCurrentDate())
-  const remindersQuery = useUpcomingReminders()
+  const agendaQuery = useReminderAgenda()
   const openNewMemo = useOpenNewMemo()
   const createHabit = (): void => openNewMemo({ template: "cycle" })
 
@@ -25,10 +25,8 @@ export function HabitsScreen() {
       </ScreenHeader>
       <QueryBoundary query={habitsQuery}>
         {habits => (
-          <QueryBoundary query={remindersQuery}>
-            {occurrences => (
-              <HabitList habits={habits} occurrences={occurrences} onCreateHabit={createHabit} />
-            )}
+          <QueryBoundary query={agendaQuery}>
+            {agenda => <HabitList habits={habits} agenda={agenda} onCreateHabit={createHabit} />}
           </QueryBoundary>
         )}
       </QueryBoundary>

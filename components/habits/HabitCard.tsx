@@ -12,17 +12,36 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { useCurrentDate } from "@/lib/dates/todayContext"
+import { useCurrentMinute } from "@/lib/dates/useCurrentMinute"
 import { getStreakUnit } from "@/lib/habits/habitHistory"
 import { getTodayStatus } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
 import { getDisplayTitle } from "@/lib/memos/memoTitle"
+import { findNextFireTime } from "@/lib/schedules/schedule"
 
 import { RecentDays } from "./RecentDays"
 import { useMarkHabit } from "./useMarkHabit"
 
+/** Returns the habit's schedule in words, or its next time when it is not due today. */
+function useScheduleLabel(habit: HabitSummary): string {
+  const { t } = useTranslation()
+  const { formatSchedule, formatFireTime } = useScheduleFormatter()
+  const now = useCurrentMinute()
+  const { schedules } = habit
+  if (!schedules[0]) return t("habits.noSchedule")
+
+  const nextTimes = schedules.flatMap(schedule => findNextFireTime(schedule, now) ?? [])
+  if (getTodayStatus(habit) === "unscheduled" && nextTimes.length > 0) {
+    return t("reminders.next", { time: formatFireTime(Math.min(...nextTimes)) })
+  }
+  const schedule = formatSchedule(schedules[0])
+  return schedules.length > 1
+    ? t("habits.moreSchedules", { schedule, count: schedules.length - 1 })
+    : schedule
+}
+
 export function HabitCard({ habit }: { habit: HabitSummary }) {
   const { t } = useTranslation()
-  const { formatSchedule } = useScheduleFormatter()
   const navigation = useRootNavigation()
   const today = useCurrentDate()
   const markHabit = useMarkHabit()
@@ -30,11 +49,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
   const { memo, schedules, currentStreak } = habit
   const status = getTodayStatus(habit)
   const title = getDisplayTitle(memo, t)
-  const schedule = schedules[0] ? formatSchedule(schedules[0]) : t("habits.noSchedule")
-  const scheduleLabel =
-    schedules.length > 1
-      ? t("habits.moreSchedules", { schedule, count: schedules.length - 1 })
-      : schedule
+  const scheduleLabel = useScheduleLabel(habit)
   const streakLabel = t(`habits.streak.${getStreakUnit(schedules)}`, { count: currentStreak })
   const openMemo = (): void => navigation.navigate("Editor", { memoKey: memo.key })
   const toggleDone = (): void => markHabit({ memo, date: today, isDone: status !== "done" })

@@ -16,7 +16,7 @@ import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { createHabitListItems, type HabitListItem } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
-import type { ReminderOccurrence } from "@/lib/schedules/reminderRepository"
+import type { ReminderAgenda } from "@/lib/schedules/reminderRepository"
 
 import { HabitCard } from "./HabitCard"
 import { TodayProgress } from "./TodayProgress"
@@ -55,7 +55,7 @@ function HabitListRow({ item }: { item: HabitListItem }) {
     <GroupedListItem
       isFirstInGroup={item.isFirstInGroup}
       isLastInGroup={item.isLastInGroup}
-      header={<SectionHeader title={t("reminders.upcoming")} />}
+      header={<SectionHeader title={t(`reminders.groups.${item.group}`)} />}
     >
       <ReminderRow reminder={reminder} timeLabel={formatFireTime(time)} />
       <SchedulingProblem scheduleId={reminder.scheduleId} />
@@ -65,17 +65,18 @@ function HabitListRow({ item }: { item: HabitListItem }) {
 
 interface HabitListProps {
   habits: HabitSummary[]
-  occurrences: ReminderOccurrence[]
+  agenda: ReminderAgenda
   onCreateHabit: () => void
 }
 
-export function HabitList({ habits, occurrences, onCreateHabit }: HabitListProps) {
-  const items = createHabitListItems(habits, occurrences)
+export function HabitList({ habits, agenda, onCreateHabit }: HabitListProps) {
+  const items = createHabitListItems(habits, agenda)
   const emptyState = <NoHabitsState onCreateHabit={onCreateHabit} />
   if (items.length === 0) return emptyState
 
   const hasEnabledSchedule =
-    occurrences.length > 0 || habits.some(habit => habit.schedules.some(({ enabled }) => enabled))
+    agenda.upcoming.length > 0 ||
+    habits.some(habit => habit.schedules.some(({ enabled }) => enabled))
   return (
     <FlashList
       data={items}
@@ -85,10 +86,13 @@ export function HabitList({ habits, occurrences, onCreateHabit }: HabitListProps
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 16 }}
       ListHeaderComponent={
-        <View className="gap-2 px-4">
-          {hasEnabledSchedule && <NotificationPermissionBanner />}
-          {habits.length > 0 ? <TodayProgress habits={habits} /> : emptyState}
-        </View>
+        <>
+          <View className="gap-2 px-4">
+            {hasEnabledSchedule && <NotificationPermissionBanner />}
+            {habits.length > 0 && <TodayProgress habits={habits} />}
+          </View>
+          {habits.length === 0 && emptyState}
+        </>
       }
       renderItem={({ item }) => <HabitListRow item={item} />}
     />

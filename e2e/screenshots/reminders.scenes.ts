@@ -11,8 +11,10 @@ async function pickValue(page: Page, title: string, value: string) {
 
 defineScene("habits", { isMain: true }, async (page, captureScreenshot) => {
   await pressControl(page, "Habits")
+  await expect(page.getByText("2 of 3 done")).toBeVisible()
   await captureScreenshot("habits")
   await pressControl(page, /^Ten new kanji/)
+  await expect(page.getByText("Best streak")).toBeVisible()
   await captureScreenshot("habit-editor")
   await pressControl(page, /^Daily, 9:00/)
   await pressControl(page, "Weekly", "radio")
@@ -44,10 +46,12 @@ defineScene("no habits", { dataset: "empty" }, async (page, captureScreenshot) =
   await pressButtons(page, "New memo", /^Diary/, "Add reminder", "Set reminder", "Back")
   await captureScreenshot("habits-only-reminders")
   await pressControl(page, "Create a habit")
+  await expect(page.getByText("Best streak")).toBeVisible()
   await captureScreenshot("habit-new")
   await pressControl(page, /^Daily, 8:00/)
   await pickValue(page, "Starts", "2027-04-20")
   await pressButtons(page, "Save", "Back")
+  await expect(page.getByText("Not due today")).toBeVisible()
   await captureScreenshot("habits-not-due")
 })
 
@@ -68,4 +72,18 @@ defineScene("notification permissions", {}, async (page, captureScreenshot) => {
   await page.goto("/?notifications=inexact")
   await pressButtons(page, "More", "Settings")
   await captureScreenshot("settings-inexact-alarms")
+})
+
+defineScene("notification limit", {}, async (page, captureScreenshot) => {
+  await pressButtons(page, "Habits", /^Renew passport/)
+  for (const startDate of ["2027-04-17", "2027-04-18", "2027-08-01"]) {
+    await pressControl(page, "Add reminder")
+    await pressControl(page, "Daily", "radio")
+    await pickValue(page, "Starts", startDate)
+    await pressControl(page, "Set reminder")
+    await expect(getControl(page, "Set reminder")).toBeHidden()
+  }
+  await page.getByText(/^Waiting for room/).scrollIntoViewIfNeeded()
+  await getControl(page, "Add another reminder").click({ trial: true })
+  await captureScreenshot("reminder-over-limit")
 })

@@ -1,13 +1,19 @@
-import type { ReminderOccurrence } from "@/lib/schedules/reminderRepository"
+import type { ReminderAgenda, ReminderOccurrence } from "@/lib/schedules/reminderRepository"
 
 import type { HabitSummary } from "./habitRepository"
 
-const GROUP_ORDER = ["due", "done", "unscheduled"] as const
-type TodayStatus = (typeof GROUP_ORDER)[number]
+const HABIT_GROUPS = ["due", "done", "unscheduled"] as const
+const REMINDER_GROUPS = ["upcoming", "past"] as const
+type TodayStatus = (typeof HABIT_GROUPS)[number]
 
 export type HabitListItem = { key: string; isFirstInGroup: boolean } & (
   | { type: "habit"; habit: HabitSummary; status: TodayStatus }
-  | { type: "reminder"; occurrence: ReminderOccurrence; isLastInGroup: boolean }
+  | {
+      type: "reminder"
+      occurrence: ReminderOccurrence
+      group: keyof ReminderAgenda
+      isLastInGroup: boolean
+    }
 )
 
 export function getTodayStatus(habit: HabitSummary): TodayStatus {
@@ -29,9 +35,9 @@ export function calculateProgress(habits: HabitSummary[]): {
 /** Returns the rows of the Habits tab: the habits by today's status, then the other reminders. */
 export function createHabitListItems(
   habits: HabitSummary[],
-  occurrences: ReminderOccurrence[],
+  agenda: ReminderAgenda,
 ): HabitListItem[] {
-  const habitItems = GROUP_ORDER.flatMap(status =>
+  const habitItems = HABIT_GROUPS.flatMap(status =>
     habits
       .filter(habit => getTodayStatus(habit) === status)
       .map((habit, index): HabitListItem => ({
@@ -42,12 +48,15 @@ export function createHabitListItems(
         status,
       })),
   )
-  const reminderItems = occurrences.map((occurrence, index): HabitListItem => ({
-    type: "reminder",
-    key: occurrence.reminder.scheduleId,
-    isFirstInGroup: index === 0,
-    isLastInGroup: index === occurrences.length - 1,
-    occurrence,
-  }))
+  const reminderItems = REMINDER_GROUPS.flatMap(group =>
+    agenda[group].map((occurrence, index): HabitListItem => ({
+      type: "reminder",
+      key: occurrence.reminder.scheduleId,
+      isFirstInGroup: index === 0,
+      isLastInGroup: index === agenda[group].length - 1,
+      occurrence,
+      group,
+    })),
+  )
   return [...habitItems, ...reminderItems]
 }

@@ -165,17 +165,16 @@ it("adds an omitted schedule once earlier ones have fired", async () => {
   expect(deliverUntil("2027-04-14T10:00")).toEqual([new Date("2027-04-14T09:00")])
 })
 
-it.each(["none", "daily"] as const)(
-  "lets a late inexact alarm fire after a launch, with repeat %s",
-  async repeat => {
-    const { clock, database, scheduler, deliverUntil } = await createFixture({
-      schedules: [buildSchedule(repeat, "2027-04-14T08:00")],
-    })
-    const permissions = { notifications: "granted", exactAlarms: "denied" } as const
+it.each([
+  buildSchedule("none", "2027-04-16T08:00"),
+  buildSchedule("daily", "2027-04-16T08:00"),
+  buildSchedule("weekly", "2027-04-01T08:00", [5]),
+])("lets a late inexact alarm fire after a launch, with repeat $repeat", async fields => {
+  const { clock, database, scheduler, deliverUntil } = await createFixture({ schedules: [fields] })
+  const permissions = { notifications: "granted", exactAlarms: "denied" } as const
 
-    clock.setTime("2027-04-14T08:05")
-    await createNotificationSync(database, scheduler)({ t, permissions })
+  clock.setTime("2027-04-16T08:05")
+  await createNotificationSync(database, scheduler)({ t, permissions })
 
-    expect(deliverUntil("2027-04-14T08:10")).toHaveLength(1)
-  },
-)
+  expect(deliverUntil("2027-04-16T08:10")).toHaveLength(1)
+})

@@ -9,7 +9,7 @@ import type { NotificationPermissions, Scheduler } from "@/lib/services/reminder
 import { getSettings } from "@/lib/settings/settingsRepository"
 
 import { applyRequests } from "./applyRequests"
-import { planNotifications } from "./notificationPlan"
+import { planNotifications, type PlannedNotification } from "./notificationPlan"
 import { createRequest, getRedactedText, hasSameText } from "./notificationRequest"
 
 /** Android delivers an inexact alarm within an hour of its time. */
@@ -36,6 +36,16 @@ interface AppliedPlan {
   problems: SchedulingProblems
   /** From this time on, the same input needs a new plan. */
   expiresAt: number
+}
+
+/** Returns what an inexact alarm may not have delivered yet, under each trigger that it may have. */
+function listOverdueNotifications(reminders: Reminder[], now: number): PlannedNotification[] {
+  return planNotifications(reminders, now - MAX_DELIVERY_DELAY_MS)
+    .notifications.filter(({ firstFireTime }) => firstFireTime <= now)
+    .flatMap(notification => [
+      notification,
+      { ...notification, trigger: { type: "date", time: notification.firstFireTime } },
+    ])
 }
 
 /** Removes what the lock must hide, and today's notifications of habits that are done. */
@@ -65,15 +75,11 @@ export function createNotificationSync(
   async function applyPlan(input: SyncInput): Promise<AppliedPlan> {
     const { reminders, permissions, now } = input
     const { notifications, omittedScheduleIds } = planNotifications(reminders, now)
-    const earlierNotifications =
-      permissions.exactAlarms === "denied"
-        ? planNotifications(reminders, now - MAX_DELIVERY_DELAY_MS).notifications
-        : []
+    const overdueNotifications =
+      permissions.exactAlarms === "denied" ? listOverdueNotifications(reminders, now) : []
     const result = await applyRequests(scheduler, database.clock, {
       requests: notifications.map(notification => createRequest(notification, input)),
-      overdueRequests: earlierNotifications
-        .filter(notification => notification.firstFireTime <= now)
-        .map(notification => createRequest(notification, input)),
+      overdueRequests: overdueNotifications.map(notification => createRequest(notification, input)),
       confirmedIds,
       isPermitted: permissions.notifications === "granted",
     })

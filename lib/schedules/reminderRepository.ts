@@ -1,3 +1,4 @@
+import { subDays } from "date-fns/subDays"
 import { and, between, eq, inArray, or, sql, type SQL } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
@@ -13,6 +14,9 @@ import { FIRST_CATEGORY_COLUMN } from "@/lib/memos/memoSummary"
 import { createDayRule, findNextDueDay } from "./recurrence"
 import { findNextFireTime, toScheduleFields, type ScheduleTiming } from "./schedule"
 
+/** Android discards an alarm that passes while the phone is off, so it stays listed this long. */
+const PAST_DAY_COUNT = 7
+
 /** An enabled schedule with its memo. */
 export interface Reminder extends ScheduleTiming {
   scheduleId: string
@@ -26,6 +30,13 @@ export interface Reminder extends ScheduleTiming {
 export interface ReminderOccurrence {
   reminder: Reminder
   time: number
+}
+
+export interface ReminderAgenda {
+  /** The next occurrence of each schedule, soonest first. */
+  upcoming: ReminderOccurrence[]
+  /** The one-offs of the last days, latest first. */
+  past: ReminderOccurrence[]
 }
 
 interface ReminderScope {
@@ -82,22 +93,20 @@ function compareByTime(left: ReminderOccurrence, right: ReminderOccurrence): num
   return left.time - right.time
 }
 
-/** Returns the next occurrence of each reminder that belongs to no habit, soonest first. */
-export async function listUpcomingReminders(
-  database: Database,
-  now: number,
-): Promise<ReminderOccurrence[]> {
+/** Returns the reminders that belong to no habit. */
+export async function getReminderAgenda(database: Database, now: number): Promise<ReminderAgenda> {
   const reminders = await listReminders(database, {
     date: toIsoDate(now),
-    fromTime: now,
+    fromTime: subDays(now, PAST_DAY_COUNT).getTime(),
     memoCondition: sql`memos.template <> 'cycle'`,
   })
-  return reminders
-    .flatMap(reminder => {
-      const time = findNextFireTime(reminder, now)
-      return time === null ? [] : [{ reminder, time }]
-    })
+  const occurrences = reminders
+    .map(reminder => ({ reminder, time: findNextFireTime(reminder, now) ?? reminder.fireAt }))
     .sort(compareByTime)
+  return {
+    upcoming: occurrences.filter(({ time }) => time > now),
+    past: occurrences.filter(({ time }) => time <= now).reverse(),
+  }
 }
 
 /** Returns the reminders on `date`. The filter's date range applies to `date`, not to the memo. */

@@ -8,7 +8,8 @@ import type { MemoFilter } from "@/lib/filter/memoFilter"
 
 import {
   listDayReminders,
-  listUpcomingReminders,
+  getReminderAgenda,
+  type ReminderAgenda,
   type ReminderOccurrence,
 } from "./reminderRepository"
 import type { Schedule } from "./schedule"
@@ -25,13 +26,11 @@ export function useSchedules(memoKey: number): UseQueryResult<Schedule[]> {
   return useDatabaseQuery(["schedules", memoKey], database => listSchedules(database, memoKey))
 }
 
-export function useUpcomingReminders(): UseQueryResult<ReminderOccurrence[]> {
+export function useReminderAgenda(): UseQueryResult<ReminderAgenda> {
   const now = useCurrentMinute()
-  return useDatabaseQuery(
-    ["upcomingReminders", now],
-    database => listUpcomingReminders(database, now),
-    { keepsPreviousData: true },
-  )
+  return useDatabaseQuery(["reminderAgenda", now], database => getReminderAgenda(database, now), {
+    keepsPreviousData: true,
+  })
 }
 
 export function useDayReminders(

@@ -6,6 +6,7 @@ export const reminders = {
   deleteTitle: "Delete this reminder?",
   fields: { repeat: "Repeat", startDate: "Starts", time: "Time", weekdays: "Days", when: "When" },
   finished: "Finished",
+  groups: { past: "Recent reminders", upcoming: "Upcoming reminders" },
   monthlyHint: "Comes on day {{day, number}} of every month.",
   next: "Next: {{time}}",
   notification: {
@@ -40,7 +41,6 @@ export const reminders = {
   showAll_one: "Show {{count, number}} reminder",
   showAll_other: "Show all {{count, number}} reminders",
   title: "Reminders",
-  upcoming: "Upcoming reminders",
 }
 
 export const habits = {
