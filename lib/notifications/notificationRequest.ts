@@ -38,7 +38,7 @@ export function createRequest(
   return {
     ...text,
     // The id determines the fire times, so a pending request can be matched without stored state.
-    id: [scheduleId, ...Object.values(trigger), timezoneOffset].join("_"),
+    id: [scheduleId, ...Object.values<string | number>({ ...trigger }), timezoneOffset].join("_"),
     scheduleId,
     memoId: memo.id,
     hasDoneAction: isHabit,

@@ -3,7 +3,11 @@ import type { TFunction } from "i18next"
 import { createSerialQueue } from "@/lib/async/serialQueue"
 import type { Database } from "@/lib/database/database"
 import { toIsoDate, type IsoDate } from "@/lib/dates/isoDate"
-import { listReminders, type Reminder } from "@/lib/schedules/reminderRepository"
+import {
+  parseReminders,
+  readRemindersJson,
+  type Reminder,
+} from "@/lib/schedules/reminderRepository"
 import { storeNotificationIds } from "@/lib/schedules/scheduleRepository"
 import type { NotificationPermissions, Scheduler } from "@/lib/services/reminderServices"
 import { getSettings } from "@/lib/settings/settingsRepository"
@@ -104,10 +108,10 @@ export function createNotificationSync(
     const labels = { channelName: t("reminders.title"), doneAction: t("habits.done") }
     const { isLockEnabled } = await getSettings(database)
     const fromTime = now - MAX_DELIVERY_DELAY_MS
-    const reminders = await listReminders(database, { date: today, fromTime })
+    const remindersJson = await readRemindersJson(database, { date: today, fromTime })
 
     const environmentKey = JSON.stringify([today, timezoneOffset, permissions, labels])
-    const dataKey = JSON.stringify([reminders, isLockEnabled])
+    const dataKey = [isLockEnabled, remindersJson].join()
     if (previous?.environmentKey !== environmentKey) {
       previous = null
       confirmedIds.clear()
@@ -116,6 +120,7 @@ export function createNotificationSync(
     if (previous?.dataKey !== dataKey || now >= previous.plan.expiresAt) {
       // If applying fails midway, the system matches no plan.
       previous = null
+      const reminders = parseReminders(remindersJson)
       const input = { t, permissions, reminders, isLockEnabled, now, today, timezoneOffset }
       previous = { environmentKey, dataKey, plan: await applyPlan(input) }
     }

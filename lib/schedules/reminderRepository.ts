@@ -47,39 +47,37 @@ interface ReminderScope {
   memoCondition?: SQL
 }
 
-export async function listReminders(
+/** Returns one JSON text, which a caller can compare with the previous one without parsing it. */
+export async function readRemindersJson(
   database: Database,
   { date, fromTime, toTime = Number.MAX_SAFE_INTEGER, memoCondition }: ReminderScope,
-): Promise<Reminder[]> {
+): Promise<string> {
   const isInScope = or(
     inArray(schedules.repeat, ["daily", "weekly", "monthly"]),
     and(eq(schedules.repeat, "none"), between(schedules.fireAt, fromTime, toTime)),
   )
+  const isDone = sql`exists (select 1 from cycle_completions
+    where memo_key = memos.key and done_on = ${date})`
   // A cross join fixes the join order, so that a filter never makes SQLite scan the memos.
-  return database
-    .select({
-      scheduleId: schedules.id,
-      repeat: schedules.repeat,
-      fireAt: schedules.fireAt,
-      startDate: schedules.startDate,
-      minuteOfDay: schedules.minuteOfDay,
-      weekdays: schedules.weekdays,
-      isDone: sql`exists (select 1 from cycle_completions
-        where memo_key = memos.key and done_on = ${date})`.mapWith(Boolean),
-      memo: {
-        key: memos.key,
-        id: memos.id,
-        template: memos.template,
-        title: memos.title,
-        contentExcerpt: memos.contentExcerpt,
-        firstCategory: FIRST_CATEGORY_COLUMN,
-      },
-    })
-    .from(schedules)
-    .crossJoin(memos)
-    .where(
-      and(eq(memos.key, schedules.memoKey), eq(schedules.enabled, true), isInScope, memoCondition),
-    )
+  const [row] = await database.values<[string]>(sql`
+    select json_group_array(json_object(
+      'scheduleId', schedules.id, 'repeat', repeat, 'fireAt', fire_at, 'startDate', start_date,
+      'minuteOfDay', minute_of_day, 'weekdays', json(weekdays),
+      'isDone', json(iif(${isDone}, 'true', 'false')),
+      'memo', json_object(
+        'key', memos.key, 'id', memos.id, 'template', template, 'title', title,
+        'contentExcerpt', content_excerpt, 'firstCategory', ${FIRST_CATEGORY_COLUMN})))
+    from schedules cross join memos on memos.key = schedules.memo_key
+    where ${and(eq(schedules.enabled, true), isInScope, memoCondition)}`)
+  return row?.[0] ?? "[]"
+}
+
+export function parseReminders(json: string): Reminder[] {
+  return JSON.parse(json) as Reminder[]
+}
+
+async function listReminders(database: Database, scope: ReminderScope): Promise<Reminder[]> {
+  return parseReminders(await readRemindersJson(database, scope))
 }
 
 /** A notification names its memo by UUID, because a restore gives memos new keys. */
