@@ -14,6 +14,7 @@ import {
   pressControl,
 } from "../interactions"
 import { renderApp } from "../renderApp"
+import { setTimeZone } from "../timeZone"
 
 const NEW_EXPENSE_BUTTONS = ["New memo", /^Income\/Expense/]
 
@@ -67,16 +68,20 @@ it("keeps an amount that is reopened and saved unchanged in France", async () =>
   await expectStoredEntries(database, [{ amountMinor: 345670 }])
 })
 
-it("stores a Gregorian occurredOn on a phone set to Japan", async () => {
-  const { database, services } = await renderApp({
-    deviceLocale: { ...US_LOCALE, regionCode: "JP", currencyCode: "JPY" },
-  })
-  services.datePicker.pickDate.mockResolvedValueOnce(new Date("2027-05-01T12:00"))
+it.each(["Asia/Tokyo", "America/Los_Angeles"])(
+  "stores a Gregorian occurredOn on a phone set to Japan, in %s",
+  async timeZone => {
+    setTimeZone(timeZone)
+    const { database, services } = await renderApp({
+      deviceLocale: { ...US_LOCALE, regionCode: "JP", currencyCode: "JPY" },
+    })
+    services.datePicker.pickDate.mockResolvedValueOnce(new Date("2027-05-01T12:00"))
 
-  await pressButtons(...NEW_EXPENSE_BUTTONS, "8", "Date, Today", "Add expense")
+    await pressButtons(...NEW_EXPENSE_BUTTONS, "8", "Date, Today", "Add expense")
 
-  await expectStoredEntries(database, [{ amountMinor: 8, occurredOn: "2027-05-01" }])
-})
+    await expectStoredEntries(database, [{ amountMinor: 8, occurredOn: "2027-05-01" }])
+  },
+)
 
 it("refuses an amount of zero", async () => {
   await renderApp()
