@@ -1,4 +1,3 @@
-
 import { storeRecognizedLines } from "@/lib/attachments/attachmentRepository"
 import type { AttachmentSource } from "@/lib/attachments/attachmentSource"
 import { importAttachments } from "@/lib/attachments/importAttachments"
@@ -16,6 +15,12 @@ import { flattenToJpeg } from "../services/attachments/browserMedia"
 const IMAGE_WIDTH = 1024
 const AUDIO_DURATION_SECONDS = 42
 
+const RAMEN_METADATA = {
+  capturedAt: "2026-11-20T19:05:00",
+  capturedUtcOffsetMinutes: null,
+  capturedLat: 45.5231,
+  capturedLng: -122.6415,
+}
 const PASSPORT_FORM_PAGES = [
   ["Passport renewal", "Family name", "Given names", "Date of birth", "Current passport number"],
   ["Declaration", "Date", "Signature"],
@@ -53,7 +58,7 @@ async function createSourcesByTitle(): Promise<Record<string, AttachmentSource[]
     "Plant shelf for the balcony": [{ ...sketch, kind: "drawing" }],
     "Lake Kawaguchi": [mountain],
     "Renew passport": [form],
-    "Weeknight shoyu ramen": [ramen],
+    "Weeknight shoyu ramen": [{ ...ramen, photoMetadata: RAMEN_METADATA }],
     "The lighthouse walk": [coast],
   }
 }

@@ -1,8 +1,10 @@
 import { useMutation } from "@tanstack/react-query"
 import Share from "lucide-react-native/icons/share"
 import Trash from "lucide-react-native/icons/trash"
+import { Fragment } from "react"
 import { useTranslation } from "react-i18next"
 
+import { AddExpenseAction } from "@/components/receipts/AddExpenseAction"
 import { RecognitionActions } from "@/components/recognition/RecognitionActions"
 import { BottomBar, BottomBarItem } from "@/components/ui/BottomBar"
 import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
@@ -31,7 +33,12 @@ export function ViewerActions({ attachment }: { attachment: Attachment }) {
 
   return (
     <BottomBar>
-      {!isFileMissing && <RecognitionActions key={attachment.id} attachment={attachment} />}
+      {!isFileMissing && (
+        <Fragment key={attachment.id}>
+          <RecognitionActions attachment={attachment} />
+          <AddExpenseAction attachment={attachment} />
+        </Fragment>
+      )}
       <BottomBarItem
         icon={Share}
         label={t("common.share")}
