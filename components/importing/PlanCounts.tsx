@@ -20,6 +20,7 @@ export function PlanCounts({ plan }: { plan: ImportPlan }) {
       value: plan.totals[direction].map(formatMoney).join("\n"),
     })),
     { title: t("importing.summary.duplicates"), value: formatCount(plan.duplicates.length) },
+    { title: t("importing.summary.skipped"), value: formatCount(plan.skippedItems.length) },
   ].filter(row => row.value !== "")
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import { getCategoryAppearance } from "@/components/money/categoryAppearance"
 import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { ImportedMemo } from "@/lib/importing/importItem"
@@ -24,7 +25,9 @@ export function PreviewRow({ memo }: { memo: ImportedMemo }) {
   }
   return (
     <ItemRow
-      {...FORMAT_APPEARANCES[memo.format]}
+      {...(entry?.category
+        ? getCategoryAppearance(entry.category, t)
+        : FORMAT_APPEARANCES[memo.format])}
       title={getDisplayTitle(titleSource, t)}
       subtitle={[dateText, entry?.category].filter(Boolean).join(" · ")}
     >

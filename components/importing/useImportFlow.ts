@@ -10,9 +10,9 @@ import type { JobContext } from "@/lib/jobs/job"
 import { useJob, type Job } from "@/lib/jobs/useJob"
 import { useServices } from "@/lib/services/servicesContext"
 import {
+  changeCsvEncoding,
   openImportSource,
   planImport,
-  readCsvSource,
   type ImportSource,
 } from "@/lib/workflows/importDocuments"
 
@@ -95,7 +95,7 @@ export function useImportFlow(): ImportFlow {
     setEncoding: (source, encoding) =>
       startReading(async job =>
         source.type === "csv"
-          ? { source: await readCsvSource(database, fileStore, { ...source, encoding }) }
+          ? { source: await changeCsvEncoding(database, fileStore, source, encoding) }
           : readPlan({ ...source, encoding }, job),
       ),
   }

@@ -7,6 +7,7 @@ import { ValidationError } from "@/lib/errors/validationError"
 import { assertFreeSpace } from "@/lib/files/freeSpace"
 import { yieldToEventLoop, type JobContext } from "@/lib/jobs/job"
 
+import { decodeText, readWholeFile } from "./fileReading"
 import { getAttachmentName, toSkippedItem, type ImportedMemo, type SkippedItem } from "./importItem"
 import type { ImportPlan } from "./importPlan"
 import {
@@ -16,7 +17,6 @@ import {
   setImportKey,
   type TagIdCache,
 } from "./importRepository"
-import { decodeText, readWholeFile } from "./fileReading"
 
 /** With less free space, a failed write is blamed on the disk and not on the file. */
 const MIN_FREE_BYTE_COUNT = 200_000_000

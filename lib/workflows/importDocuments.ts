@@ -4,11 +4,11 @@ import { ValidationError } from "@/lib/errors/validationError"
 import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
 import { readCsvItems } from "@/lib/importing/csv/csvItems"
 import { isCompleteMapping } from "@/lib/importing/csv/csvMapping"
-import { parseCsvFile, type ParsedCsv } from "@/lib/importing/csv/csvSource"
+import { parseCsvFile, reapplyCorrections, type ProposedCsv } from "@/lib/importing/csv/csvSource"
+import { readWholeFile } from "@/lib/importing/fileReading"
 import type { ImportItem } from "@/lib/importing/importItem"
 import { createImportPlan, type ImportPlan } from "@/lib/importing/importPlan"
 import { readNotes, type NoteSource } from "@/lib/importing/notes/readNotes"
-import { readWholeFile } from "@/lib/importing/fileReading"
 import { getFileType } from "@/lib/importing/sourceFiles"
 import { stageDocuments, type StagingServices } from "@/lib/importing/stageDocuments"
 import type { TextEncoding } from "@/lib/importing/textEncodings"
@@ -22,10 +22,10 @@ interface CsvFile {
   encoding?: TextEncoding
 }
 
-export type CsvSource = CsvFile & ParsedCsv & { type: "csv" }
+export type CsvSource = CsvFile & ProposedCsv & { type: "csv" }
 export type ImportSource = CsvSource | NoteSource
 
-export async function readCsvSource(
+async function readCsvSource(
   database: Database,
   fileStore: FileStore,
   file: CsvFile,
@@ -33,6 +33,16 @@ export async function readCsvSource(
   const { currency } = await getSettings(database)
   const bytes = await readWholeFile(fileStore, file.uri)
   return { ...file, ...parseCsvFile(bytes, currency, file.encoding), type: "csv" }
+}
+
+export async function changeCsvEncoding(
+  database: Database,
+  fileStore: FileStore,
+  source: CsvSource,
+  encoding: TextEncoding | undefined,
+): Promise<CsvSource> {
+  const nextSource = await readCsvSource(database, fileStore, { ...source, encoding })
+  return { ...nextSource, mapping: reapplyCorrections(source, nextSource.proposal) }
 }
 
 /** Unpacks `documents`. The caller deletes the source's `directoryUri` when it is finished. */

@@ -11,7 +11,9 @@ const STATEMENT = "Date,Payee,Amount,Branch\n2027-04-14,Bakery,-12.50,Harbour\n"
 
 async function chooseFiles(files: FileContents) {
   const app = await renderApp()
-  app.services.documentPicker.pickDocuments.mockResolvedValue(await writeDocuments(app.services, files))
+  app.services.documentPicker.pickDocuments.mockResolvedValue(
+    await writeDocuments(app.services, files),
+  )
   await pressButtons("More", "Import", "Choose files")
   return app
 }
@@ -52,11 +54,14 @@ describe("importing notes", () => {
   })
 
   it("deletes its temporary files", async () => {
-    const { fileStore } = (await chooseFiles({ "Export.zip": { "Journal.json": JOURNAL } })).services
+    const { fileStore } = (await chooseFiles({ "Export.zip": { "Journal.json": JOURNAL } }))
+      .services
 
     await pressControl("Import 1 memo")
 
-    await waitFor(async () => expect(await fileStore.listEntries(`${fileStore.cacheDirectory}temporary/`)).toEqual([]))
+    await waitFor(async () =>
+      expect(await fileStore.listEntries(`${fileStore.cacheDirectory}temporary/`)).toEqual([]),
+    )
   })
 
   it("can be retried after a full disk", async () => {
@@ -96,7 +101,9 @@ describe("importing a CSV file", () => {
     await pressButtons(/^February 1, 2027/, "Continue", "Import 1 memo")
 
     await expectText("1 memo imported")
-    expect(await readImportedMemos(database)).toMatchObject([{ template: "finance", title: "Bakery", eventDate: "2027-02-01" }])
+    expect(await readImportedMemos(database)).toMatchObject([
+      { template: "finance", title: "Bakery", eventDate: "2027-02-01" },
+    ])
   })
 
   it("previews a corrected column", async () => {
@@ -106,6 +113,23 @@ describe("importing a CSV file", () => {
     await pressControl("4 · Branch", "radio")
 
     await expectText("Harbour")
+  })
+
+  it("keeps answers and corrections when the encoding changes", async () => {
+    await chooseFiles({
+      "Bank.csv": Buffer.from(
+        "Date,Payee,Amount,Branch\n01/02/2027,Bakery,-1.00,\xcc\xe8\xf0",
+        "latin1",
+      ),
+    })
+    await pressButtons(/^February 1, 2027/, "Description, 2 · Payee")
+    await pressControl("4 · Branch", "radio")
+
+    await pressControl(/^Text encoding/)
+    await pressControl(/^Cyrillic/, "radio")
+
+    await expectText("Мир")
+    await expectText("Feb 1, 2027")
   })
 
   it("previews inverted signs", async () => {

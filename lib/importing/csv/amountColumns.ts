@@ -42,6 +42,19 @@ function areComplementary(left: CsvColumn, right: CsvColumn): boolean {
   )
 }
 
+/** Counts the rows at which some column changes by `credit` minus `debit`, in either row order. */
+function countBalancedRows(debit: CsvColumn, credit: CsvColumn, columns: CsvColumn[]): number {
+  const getNet = (index: number): number =>
+    getSignedDigits(credit.cells[index]) - getSignedDigits(debit.cells[index])
+  const otherColumns = columns.filter(column => column !== debit && column !== credit)
+  return otherColumns.flatMap(({ cells }) =>
+    cells.slice(1).filter((cell, index) => {
+      const change = getSignedDigits(cell) - getSignedDigits(cells[index])
+      return change === getNet(index + 1) || change === -getNet(index)
+    }),
+  ).length
+}
+
 function findByName(columns: CsvColumn[]): AmountColumns | undefined {
   const debit = findNamedColumn(
     columns.filter(column => !isNamed(column, "credit")),
@@ -77,6 +90,7 @@ function findByValues(columns: CsvColumn[]): AmountColumns {
   const pair = findBest(pairs, ({ debit, credit }) => [
     hasMoneyNotation(debit) && hasMoneyNotation(credit),
     hasNegativeValue(debit),
+    countBalancedRows(debit, credit, columns),
   ])
   return (
     pair ?? {

@@ -73,3 +73,8 @@ export function parseDirectionWord(word: string): Direction | null {
 export function isFailedStatus(status: string): boolean {
   return FAILED_STATUS_PATTERN.test(normalizeWord(status))
 }
+
+/** Matches the words with which a card statement acknowledges a repayment. */
+export function isCardRepayment(text: string): boolean {
+  return /payment.{0,20}thank you/i.test(text)
+}

@@ -44,6 +44,10 @@ describe("the proposed mapping", () => {
         "Date,Details,Paid in,Paid out,Balance\n4/14/2027,Bakery,,12.50,9.00\n4/2/2027,Wages,3456.70,0.00,21.50",
       "unnamed debit and credit columns":
         "14/04/2027,101,Bakery,12.50,,3444.20\n02/04/2027,,Wages,,3456.70,3456.70",
+      "an unnamed credit column before the debit column":
+        "14/04/2027,Bakery,,12.50,3444.20\n02/04/2027,Wages,3456.70,,3456.70",
+      "a gross amount beside other amounts":
+        "Date,Name,Shipping Amount,Gross,Fee\n2027-04-14,Bakery,1.00,-12.50,0.00\n2027-04-02,Wages,0.00,3456.70,-2.00",
       "a balance before the amount":
         "3444.20,-12.50,Bakery,20270414\n3456.70,3456.70,Wages,20270402",
       "a marker column":
@@ -61,6 +65,12 @@ describe("the proposed mapping", () => {
 
   it("reads a list without signs as expenses", () => {
     expect(readRows(`${HEADER}2027-04-14,Bus,2.75`)).toEqual(["2027-04-14 Bus -275 USD"])
+  })
+
+  it("reads the positive purchases of a card statement as expenses", () => {
+    const rows = readRows(`${HEADER}2027-04-14,Bus,2.75\n2027-04-15,PAYMENT - THANK YOU,-50.00`)
+
+    expect(rows[0]).toBe("2027-04-14 Bus -275 USD")
   })
 
   it("reads a negative debit among positive ones as a refund", () => {

@@ -9,7 +9,7 @@ import {
   type AmountCell,
   type DecimalSeparator,
 } from "./amountCell"
-import { listUnitCurrencies } from "./cellVocabulary"
+import { isCardRepayment, listUnitCurrencies } from "./cellVocabulary"
 import { hasWords, proposeColumns, type ColumnRole, type ColumnsByRole } from "./columnProposal"
 import { isNamed, listAllCells, sampleColumns, type CsvColumn } from "./csvColumns"
 import { isSheafExport, type CsvTable } from "./csvTable"
@@ -72,6 +72,17 @@ function chooseDecimalSeparator(amounts: AmountCell[], currency: string): Decima
   return ambiguousAmount.digits.includes(",") ? "." : ","
 }
 
+/** A card statement with a negative repayment lists its purchases as positive amounts. */
+function hasNegativeRepayment(table: CsvTable, { amount }: ColumnsByRole): boolean {
+  const amountCells = listAllCells(table, amount)
+  const isNegative = (cell = ""): boolean => parseAmountCell(cell)?.sign === "-"
+  return (
+    table.rows.some(
+      (row, index) => row.cells.some(isCardRepayment) && isNegative(amountCells[index]),
+    ) && !isMajority(amountCells, isNegative)
+  )
+}
+
 function inferAmountNotation(
   table: CsvTable,
   { columns, roles, currency: defaultCurrency }: Pick<CsvMapping, "columns" | "roles" | "currency">,
@@ -95,7 +106,9 @@ function inferAmountNotation(
     amounts.some(amount => amount.sign) ||
     columns.some(column => isNamed(column, "balance"))
   const hasIncomeMarkers =
-    roles.direction !== undefined || amounts.some(amount => amount.direction === "income")
+    roles.direction !== undefined ||
+    hasNegativeRepayment(table, roles) ||
+    amounts.some(amount => amount.direction === "income")
   const debits = roles.debit?.values.flatMap(value => parseAmountCell(value) ?? []) ?? []
   return {
     currency,

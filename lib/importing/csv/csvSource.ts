@@ -10,13 +10,41 @@ export interface ParsedCsv {
   mapping: CsvMapping
 }
 
+export interface ProposedCsv extends ParsedCsv {
+  /** The mapping before the user's corrections. */
+  proposal: CsvMapping
+}
+
 /** Reads the table in `bytes` and proposes its mapping. Without `encoding`, it is detected. */
 export function parseCsvFile(
   bytes: Uint8Array,
   currency: string,
   encoding?: TextEncoding,
-): ParsedCsv {
+): ProposedCsv {
   const text = legacyHookDecode(bytes, encoding ?? detectEncoding(bytes) ?? "utf-8")
   const table = parseCsvTable(text.replace(/\r\n?/g, "\n"))
-  return { table, mapping: proposeMapping(table, currency) }
+  const proposal = proposeMapping(table, currency)
+  return { table, proposal, mapping: proposal }
+}
+
+function listChanges<Value>(
+  before: Record<string, Value>,
+  after: Record<string, Value>,
+): [string, Value][] {
+  return Object.entries(after).filter(([key, value]) => value !== before[key])
+}
+
+/** Repeats the user's corrections on `nextProposal`, which is for the file in another encoding. */
+export function reapplyCorrections(
+  { proposal, mapping }: ProposedCsv,
+  nextProposal: CsvMapping,
+): CsvMapping {
+  const roleChanges = listChanges(proposal.roles, mapping.roles).map(
+    ([role, column]) => [role, column && nextProposal.columns[column.index]] as const,
+  )
+  return {
+    ...nextProposal,
+    ...Object.fromEntries(listChanges<unknown>({ ...proposal }, { ...mapping })),
+    roles: { ...nextProposal.roles, ...Object.fromEntries(roleChanges) },
+  }
 }

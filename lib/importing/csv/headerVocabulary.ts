@@ -8,7 +8,7 @@ const HEADER_PATTERNS = {
   ],
   valueDate: [/valu[et]|valeur|valor|wertstellung|rentedat|\bdue\b/],
   amount: [
-    /^(amount|betrag|montant|importe)$/,
+    /^(amount|gross|betrag|brutto|montant|importe)$/,
     /amount|\bamt\b|betrag|umsatz|montant|import[eo]|monto|bedrag|belopp|belo[bp]|kwota|castka|金額|金额|금액|сумма/,
     /\b(total|sum|summe|net|gross|value|valor|cost|price|cantidad)\b/,
   ],
@@ -21,14 +21,14 @@ const HEADER_PATTERNS = {
   balance: [/\bbal(ance)?\b|saldo|solde|kontostand|残高|余额|잔액|остаток/],
   /** Columns that resemble a transaction's amount, currency or direction without being it. */
   secondary: [
-    /foreign|original|fremd|ursprung|\b(fees?|rate|tax|vat|limit|id|no|nr|number|method|mode)\b|nummer|numero|kurs|手数料|回数/,
+    /foreign|original|shipping|insurance|fremd|ursprung|\b(fees?|rate|tax|vat|limit|id|no|nr|number|method|mode)\b|nummer|numero|kurs|手数料|回数/,
   ],
   currency: [/currency|\bccy\b|wahrung|devise|monn|moneda|divisa|通貨/],
   description: [
     /^(title|titel|titre|titulo|description|beschreibung der buchung)$/,
     /payee|merchant|counter ?party|partner name|empfanger|auftraggeber|begunstigte|beteiligte|beneficia|^na(me|am)\b|店名|利用先/,
     /\bdesc|libelle|concepto|narrati|particulars|details|omschrijving|historico|\b(item|te[xk]s?t|opis)\b|摘要|内容|описание/,
-    /verwendungszweck|beschreibung|buchungstext|\blabel\b/,
+    /verwendungszweck|beschreibung|buchungstext|pflichtige|payer|\blabel\b/,
   ],
   note: [
     /\b(not[ae]s?|memo|comments?|remarks?)\b|notiz|kommentar|commentaire|comentario|メモ|備考|备注/,

@@ -8,6 +8,7 @@ import type { FileStore } from "@/lib/services/fileServices"
 import { createEnexStream, type EnexNote } from "./enexStream"
 import { convertEnmlToText } from "./enml"
 import type { NoteContext } from "./noteContext"
+import { getNonzeroFileSize } from "../fileReading"
 import {
   createItemName,
   formatChecklistItem,
@@ -15,7 +16,6 @@ import {
   splitTagPath,
   type ImportItem,
 } from "../importItem"
-import { getNonzeroFileSize } from "../fileReading"
 
 const CHUNK_BYTE_COUNT = 256 * 1024
 const BYTE_ORDER_MARK_LENGTH = 3

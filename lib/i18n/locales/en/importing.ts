@@ -6,14 +6,14 @@ export const importing = {
   introMessage:
     "Choose an export from another app. You’ll see what it holds before anything is added.",
   formats: {
-    dayOne: { name: "Day One", hint: "Export a journal as JSON, then choose the ZIP." },
-    keep: { name: "Google Keep", hint: "Export Keep at Google Takeout, then choose the ZIP." },
-    evernote: { name: "Evernote", hint: "Export notebooks as ENEX files on a computer." },
+    dayOne: { name: "Day One", hint: "The ZIP of a JSON export" },
+    keep: { name: "Google Keep", hint: "The ZIP from Google Takeout" },
+    evernote: { name: "Evernote", hint: "Notebooks exported as ENEX" },
     markdown: {
       name: "Markdown or text",
-      hint: "Choose .md or .txt files, or a ZIP of their folder.",
+      hint: "Single files, or a ZIP of their folder",
     },
-    csv: { name: "Bank or expense app", hint: "Download your transactions as a CSV file." },
+    csv: { name: "Bank or expense app", hint: "Transactions as a CSV file" },
   },
   reading: "Reading your files",
   readingMessage: "Nothing is added yet.",
