@@ -6,6 +6,7 @@ import { useShowToast } from "@/components/ui/Toast"
 import { logError } from "@/lib/errors/logError"
 import { shouldLockAfter, type BackgroundPeriod } from "@/lib/lock/lockPolicy"
 import { useAppStateChange } from "@/lib/react/useAppStateChange"
+import type { AuthenticationResult } from "@/lib/services/lockServices"
 import { useServices } from "@/lib/services/servicesContext"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
@@ -40,13 +41,15 @@ export function useAppLock(isSystemScreenOpen: () => boolean): AppLock {
   const backgroundPeriodRef = useRef<BackgroundPeriod | null>(null)
   useHiddenSnapshot(isLockEnabled)
 
-  async function requestUnlock(): Promise<void> {
-    setHasUnlockFailed(false)
-    const result = await authenticateUser("unlock")
+  function applyUnlockResult(result: AuthenticationResult): void {
     setHasUnlockFailed(result === "failed")
     // Removing a passcode requires that passcode, so only its owner can get `noPasscode`.
     if (result === "success" || result === "noPasscode") setIsLocked(false)
     if (result === "noPasscode") showToast({ message: t("lock.paused") })
+  }
+
+  function requestUnlock(): Promise<void> {
+    return authenticateUser("unlock").then(applyUnlockResult)
   }
 
   function startBackgroundPeriod(): void {

@@ -30,17 +30,14 @@ export function createSystemScreenTracker(services: Services): SystemScreenTrack
     }
   }
 
-  const {
-    authenticator,
-    directoryPicker,
-    documentPicker,
-    locator,
-    mediaPicker,
-    scheduler,
-    shareSheet,
-  } = services
+  const { audioRecorder, authenticator, locator, scheduler, transcriber } = services
+  const { directoryPicker, documentPicker, mediaPicker, shareSheet } = services
   const trackedServices: Services = {
     ...services,
+    audioRecorder: {
+      ...audioRecorder,
+      requestPermission: trackCalls(audioRecorder.requestPermission),
+    },
     authenticator: {
       ...authenticator,
       authenticateUser: trackCalls(authenticator.authenticateUser),
@@ -63,6 +60,7 @@ export function createSystemScreenTracker(services: Services): SystemScreenTrack
       shareFile: trackCalls(shareSheet.shareFile),
       shareText: trackCalls(shareSheet.shareText, SHARE_CHOOSER_DELAY_MS),
     },
+    transcriber: { ...transcriber, requestPermission: trackCalls(transcriber.requestPermission) },
   }
   return { trackedServices, isSystemScreenOpen: () => openCount > 0 }
 }

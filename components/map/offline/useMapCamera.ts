@@ -62,7 +62,7 @@ export function useMapCamera(targetBounds: GeoBounds, size: Size): MapCamera {
 
   function animateCamera(camera: Camera): void {
     "worklet"
-    const timing = { duration: MOVE_DURATION_MS, easing: Easing.out(Easing.poly(4)) }
+    const timing = { duration: MOVE_DURATION_MS, easing: Easing.out(Easing.cubic) }
     x.set(withTiming(camera.x, timing))
     y.set(withTiming(camera.y, timing))
     resolution.set(withTiming(camera.resolution, timing))

@@ -18,7 +18,7 @@ const DOUBLE_TAP_DELAY_MS = 200
 const MAX_TAP_DISTANCE = 10
 const MAX_DOUBLE_TAP_DISTANCE = 30
 /** A fling glides as far as its release velocity would carry it in this time. */
-const FLING_SECONDS = 0.125
+const FLING_SECONDS = 0.17
 
 interface MapGestures {
   moveGesture: ComposedGesture
