@@ -17,7 +17,7 @@ const WIDE_CHARACTER_PATTERN = /[\u{2e80}-\u{10ffff}]/gu
 /** Vertical distances from a label's anchor, in order of preference. */
 const OFFSETS_BY_KIND = { caption: [10, -50], city: [13, -13], country: [0, 18, -18] }
 /** For a city whose dot is hidden by a marker. */
-const COVERED_CITY_OFFSETS = [32]
+const COVERED_CITY_OFFSETS = [18, 32]
 
 export type LabelKind = keyof typeof OFFSETS_BY_KIND
 
