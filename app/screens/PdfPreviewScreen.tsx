@@ -1,6 +1,8 @@
 import Share from "lucide-react-native/icons/share"
 import { useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { PdfView } from "@/components/attachments/viewer/PdfView"
 import type { RootScreenProps } from "@/components/navigation/routes"
@@ -14,6 +16,7 @@ import { useServices } from "@/lib/services/servicesContext"
 export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPreview">) {
   const { t } = useTranslation()
   const { fileStore } = useServices()
+  const insets = useSafeAreaInsets()
   const sharePdf = useSharePdf()
   const isSharedRef = useRef(false)
   const { uri } = route.params
@@ -37,7 +40,9 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
       <ScreenHeader title={t("pdf.preview")} tipsScreenId="pdfPreview">
         <Button isCompact icon={Share} label={t("common.share")} onPress={shareFile} />
       </ScreenHeader>
-      <PdfView uri={uri} />
+      <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+        <PdfView uri={uri} />
+      </View>
     </Screen>
   )
 }

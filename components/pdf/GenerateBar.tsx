@@ -3,7 +3,7 @@ import Share from "lucide-react-native/icons/share"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Banner } from "@/components/ui/Banner"
@@ -20,6 +20,9 @@ import { useServices } from "@/lib/services/servicesContext"
 
 import { useSharePdf } from "./useSharePdf"
 
+/** In a narrower window, the buttons fit in one row only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 360
+
 interface GenerateBarProps {
   pdfDocument: PdfDocument
   onShare: () => void
@@ -31,6 +34,7 @@ export function GenerateBar({ pdfDocument, onShare }: GenerateBarProps) {
   const { locale, formatDate } = useFormatter()
   const navigation = useRootNavigation()
   const insets = useSafeAreaInsets()
+  const hasIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_ICONS
   const sharePdf = useSharePdf()
 
   async function exportDocument(
@@ -57,14 +61,14 @@ export function GenerateBar({ pdfDocument, onShare }: GenerateBarProps) {
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
-          icon={Eye}
+          icon={hasIcons ? Eye : undefined}
           label={t("pdf.preview")}
           disabled={selectionError !== null}
           onPress={() => job.startJob("preview")}
           className="grow px-2"
         />
         <Button
-          icon={Share}
+          icon={hasIcons ? Share : undefined}
           label={t("pdf.createAndShare")}
           disabled={selectionError !== null}
           onPress={() => job.startJob("share")}

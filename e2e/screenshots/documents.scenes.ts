@@ -5,6 +5,7 @@ defineScene("compare", { isMain: true }, async (page, captureScreenshot) => {
   await pressButtons(page, "More", "Compare")
   await captureScreenshot("compare-empty")
   await pressButtons(page, /^Choose the first memo/, /^Weeknight shoyu/, /^Choose the second memo/)
+  await getControl(page, "Search memos", "searchbox").hover()
   await captureScreenshot("compare-picker")
   await pressControl(page, /^Fushimi Inari/)
   await getControl(page, /^Content of Fushimi/, "textbox").click()

@@ -32,7 +32,9 @@ async function openBuilder(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 async function runAccessibilityAction(text: string, actionName: string) {
-  await fireEvent(screen.getByText(text), "accessibilityAction", { nativeEvent: { actionName } })
+  let row = screen.getByText(text)
+  while (!row.props.accessibilityActions) row = row.parent!
+  await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } })
 }
 
 async function shareSteps(services: FakeServices) {
