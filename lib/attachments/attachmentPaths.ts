@@ -3,9 +3,9 @@ import type { FileStore } from "@/lib/services/fileServices"
 type Directories = Pick<FileStore, "documentDirectory" | "cacheDirectory">
 
 /** Holds stored files and posters. Like every stored path, it is relative to the documents. */
-export const ATTACHMENT_DIRECTORY = "media/attachments/"
+const ATTACHMENT_DIRECTORY = "media/attachments/"
 /** Outside media/, so that a backup leaves the full-size photos out. */
-export const ORIGINAL_DIRECTORY = "originals/"
+const ORIGINAL_DIRECTORY = "originals/"
 
 const CACHE_PREFIX = "cache:"
 const DOCUMENT_PREFIX = "documents:"
