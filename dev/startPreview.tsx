@@ -1,6 +1,5 @@
-import { registerRootComponent } from "expo"
-
 import { App } from "@/app/App"
+import { registerRootComponent } from "expo"
 
 import { addDatasetSeeding, parseDatasetName } from "./datasets/datasets"
 import { loadFonts } from "./fonts"

@@ -33,7 +33,7 @@ test("saves drawn and erased strokes as a 1024 px PNG", async ({ page }) => {
 
 test("dictates at the cursor", async ({ page }) => {
   await fillField(page, "Content", "First. Last.")
-  for (const _ of "Last.") await page.keyboard.press("ArrowLeft")
+  for (let count = 0; count < "Last.".length; count++) await page.keyboard.press("ArrowLeft")
 
   await pressButtons(page, "Dictate", "Stop")
 

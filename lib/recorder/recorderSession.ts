@@ -1,6 +1,6 @@
+import { createSerialQueue } from "@/lib/async/serialQueue"
 import type { AttachmentSource } from "@/lib/attachments/attachmentSource"
 import { logError } from "@/lib/errors/logError"
-import { createSerialQueue } from "@/lib/async/serialQueue"
 import type { RecordedAudio, Recording } from "@/lib/services/audioRecorder"
 import type { Services } from "@/lib/services/services"
 
