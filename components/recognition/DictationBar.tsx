@@ -19,6 +19,23 @@ import { useTranscription } from "@/lib/recognition/useTranscription"
 import { TranscriptionFailure } from "./TranscriptionFailure"
 import { useSpeechHint, type SpeechHint } from "./useSpeechHint"
 
+/** Before iOS 18, a whole dictation is one partial result, so only its end is shown. */
+const VISIBLE_CHARACTER_COUNT = 70
+
+function PartialText({ text }: { text: string }) {
+  const { t } = useTranslation()
+  const tail = Array.from(text).slice(-VISIBLE_CHARACTER_COUNT).join("")
+  const visibleText = tail === text ? text : `…${tail}`
+  return (
+    <View className="flex-1 flex-row gap-2 rounded-control bg-violet-tint px-3 py-2">
+      <Icon icon={AudioLines} size={20} color="violet-text" />
+      <Text variant="label" color="violet-text" className="flex-1">
+        {visibleText || t("recognition.listening")}
+      </Text>
+    </View>
+  )
+}
+
 /** Less prominent than a banner, because it shows in every memo on a phone that cannot dictate. */
 function DictationHint({ message, action }: SpeechHint) {
   return (
@@ -40,7 +57,7 @@ function DictationHint({ message, action }: SpeechHint) {
   )
 }
 
-/** The Dictate chip with `children` beside it, and the partial text or a hint below. */
+/** The Dictate chip and its hint. Beside it are `children`, or the partial text while it listens. */
 export function DictationBar({ draft, children }: PropsWithChildren<{ draft: MemoDraft }>) {
   const { t } = useTranslation()
   const { hint } = useSpeechHint()
@@ -62,8 +79,12 @@ export function DictationBar({ draft, children }: PropsWithChildren<{ draft: Mem
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        {children}
+      <View className="flex-row flex-wrap items-start justify-between gap-2">
+        {isListening ? (
+          <PartialText text={transcript.partialText} />
+        ) : (
+          <View className="min-h-9 justify-center">{children}</View>
+        )}
         {isListening ? (
           <Chip
             isSelected
@@ -80,14 +101,6 @@ export function DictationBar({ draft, children }: PropsWithChildren<{ draft: Mem
           />
         )}
       </View>
-      {isListening && (
-        <View className="flex-row gap-3 rounded-control bg-violet-tint px-3.5 py-3">
-          <Icon icon={AudioLines} color="violet-text" />
-          <Text color="violet-text" className="flex-1">
-            {transcript.partialText || t("recognition.listening")}
-          </Text>
-        </View>
-      )}
       {hint ? <DictationHint {...hint} /> : <TranscriptionFailure status={status} />}
     </View>
   )

@@ -81,7 +81,7 @@ function estimateSlope(lines: readonly RecognizedLine[]): number {
  * Groups `lines` into the printed rows, from top to bottom and each from left to right.
  * Recognizers return a label and its distant amount as separate lines, in no particular order.
  */
-export function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
+function groupLinesIntoRows(lines: readonly RecognizedLine[]): RecognizedLine[][] {
   const visibleLines = lines.filter(line => line.text.trim() !== "")
   const rows: DeskewedLine[][] = []
   for (const current of deskewLines(visibleLines, estimateSlope(visibleLines))) {
