@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/database"
-import { insertRows } from "@/lib/database/insertRows"
+import { insertRows, selectRows } from "@/lib/database/insertRows"
 import { memoContents, memos } from "@/lib/database/schema"
 
 import { createExcerpt } from "./content"
@@ -9,7 +9,7 @@ export type NewMemo = Omit<typeof memos.$inferInsert, "key" | "contentExcerpt"> 
 }
 
 /**
- * Inserts at most 1,000 memos with their Content, and returns each input with its `memoKey`.
+ * Inserts memos with their Content, and returns each input with its `memoKey`.
  * The caller adds their child rows and then calls `reindexMemos`.
  */
 export async function insertMemoBatch<Input extends NewMemo>(
@@ -17,9 +17,10 @@ export async function insertMemoBatch<Input extends NewMemo>(
   inputs: Input[],
 ): Promise<(Input & { memoKey: number })[]> {
   if (inputs.length === 0) return []
+  const rows = inputs.map(input => ({ ...input, contentExcerpt: createExcerpt(input.content) }))
   const insertedRows = await transaction
     .insert(memos)
-    .values(inputs.map(input => ({ ...input, contentExcerpt: createExcerpt(input.content) })))
+    .select(selectRows(memos, rows))
     .returning({ key: memos.key })
   // One statement assigns consecutive keys, but RETURNING does not guarantee their order.
   const firstKey = Math.min(...insertedRows.map(row => row.key))

@@ -11,7 +11,6 @@ import { validateRecords, type ValidatedRecords } from "@/lib/backup/recordValid
 import { deleteUncommittedFiles, installRestoredFiles } from "@/lib/backup/restoredFiles"
 import { deleteQueuedFiles } from "@/lib/attachments/fileDeletion"
 import type { Database } from "@/lib/database/database"
-import { splitIntoBatches } from "@/lib/database/insertRows"
 import { memos } from "@/lib/database/schema"
 import { getRootCause } from "@/lib/errors/errorMessage"
 import { logError } from "@/lib/errors/logError"
@@ -53,11 +52,9 @@ async function mergeRecords(transaction: Database, input: MergeInput): Promise<M
       ...record,
       tagIds: record.tagIds.flatMap(tagId => storedTagIds.get(tagId) ?? []),
     }))
-    for (const batch of splitIntoBatches(retaggedRecords)) {
-      const { addedCount, updatedCount } = await mergeMemos(transaction, batch)
-      totals.addedCount += addedCount
-      totals.updatedCount += updatedCount
-    }
+    const { addedCount, updatedCount } = await mergeMemos(transaction, retaggedRecords)
+    totals.addedCount += addedCount
+    totals.updatedCount += updatedCount
   }
   return totals
 }
