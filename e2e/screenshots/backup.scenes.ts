@@ -4,6 +4,7 @@ import { defineScene } from "./scene"
 
 defineScene("backup and restore", { isMain: true }, async (page, captureScreenshot) => {
   await pressButtons(page, "More")
+  await getControl(page, /^Storage, \d/).waitFor()
   await captureScreenshot("data-section")
   await pressButtons(page, /^Back up and restore/)
   await captureScreenshot("backup")
@@ -44,11 +45,12 @@ defineScene("backup progress", {}, async (page, captureScreenshot) => {
     Cache.prototype.keys = () => new Promise(() => undefined)
   })
   await pressButtons(page, "Choose where to save")
+  await page.getByText("Packing the file").waitFor()
   await captureScreenshot("backup-progress")
 })
 
 defineScene("export and storage", { isMain: true }, async (page, captureScreenshot) => {
-  await pressButtons(page, "More", /^Storage/)
+  await pressButtons(page, "More", /^Storage, \d/)
   await captureScreenshot("storage")
   await pressButtons(page, "Back", "Export")
   await captureScreenshot("export")

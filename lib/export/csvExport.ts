@@ -14,7 +14,15 @@ import type { ExportedFile, ExportProgress } from "./exportTypes"
 import { formatSignedAmount } from "./signedAmount"
 import { listExportedTagPaths } from "./tagPaths"
 
-export const CSV_COLUMN_NAMES = ["Date", "Amount", "Currency", "Category", "Description", "Note", "Tags"]
+export const CSV_COLUMN_NAMES = [
+  "Date",
+  "Amount",
+  "Currency",
+  "Category",
+  "Description",
+  "Note",
+  "Tags",
+]
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\ufeff"
 /** Matches the position before a character that makes a spreadsheet evaluate the cell. */

@@ -75,6 +75,7 @@ export async function restoreBackup(
   const { fileStore } = services
   // A file that is about to be deleted must not count as present.
   await deleteQueuedFiles(database, fileStore)
+  await deleteUncommittedFiles(database, fileStore)
   await assertFreeSpace(fileStore, estimateRequiredByteCount(backup))
 
   return withTemporaryDirectory(services, async directoryUri => {

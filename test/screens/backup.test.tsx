@@ -1,5 +1,9 @@
+import { waitFor } from "@testing-library/react-native"
+import { eq } from "drizzle-orm"
 import { expect, it, vi } from "vitest"
 
+import { schedules } from "@/lib/database/schema"
+import { listSchedules } from "@/lib/schedules/scheduleRepository"
 import { getSettings, updateSettings } from "@/lib/settings/settingsRepository"
 
 import { backUpDevice, createTestDevice, editArchiveEntry } from "../backupBuilders"
@@ -13,6 +17,7 @@ import {
   pressButtons,
   pressControl,
 } from "../interactions"
+import { insertHabit } from "../reminderBuilders"
 import { renderApp } from "../renderApp"
 
 async function createBackupFile(password?: string) {
@@ -115,6 +120,30 @@ it("restores into an empty library after showing what the backup holds", async (
   await pressButtons("Done", "Back")
 
   await expectText("From the old phone")
+})
+
+it("schedules only the enabled reminder after a restore, under new ids", async () => {
+  const device = await createTestDevice()
+  const enabled = await insertHabit(device.database, { title: "Stretch" })
+  const disabled = await insertHabit(device.database, { title: "Run" })
+  await device.database.update(schedules).set({ notificationIds: ["old-phone"] })
+  await device.database
+    .update(schedules)
+    .set({ enabled: false })
+    .where(eq(schedules.memoKey, disabled.key))
+  const { services, database } = await renderApp()
+  await chooseBackupFile(services, await backUpDevice(device))
+
+  await pressButtons("Restore", "Done")
+
+  await waitFor(async () => {
+    const requests = services.scheduler.getPendingRequests()
+    expect(requests).toMatchObject([{ title: "Stretch" }])
+    expect(await listSchedules(database, enabled.key)).toMatchObject([
+      { notificationIds: [requests[0]?.id] },
+    ])
+    expect(await listSchedules(database, disabled.key)).toMatchObject([{ notificationIds: [] }])
+  })
 })
 
 it("asks again after a wrong password", async () => {

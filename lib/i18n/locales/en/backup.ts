@@ -56,7 +56,7 @@ export const backup = {
     added_other: "{{count, number}} memos were added.",
     choose: "Restore from a backup",
     chooseFile: "Choose a backup file",
-    chooseHint: "Adds to your memos and deletes nothing",
+    chooseHint: "Nothing here gets deleted",
     confirm: "Restore",
     failed: "Nothing was restored",
     mergeHint:
