@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto"
 
+import { eq } from "drizzle-orm"
 import * as fc from "fast-check"
 
 import { createFilePath, createPosterPath } from "@/lib/attachments/attachmentPaths"
@@ -9,7 +10,6 @@ import { createEventTime } from "@/lib/dates/eventTime"
 import { reindexMemos } from "@/lib/search/searchIndex"
 import { updateSettings } from "@/lib/settings/settingsRepository"
 import { cleanName, normalizeName } from "@/lib/text/names"
-import { eq } from "drizzle-orm"
 
 import type { TestDevice } from "./backupBuilders"
 import { insertMemo } from "./builders"

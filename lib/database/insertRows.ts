@@ -11,7 +11,7 @@ export function selectRows<Table extends SQLiteTable>(
   table: Table,
   rows: Table["$inferInsert"][],
 ): SQL {
-  const columns = Object.entries(getTableColumns(table))
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table))
   const tuples = rows.map((row: Record<string, unknown>) =>
     columns.map(([property, column]) => {
       const value = row[property] === undefined ? (column.default ?? null) : row[property]
@@ -43,7 +43,7 @@ export async function upsertRows<Table extends SQLiteTable>(
   { target, retainedColumns = [] }: { target: SQLiteColumn; retainedColumns?: SQLiteColumn[] },
 ): Promise<void> {
   if (rows.length === 0) return
-  const assignments = Object.entries(getTableColumns(table))
+  const assignments = Object.entries<SQLiteColumn>(getTableColumns(table))
     .filter(([, column]) => column !== target && !retainedColumns.includes(column))
     .map(([property, column]) => [property, sql`excluded.${sql.identifier(column.name)}`])
   const set = Object.fromEntries(assignments) as SQLiteUpdateSetSource<Table>

@@ -18,8 +18,8 @@ import { streamMemoAggregates, type MemoAggregate } from "@/lib/memos/memoAggreg
 import type { Services } from "@/lib/services/services"
 import { getTagTree } from "@/lib/tags/tagRepository"
 
-import type { ExportedFile, ExportProgress } from "./exportTypes"
 import { measureMemos } from "./exportRepository"
+import type { ExportedFile, ExportProgress } from "./exportTypes"
 import { createFileNameAllocator } from "./fileNameAllocator"
 import { formatMemoAsMarkdown } from "./markdownFormat"
 
