@@ -12,7 +12,7 @@ import { ContentInput } from "./ContentInput"
 import { ContentLimitBanner } from "./ContentLimitBanner"
 import { useContentStatistics } from "./useContentStatistics"
 
-const MIN_INPUT_HEIGHT = 96
+const MIN_INPUT_HEIGHT = 44
 /** The header, the toolbar, and a margin by which the page around the input can be scrolled. */
 const RESERVED_HEIGHT = 190
 
@@ -46,7 +46,7 @@ export function ContentSection({ inputRef, ...inputProps }: ContentSectionProps)
   const maxHeight = Math.max(MIN_INPUT_HEIGHT, visibleHeight - RESERVED_HEIGHT)
 
   return (
-    <View className="gap-2 pt-4">
+    <View className="pt-4">
       <ContentInput
         {...inputProps}
         ref={inputRef}
