@@ -1,10 +1,12 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet"
-import { useContext, useRef, useState, type Ref } from "react"
+import { useContext, useEffect, useLayoutEffect, useRef, useState, type Ref } from "react"
 import {
   TextInput as NativeTextInput,
+  useWindowDimensions,
   type TextInputInstance,
   type TextInputProps as NativeTextInputProps,
 } from "react-native"
+import { KeyboardController } from "react-native-keyboard-controller"
 
 import { countCharacters } from "@/lib/text/characters"
 import { useActiveScheme, useThemeColors } from "@/lib/theme/useThemeColors"
@@ -47,14 +49,33 @@ export function TextInput({
 }: TextInputProps) {
   const colors = useThemeColors()
   const colorScheme = useActiveScheme()
-  const Input = useContext(SheetContext) ? SheetTextInput : NativeTextInput
-  const [mount, setMount] = useState({ index: 0, text: initialText })
+  const { fontScale } = useWindowDimensions()
+  const isInSheet = useContext(SheetContext) !== null
+  const Input = isInSheet ? SheetTextInput : NativeTextInput
+  const [mountIndex, setMountIndex] = useState(0)
+  const [defaultText, setDefaultText] = useState(initialText)
   const acceptedTextRef = useRef(initialText)
+  // A sheet avoids only a keyboard that it saw opening, so an open one must close first.
+  const [isFocusDeferred] = useState(
+    () => isInSheet && autoFocus === true && KeyboardController.isVisible(),
+  )
+
+  // A new text color or size resets the native text to `defaultValue`, which would undo typing.
+  useLayoutEffect(() => setDefaultText(acceptedTextRef.current), [colorScheme, fontScale])
+
+  useEffect(() => {
+    if (!isFocusDeferred) return
+    void KeyboardController.dismiss().then(() => {
+      setDefaultText(acceptedTextRef.current)
+      setMountIndex(index => index + 1)
+    })
+  }, [isFocusDeferred])
 
   function handleChangeText(text: string): void {
     // The native `maxLength` would cut pasted text silently.
     if (characterLimit !== undefined && countCharacters(text) > characterLimit) {
-      setMount({ index: mount.index + 1, text: acceptedTextRef.current })
+      setDefaultText(acceptedTextRef.current)
+      setMountIndex(mountIndex + 1)
       onLimitExceeded?.()
       return
     }
@@ -64,17 +85,18 @@ export function TextInput({
 
   return (
     <Input
-      key={mount.index}
+      key={mountIndex}
       placeholderTextColor={colors.secondary}
       cursorColor={colors["blue-solid"]}
       keyboardAppearance={colorScheme}
       textAlignVertical={props.multiline ? "top" : "center"}
       {...props}
-      defaultValue={mount.text}
-      autoFocus={autoFocus === true || mount.index > 0}
+      defaultValue={defaultText}
+      autoFocus={(autoFocus === true && !isFocusDeferred) || mountIndex > 0}
       onChangeText={handleChangeText}
       className={mergeClassNames(
-        "min-w-0 p-0",
+        // On a phone `p-0` sets each side, which would override a caller's `px-*`.
+        "min-w-0 px-0 py-0",
         props.multiline ? TEXT_VARIANT_CLASS_NAMES[variant] : SINGLE_LINE_CLASS_NAME,
         className,
       )}
