@@ -13,7 +13,9 @@ import { SheetContext } from "./sheetContext"
 
 const CLOSE_ANIMATION_MS = 300
 const MAX_SHEET_WIDTH = 560
-const FULL_HEIGHT_SNAP_POINTS = ["100%"]
+const TOP_MARGIN = 8
+/** After a rotation the library ignores a move to position 0, so no sheet reaches it. */
+const MIN_SHEET_POSITION = 4
 const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
 /** Leaves short and horizontal drags to the controls inside the sheet. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-16, 16]
@@ -51,7 +53,9 @@ function SheetBackground() {
 function MountedSheet({ isOpen, onClose, isFullHeight, children }: SheetProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { width } = useSafeAreaFrame()
+  const { width, height } = useSafeAreaFrame()
+  const topInset = insets.top + TOP_MARGIN
+  const maxHeight = height - topInset - MIN_SHEET_POSITION
   const requestConfirmation = useRequestConfirmation()
   const sheetRef = useRef<BottomSheet>(null)
   const isClosedByOwnerRef = useRef(false)
@@ -105,8 +109,9 @@ function MountedSheet({ isOpen, onClose, isFullHeight, children }: SheetProps) {
         activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         enablePanDownToClose={!hasUnsavedInput}
         enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + 12}
+        snapPoints={isFullHeight ? [maxHeight] : undefined}
+        maxDynamicContentSize={maxHeight}
+        topInset={topInset}
         keyboardBlurBehavior="restore"
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}

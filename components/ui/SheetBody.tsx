@@ -1,10 +1,15 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet"
 import { useContext, useEffect, useState, type PropsWithChildren, type ReactNode } from "react"
 import { View } from "react-native"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useKeyboardState } from "react-native-keyboard-controller"
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { SheetContext } from "./sheetContext"
 import { Text } from "./Text"
+
+/** With less room above the keyboard, a pinned footer would cover the focused field. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 400
+const MIN_BOTTOM_INSET = 16
 
 interface SheetBodyProps extends PropsWithChildren {
   title: string
@@ -26,7 +31,12 @@ export function SheetBody({
   hasUnsavedInput = false,
   children,
 }: SheetBodyProps) {
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, 16)
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardState(state => state.height)
+  const visibleHeight = useSafeAreaFrame().height - keyboardHeight
+  const bottomInset = Math.max(keyboardHeight > 0 ? 0 : insets.bottom, MIN_BOTTOM_INSET)
+  const isFooterPinned =
+    Boolean(footer) && (keyboardHeight === 0 || visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER)
   const setHasUnsavedInput = useContext(SheetContext)?.setHasUnsavedInput
   const [headerHeight, setHeaderHeight] = useState(52)
   const [footerHeight, setFooterHeight] = useState(bottomInset + 64)
@@ -51,12 +61,16 @@ export function SheetBody({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           className="gap-3 px-4"
-          style={{ paddingTop: headerHeight, paddingBottom: footer ? footerHeight : bottomInset }}
+          style={{
+            paddingTop: headerHeight,
+            paddingBottom: isFooterPinned ? footerHeight : bottomInset,
+          }}
         >
           {children}
+          {!isFooterPinned && footer}
         </View>
       </BottomSheetScrollView>
-      {footer ? (
+      {isFooterPinned && (
         <View
           className="absolute inset-x-0 bottom-0 gap-2 bg-card px-4 pt-3"
           style={{ paddingBottom: bottomInset }}
@@ -64,7 +78,7 @@ export function SheetBody({
         >
           {footer}
         </View>
-      ) : null}
+      )}
     </View>
   )
 }
