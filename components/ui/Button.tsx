@@ -37,7 +37,7 @@ export function Button({
   const { fillClassName, color } = VARIANTS[variant]
   const touchableProps = { "aria-label": label, ...props, onPress: () => onPress() }
   const faceClassName = mergeClassNames(
-    "flex-row items-center justify-center gap-2 rounded-control py-2",
+    "min-w-11 flex-row items-center justify-center gap-2 rounded-control py-2",
     isCompact ? "px-3.5" : "px-5",
     fillClassName,
   )

@@ -54,7 +54,7 @@ export function Chip({
       hitSlop={4}
       onPress={() => onPress()}
       className={mergeClassNames(
-        "min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full px-3 py-1",
+        "min-h-9 max-w-full min-w-9 flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1",
         className,
       )}
       style={{ backgroundColor: colors[fill] }}
