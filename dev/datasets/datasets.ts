@@ -5,6 +5,7 @@ import type { Services } from "@/lib/services/services"
 import type { SqlConnection } from "@/lib/services/sqlConnection"
 import { initializeSettings } from "@/lib/settings/settingsRepository"
 
+import { setSplashMessage } from "../services/core/splashScreen"
 import { seedLargeLibrary } from "./largeLibrary"
 import { seedSampleLibrary } from "./sampleLibrary"
 
@@ -21,6 +22,7 @@ async function seedOnce(
 ): Promise<void> {
   // Settings exist from the first start on, even after every memo has been deleted.
   if ((await transaction.$count(settings)) > 0) return
+  setSplashMessage(`Creating the ${datasetName} library. This happens only once.`)
   await initializeSettings(transaction, { ...services.getDeviceLocale(), currencyCode: "USD" })
   await (datasetName === "large"
     ? seedLargeLibrary(transaction)

@@ -19,6 +19,24 @@
         overflow: clip;
       }
 
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        padding: 32px;
+        color-scheme: light dark;
+        background: Canvas;
+        color: CanvasText;
+        font:
+          16px/24px system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #splash img {
+        border-radius: 22px;
+      }
       /* Phone inputs grow with their text and draw no outline, and scroll bars take no space. */
       textarea {
         field-sizing: content;
@@ -55,5 +73,9 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="splash" role="status">
+      <img src="/vendor/icon.svg" alt="" width="96" height="96" />
+      <p id="splash-message">Starting Sheaf…</p>
+    </div>
   </body>
 </html>

@@ -4,6 +4,7 @@ import { getDeviceLocale } from "@/platform/core/deviceLocale"
 
 import { BrowserDatePicker } from "./BrowserDatePicker"
 import { PhoneSafeAreaProvider } from "./PhoneSafeAreaProvider"
+import { hideSplashScreen } from "./splashScreen"
 import { openWorkerConnection } from "./sqlConnection"
 
 const ignoreCall = (): void => undefined
@@ -20,7 +21,7 @@ export function createCoreServices(storageName: string): CoreServices {
     SafeAreaProvider: PhoneSafeAreaProvider,
     systemUi: {
       setBackgroundColor: ignoreCall,
-      hideSplashScreen: ignoreCall,
+      hideSplashScreen,
       openAppSettings: () => Promise.resolve(),
     },
   }

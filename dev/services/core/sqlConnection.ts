@@ -1,10 +1,16 @@
 import type { SqlConnection, SqlValue } from "@/lib/services/sqlConnection"
 
+import { setSplashMessage } from "./splashScreen"
+
 type WorkerRequest = { storageName: string } | { sql: string; parameters: SqlValue[] }
 type WorkerReply = { rows: SqlValue[][] } | { errorMessage: string }
 
 /** Opens sqlite-wasm in a worker. The browser build of expo-sqlite has no FTS5. */
 export async function openWorkerConnection(storageName: string): Promise<SqlConnection> {
+  const { held: heldLocks = [] } = await navigator.locks.query()
+  if (heldLocks.some(lock => lock.name === storageName)) {
+    setSplashMessage("Sheaf is open in another tab. Close that tab to continue here.")
+  }
   const worker = new Worker("/sqliteWorker.mjs", { type: "module" })
 
   function sendRequest(request: WorkerRequest): Promise<SqlValue[][]> {
