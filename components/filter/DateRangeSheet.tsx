@@ -11,7 +11,12 @@ import { Sheet, type SheetState } from "@/components/ui/Sheet"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { toIsoDate, toLocalDate } from "@/lib/dates/isoDate"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { DATE_RANGE_PRESETS, getPresetDateRange, setDateRangeBound } from "@/lib/filter/dateRanges"
+import {
+  DATE_RANGE_PRESETS,
+  findDateRangePreset,
+  getPresetDateRange,
+  setDateRangeBound,
+} from "@/lib/filter/dateRanges"
 import { memoFilterAtom, updateMemoFilterAtom } from "@/lib/filter/filterState"
 import type { DateRange } from "@/lib/filter/memoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -25,6 +30,7 @@ export function DateRangeSheet(sheet: SheetState) {
   const pickDate = usePickDate()
   const { dateRange } = useAtomValue(memoFilterAtom)
   const updateFilter = useSetAtom(updateMemoFilterAtom)
+  const selectedPreset = findDateRangePreset(dateRange, today)
 
   async function pickBound(bound: keyof DateRange): Promise<void> {
     const date = await pickDate({
@@ -46,18 +52,15 @@ export function DateRangeSheet(sheet: SheetState) {
           aria-label={t("filter.dates")}
           className="flex-row flex-wrap gap-2 pb-1"
         >
-          {DATE_RANGE_PRESETS.map(preset => {
-            const presetRange = getPresetDateRange(preset, today)
-            return (
-              <Chip
-                key={preset}
-                role="radio"
-                label={t(`filter.presets.${preset}`)}
-                isSelected={BOUNDS.every(bound => presetRange[bound] === dateRange[bound])}
-                onPress={() => updateFilter({ dateRange: presetRange })}
-              />
-            )
-          })}
+          {DATE_RANGE_PRESETS.map(preset => (
+            <Chip
+              key={preset}
+              role="radio"
+              label={t(`filter.presets.${preset}`)}
+              isSelected={preset === selectedPreset}
+              onPress={() => updateFilter({ dateRange: getPresetDateRange(preset, today) })}
+            />
+          ))}
         </View>
         <ListGroup>
           {BOUNDS.map(bound => {

@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai"
 import { useTranslation } from "react-i18next"
+import { Keyboard } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -26,7 +27,10 @@ export function SearchResults() {
         <MemoRow
           memo={memo}
           query={filter.query}
-          onPress={() => navigation.navigate("Editor", { memoKey: memo.key })}
+          onPress={() => {
+            Keyboard.dismiss()
+            navigation.navigate("Editor", { memoKey: memo.key })
+          }}
         />
       )}
     />

@@ -11,10 +11,9 @@ export const DATE_RANGE_PRESETS = [
   "thisYear",
 ] as const
 
-export function getPresetDateRange(
-  preset: (typeof DATE_RANGE_PRESETS)[number],
-  today: IsoDate,
-): DateRange {
+type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number]
+
+export function getPresetDateRange(preset: DateRangePreset, today: IsoDate): DateRange {
   switch (preset) {
     case "anyTime":
       return UNBOUNDED_DATE_RANGE
@@ -27,6 +26,16 @@ export function getPresetDateRange(
     case "thisYear":
       return getYearPeriod(today)
   }
+}
+
+export function findDateRangePreset(
+  dateRange: DateRange,
+  today: IsoDate,
+): DateRangePreset | undefined {
+  return DATE_RANGE_PRESETS.find(preset => {
+    const { startDate, endDate } = getPresetDateRange(preset, today)
+    return startDate === dateRange.startDate && endDate === dateRange.endDate
+  })
 }
 
 /** Sets one bound. The other bound follows it where the range would otherwise be inverted. */
