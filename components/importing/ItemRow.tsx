@@ -14,14 +14,16 @@ export function ItemRow({ icon, hue, title, subtitle, children }: ItemRowProps) 
     <View accessible className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
       <IconTile icon={icon} hue={hue} />
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        <View className="flex-row gap-3">
+          <Text weight="semibold" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          {children}
+        </View>
         <Text variant="label" color="secondary">
           {subtitle}
         </Text>
       </View>
-      {children}
     </View>
   )
 }

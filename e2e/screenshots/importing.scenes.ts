@@ -43,19 +43,40 @@ defineScene("import notes", { dataset: "empty", isMain: true }, async (page, cap
   await captureScreenshot("import-result")
 })
 
-defineScene("import amounts", { dataset: "empty", isMain: true }, async (page, captureScreenshot) => {
+defineScene(
+  "import amounts",
+  { dataset: "empty", isMain: true },
+  async (page, captureScreenshot) => {
+    await pressButtons(page, "More", "Import")
+    await chooseFile(page, "Choose files", "Statement.csv", STATEMENT)
+    await waitForText(page, "Which day is")
+    await captureScreenshot("import-csv-question")
+    await pressControl(page, /^April 1, 2027/)
+    await captureScreenshot("import-csv")
+    await pressControl(page, /^Text encoding/)
+    await captureScreenshot("import-csv-encoding")
+    await pressControl(page, "Unicode (UTF-8)", "radio")
+    await pressControl(page, "Continue")
+    await waitForText(page, "Ready to import")
+    await captureScreenshot("import-csv-plan")
+  },
+)
+
+defineScene("import progress", { dataset: "empty" }, async (page, captureScreenshot) => {
   await pressButtons(page, "More", "Import")
-  await chooseFile(page, "Choose files", "Statement.csv", STATEMENT)
-  await waitForText(page, "Which day is")
-  await captureScreenshot("import-csv-question")
-  await pressControl(page, /^April 1, 2027/)
-  await captureScreenshot("import-csv")
-  await pressControl(page, /^Text encoding/)
-  await captureScreenshot("import-csv-encoding")
-  await pressControl(page, "Unicode (UTF-8)", "radio")
-  await pressControl(page, "Continue")
+  await chooseFile(page, "Choose files", "Journal.json", JOURNAL)
   await waitForText(page, "Ready to import")
-  await captureScreenshot("import-csv-plan")
+  // A read that never resolves holds the job at its second batch.
+  await page.evaluate(() => {
+    const matchRequest = Reflect.get(Cache.prototype, "match")
+    Cache.prototype.match = function (request) {
+      const isSecondBatch = new Request(request).url.endsWith("1.json")
+      return isSecondBatch ? new Promise(() => undefined) : matchRequest.call(this, request)
+    }
+  })
+  await pressControl(page, "Import 1,284 memos")
+  await waitForText(page, "1,000 of 1,284")
+  await captureScreenshot("import-progress")
 })
 
 defineScene("import refusals", { dataset: "empty" }, async (page, captureScreenshot) => {

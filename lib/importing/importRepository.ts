@@ -1,4 +1,4 @@
-import { eq, or, and, isNotNull } from "drizzle-orm"
+import { and, eq, isNotNull, or } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
 import { insertRows } from "@/lib/database/insertRows"
@@ -56,8 +56,8 @@ function toMemoRow(database: Database, memo: ImportedMemo): MemoRow {
     placeLabel: memo.location?.label,
     pinnedAt: memo.isPinned ? now : NOT_PINNED,
     createdAt,
-    // Not the source's time: the backup reminder must count the import as a change.
-    updatedAt: now,
+    // An import is not an edit: in a restore, an edited copy of this memo must be the newer one.
+    updatedAt: createdAt,
   }
 }
 
@@ -104,12 +104,12 @@ async function insertMoneyEntries(transaction: Database, batch: InsertedMemo[]):
   await insertRows(transaction, moneyEntries, rows)
 }
 
-/** Inserts the memos with their tags and amounts, and returns their keys. */
+/** Inserts the memos with their tags and amounts. */
 export function insertImportedMemos(
   database: Database,
   batch: ImportedMemo[],
   tagIds: TagIdCache,
-): Promise<number[]> {
+): Promise<void> {
   return database.runTransaction(async transaction => {
     const insertedMemos = await insertMemoBatch(
       transaction,
@@ -119,23 +119,29 @@ export function insertImportedMemos(
     await insertTagLinks(transaction, insertedMemos, tagIds)
     await insertMoneyEntries(transaction, insertedMemos)
     await reindexMemos(transaction, memoKeys)
-    return memoKeys
   })
 }
 
-export async function findImportedMemo(
+/** Returns the stored memo with the `importKey` of `memo`, inserting it if there is none. */
+export async function ensureImportedMemo(
   database: Database,
-  importKey: string,
-): Promise<Memo | undefined> {
-  return database.select().from(memos).where(eq(memos.importKey, importKey)).get()
+  memo: ImportedMemo,
+  tagIds: TagIdCache,
+): Promise<Memo> {
+  const [storedMemo] = await database
+    .select()
+    .from(memos)
+    .where(eq(memos.importKey, memo.importKey))
+  if (storedMemo) return storedMemo
+  await insertImportedMemos(database, [memo], tagIds)
+  return ensureImportedMemo(database, memo, tagIds)
 }
 
-export function setImportKey(
+export function finalizeImportedMemo(
   database: Database,
-  memoKey: number,
-  importKey: string,
+  { key, importKey, updatedAt }: Pick<Memo, "key" | "importKey" | "updatedAt">,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    await transaction.update(memos).set({ importKey }).where(eq(memos.key, memoKey))
+    await transaction.update(memos).set({ importKey, updatedAt }).where(eq(memos.key, key))
   })
 }

@@ -11,10 +11,10 @@ import { decodeText, readWholeFile } from "./fileReading"
 import { getAttachmentName, toSkippedItem, type ImportedMemo, type SkippedItem } from "./importItem"
 import type { ImportPlan } from "./importPlan"
 import {
-  findImportedMemo,
+  ensureImportedMemo,
+  finalizeImportedMemo,
   insertImportedMemos,
   partitionByPresence,
-  setImportKey,
   type TagIdCache,
 } from "./importRepository"
 
@@ -79,17 +79,15 @@ export async function writeImportPlan(
         isRefusal ? toSkippedItem(name, error) : { name, code: "importAttachmentFailed" },
       )
     }
-    await setImportKey(database, memoKey, memo.importKey)
   }
 
   /** Files cannot join the transaction, so the memo gets its final key only after them. */
   async function writeMemoWithFiles(memo: ImportedMemo): Promise<void> {
     const importKey = `${memo.importKey}:incomplete`
-    const interruptedMemo = await findImportedMemo(database, importKey)
-    const memoKeys = interruptedMemo
-      ? [interruptedMemo.key]
-      : await insertImportedMemos(database, [{ ...memo, importKey }], tagIds)
-    for (const memoKey of memoKeys) await attachFiles(memoKey, memo)
+    const storedMemo = await ensureImportedMemo(database, { ...memo, importKey }, tagIds)
+    await attachFiles(storedMemo.key, memo)
+    // This also resets `updatedAt`, which attaching has advanced.
+    await finalizeImportedMemo(database, { ...storedMemo, importKey: memo.importKey })
   }
 
   async function runStep(memoCount: number, writeMemos: () => Promise<unknown>): Promise<void> {

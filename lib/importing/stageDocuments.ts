@@ -1,4 +1,5 @@
 import { ValidationError } from "@/lib/errors/validationError"
+import { readArchiveEntryTimes } from "@/lib/files/archiveEntryTimes"
 import { ensureLocalFile, extractArchive, inspectArchive } from "@/lib/files/archives"
 import { listFilesRecursively } from "@/lib/files/directoryListing"
 import type { JobContext } from "@/lib/jobs/job"
@@ -18,7 +19,7 @@ async function unpackArchive(
   archiveUri: string,
   directoryUri: string,
   { signal, reportProgress }: JobContext,
-): Promise<void> {
+): Promise<SourceFile[]> {
   const entries = await inspectArchive(services, archiveUri)
   const paths = entries.map(entry => entry.path)
   if (paths.includes("manifest.json") && paths.some(path => path.endsWith(".jsonl"))) {
@@ -28,6 +29,9 @@ async function unpackArchive(
     throw new ValidationError("importArchiveEncrypted", `archiveUri ${archiveUri} is encrypted`)
   }
   await extractArchive(services, archiveUri, directoryUri, { signal, onProgress: reportProgress })
+  const timesByPath = await readArchiveEntryTimes(services.fileStore, archiveUri)
+  const files = await listFilesRecursively(services.fileStore, directoryUri)
+  return files.map(file => ({ ...file, modifiedAt: timesByPath.get(file.path.normalize("NFC")) }))
 }
 
 /** Makes `documents` locally readable under `directoryUri`, with each ZIP replaced by its files. */
@@ -52,8 +56,8 @@ export async function stageDocuments(
     )
     if (getFileType(fileName) === "zip" || mime === "application/zip") {
       const outputUri = `${directoryUri}archives/${index}/`
-      await unpackArchive(services, localUri, outputUri, job)
-      listings.push(await listFilesRecursively(services.fileStore, outputUri, `${index}/`))
+      const files = await unpackArchive(services, localUri, outputUri, job)
+      listings.push(files.map(file => ({ ...file, path: `${index}/${file.path}` })))
     } else {
       listings.push([{ path: fileName, uri: localUri, modifiedAt }])
     }

@@ -52,19 +52,3 @@ export async function saveRevision(database: Database, input: RevisionInput): Pr
       .values({ ...input, id: database.createId(), createdAt: database.clock.getCurrentTime() })
   })
 }
-
-/** Adds a revision from a backup. It is idempotent: a known `id` or `content` is skipped. */
-export async function mergeRevision(
-  database: Database,
-  input: RevisionInput & Partial<Revision>,
-): Promise<void> {
-  if (input.content.trim() === "") return
-  await database.runTransaction(async transaction => {
-    if ((await transaction.$count(contentRevisions, hasSameContent(input))) > 0) return
-    await transaction
-      .insert(contentRevisions)
-      .values({ id: database.createId(), createdAt: database.clock.getCurrentTime(), ...input })
-      .onConflictDoNothing()
-    await pruneRevisions(transaction, input.memoKey, MAX_REVISION_COUNT)
-  })
-}

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from "vitest"
 
 import { memoSearchTexts } from "@/lib/database/schema"
 import { FILE_HEADERS } from "@/test/attachmentBuilders"
+import { buildDatedArchive } from "@/test/datedArchive"
 import {
   buildEnex,
   buildJournal,
@@ -134,6 +135,23 @@ describe("an import", () => {
     ])
   })
 
+  it("dates an undated note in a ZIP by its modification time", async () => {
+    const archive = await buildDatedArchive({ "Notes/Plum jam.md": "2019-08-03T18:20:00" })
+
+    const { memos } = await importIntoEmptyLibrary({ "Notes.zip": archive })
+
+    expect(memos).toMatchObject([{ eventAt: Date.parse("2019-08-03T18:20:00") }])
+  })
+
+  it("keeps a text file that was picked together with a Keep note", async () => {
+    const { memos } = await importIntoEmptyLibrary({
+      "Keep.json": buildKeepNote({ title: "From Keep" }),
+      "Letter.txt": "Text",
+    })
+
+    expect(memos.map(memo => memo.title)).toEqual(["From Keep", "Letter"])
+  })
+
   it("continues after a damaged file", async () => {
     const { memos, skippedItems } = await importIntoEmptyLibrary({
       "Bad.json": "{",
@@ -156,5 +174,26 @@ describe("an import", () => {
     await expect(importDocuments(database, services, [pickedDocument])).rejects.toMatchObject({
       code: "importFileTooLarge",
     })
+  })
+})
+
+describe("a file without a CSV extension", () => {
+  it.each([
+    ["Statement.txt", `My account\r\n\r\nDate,Payee,Amount\r\n${FARE_ROW}`],
+    ["Excel.txt", Buffer.from("\ufeffDate\tAmount\r\n2027-04-14\t-2.75\r\n", "utf16le")],
+    ["Statement", FARE_ROW],
+  ])("is read as amounts if it is a table of transactions (%s)", async (fileName, data) => {
+    const { memos } = await importIntoEmptyLibrary({ [fileName]: data })
+
+    expect(memos).toMatchObject([{ moneyEntries: [{ direction: "expense", amountMinor: 275 }] }])
+  })
+
+  it.each([
+    ["prose", `Dear Ana,\nwe arrived, at last.\n${FARE_ROW}It rained.\nMore soon.`],
+    ["a log of numbers", "2027-04-13, 71.5\n2027-04-14, 71.2"],
+  ])("stays a note if it is %s", async (_description, text) => {
+    const { memos } = await importIntoEmptyLibrary({ "Note.txt": text })
+
+    expect(memos).toMatchObject([{ content: text, moneyEntries: [] }])
   })
 })

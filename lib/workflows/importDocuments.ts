@@ -2,6 +2,7 @@ import type { Database } from "@/lib/database/database"
 import { logError } from "@/lib/errors/logError"
 import { ValidationError } from "@/lib/errors/validationError"
 import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
+import { isCsvFile } from "@/lib/importing/csv/csvDetection"
 import { readCsvItems } from "@/lib/importing/csv/csvItems"
 import { isCompleteMapping } from "@/lib/importing/csv/csvMapping"
 import { parseCsvFile, reapplyCorrections, type ProposedCsv } from "@/lib/importing/csv/csvSource"
@@ -9,7 +10,6 @@ import { readWholeFile } from "@/lib/importing/fileReading"
 import type { ImportItem } from "@/lib/importing/importItem"
 import { createImportPlan, type ImportPlan } from "@/lib/importing/importPlan"
 import { readNotes, type NoteSource } from "@/lib/importing/notes/readNotes"
-import { getFileType } from "@/lib/importing/sourceFiles"
 import { stageDocuments, type StagingServices } from "@/lib/importing/stageDocuments"
 import type { TextEncoding } from "@/lib/importing/textEncodings"
 import type { JobContext } from "@/lib/jobs/job"
@@ -56,9 +56,10 @@ export async function openImportSource(
   const directoryUri = createTemporaryDirectoryUri({ fileStore, createId: database.createId })
   try {
     const files = await stageDocuments(services, documents, directoryUri, job)
-    const csvFile = files.length === 1 && files.find(file => getFileType(file.path) === "csv")
-    if (!csvFile) return { type: "notes", directoryUri, files }
-    return await readCsvSource(database, fileStore, { directoryUri, uri: csvFile.uri })
+    const onlyFile = files.length === 1 ? files[0] : undefined
+    return onlyFile && (await isCsvFile(fileStore, onlyFile))
+      ? await readCsvSource(database, fileStore, { directoryUri, uri: onlyFile.uri })
+      : { type: "notes", directoryUri, files }
   } catch (error) {
     await fileStore.deleteEntry(directoryUri).catch(logError)
     throw error

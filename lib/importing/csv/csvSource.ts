@@ -22,7 +22,7 @@ export function parseCsvFile(
   encoding?: TextEncoding,
 ): ProposedCsv {
   const text = legacyHookDecode(bytes, encoding ?? detectEncoding(bytes) ?? "utf-8")
-  const table = parseCsvTable(text.replace(/\r\n?/g, "\n"))
+  const table = parseCsvTable(text)
   const proposal = proposeMapping(table, currency)
   return { table, proposal, mapping: proposal }
 }

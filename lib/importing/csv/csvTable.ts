@@ -5,7 +5,7 @@ import { CSV_COLUMN_NAMES } from "@/lib/export/csvExport"
 import { parseAmountCell } from "./amountCell"
 import { splitCsvRows, type CsvRow } from "./csvRows"
 import { rankHeaderName } from "./headerVocabulary"
-import { findBest } from "./ranking"
+import { findBest, isMajority } from "./ranking"
 
 export interface CsvTable {
   /** Empty if the file has no header. */
@@ -18,6 +18,8 @@ export interface CsvTable {
 const DELIMITERS = [",", ";", "\t", "|"]
 const SAMPLE_LENGTH = 20_000
 const MAX_HEADER_INDEX = 60
+/** A date, a description and an amount. A date and a number alone could be any log. */
+const MIN_UNNAMED_COLUMN_COUNT = 3
 
 export function isSheafExport({ columnNames }: CsvTable): boolean {
   return columnNames.join() === CSV_COLUMN_NAMES.join()
@@ -48,7 +50,7 @@ function hasOnlyLabels({ cells }: CsvRow): boolean {
   )
 }
 
-function namesDateAndAmount({ cells }: CsvRow): boolean {
+function namesDateAndAmount({ cells }: Pick<CsvRow, "cells">): boolean {
   const terms = cells.flatMap(cell => Object.keys(rankHeaderName(cell)))
   return terms.includes("date") && (terms.includes("amount") || terms.includes("debit"))
 }
@@ -67,16 +69,27 @@ function findHeaderRow(rows: CsvRow[]): CsvRow | undefined {
   ])
 }
 
-/** Finds the table in `text`, below any title rows. */
-export function parseCsvTable(text: string): CsvTable {
+function findTable(fileText: string): CsvTable {
+  const text = fileText.replace(/\r\n?/g, "\n")
   const allRows = splitCsvRows(text, chooseDelimiter(text))
   const { cells: columnNames, rowNumber } = findHeaderRow(allRows) ?? { cells: [], rowNumber: 0 }
   const isRepeatedHeader = (row: CsvRow): boolean =>
     row.cells.every((cell, index) => cell === columnNames[index])
   const rows = allRows.filter(row => row.rowNumber > rowNumber && !isRepeatedHeader(row))
-  if (!rows.some(row => row.cells.length > 1)) {
-    throw new ValidationError("csvNoRows", "text has no data row with two or more fields")
-  }
   const summaryRows = allRows.filter(row => row.rowNumber < rowNumber && isTransactionRow(row))
   return { columnNames, rows, summaryRows }
+}
+
+/** Finds the table in `text`, below any title rows. */
+export function parseCsvTable(text: string): CsvTable {
+  const table = findTable(text)
+  if (table.rows.some(row => row.cells.length > 1)) return table
+  throw new ValidationError("csvNoRows", "text has no data row with two or more fields")
+}
+
+/** Distinguishes a table of transactions from the text of a note. */
+export function isTransactionTable(text: string): boolean {
+  const { columnNames, rows } = findTable(text)
+  const minColumnCount = namesDateAndAmount({ cells: columnNames }) ? 0 : MIN_UNNAMED_COLUMN_COUNT
+  return isMajority(rows, row => row.cells.length >= minColumnCount && isTransactionRow(row))
 }

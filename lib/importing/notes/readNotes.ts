@@ -44,7 +44,9 @@ export async function* readNotes(
   /** Takeout adds an HTML copy of each note, an HTML index and a text file of all labels. */
   function isKeepCompanion({ path }: SourceFile): boolean {
     if (path.endsWith(".html")) return keepDirectoryPaths.size > 0
-    return path.endsWith(".txt") && keepDirectoryPaths.has(getDirectoryPath(path))
+    // Outside a ZIP, any other text file was picked on purpose.
+    const isLabelList = path.includes("/") ? path.endsWith(".txt") : path === "Labels.txt"
+    return isLabelList && keepDirectoryPaths.has(getDirectoryPath(path))
   }
 
   function* readJsonNotes(
