@@ -32,7 +32,11 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Editor" component={EditorScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />
-      <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: "fade" }} />
+      <Stack.Screen
+        name="Viewer"
+        component={ViewerScreen}
+        options={{ animation: "fade", gestureEnabled: false }}
+      />
       <Stack.Screen
         name="Drawing"
         component={DrawingScreen}
