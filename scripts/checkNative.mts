@@ -5,6 +5,7 @@ import { exportNativeBundles, listShippedPackages } from "./nativeBundles.mts"
 import { readPrebuiltPermissions } from "./nativePermissions.mts"
 import licenses from "../assets/licenses.json" with { type: "json" }
 
+const MAX_BUNDLE_BYTE_COUNT = 11_000_000
 const UNSHIPPED_SOURCE_PATTERN =
   /^(dev|test|e2e|benchmarks|scripts)\/|^(?!node_modules).*\.test\.tsx?$/
 
@@ -33,6 +34,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "USE_FINGERPRINT",
   "VIBRATE",
   "WAKE_LOCK",
+  // The image picker requires it to open the camera on Android 9 and earlier.
+  "WRITE_EXTERNAL_STORAGE",
 ].map(name => `android.permission.${name}`)
 
 const { iosUsageDescriptions, iosCapabilities, androidPermissions } = readPrebuiltPermissions()
@@ -52,6 +55,10 @@ for (const { platform, byteCount, sourcePaths } of bundles) {
   )
   console.log(
     `${platform}: ${(byteCount / 1e6).toFixed(1)} MB of Hermes bytecode, without development code.`,
+  )
+  assert.ok(
+    byteCount < MAX_BUNDLE_BYTE_COUNT,
+    `the ${platform} bundle has ${byteCount} bytes, and must stay under ${MAX_BUNDLE_BYTE_COUNT}`,
   )
 }
 
