@@ -89,6 +89,22 @@ test("scrolls sideways to the next attachment", async ({ page }) => {
   await expect(getControl(page, "Play")).toBeInViewport()
 })
 
+test("keeps the page and its playback position across rotations", async ({ page }) => {
+  await openPreview(page)
+  await pressButtons(page, /^Fushimi Inari/, /^Audio, 3 of 4/, "Forward 10 seconds")
+
+  for (const viewport of [
+    { width: 844, height: 390 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(viewport)
+    await pressButtons(page, "Forward 10 seconds")
+  }
+
+  await expect(getControl(page, "3 of 4", "heading")).toBeVisible()
+  await expect(page.getByText("0:30")).toBeInViewport()
+})
+
 test("zooms a photo on a double tap", async ({ page }) => {
   await openPreview(page)
   await pressButtons(page, /^Fushimi Inari/, "Photo, 1 of 4")

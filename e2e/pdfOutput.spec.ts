@@ -108,15 +108,13 @@ test("fits a long title, a long heading and a tall image on one page", async ({ 
   expect(pages.map(({ images }) => images.length)).toEqual([1])
 })
 
-test("prints every character that the machine's fonts can draw", async ({ page }) => {
+// Needs system fonts for Japanese and emoji: a missing glyph is extracted as another character.
+test("prints Japanese text, emoji and symbols", async ({ page }) => {
   const [title, content] = ["肉じゃが 🍲", "砂糖 <大さじ2> & ½ cup"]
-  const referenceHtml = `<p>${title}<p>April 14, 2027<p>砂糖 &lt;大さじ2&gt; &amp; ½ cup`
-  const [referencePage] = await printHtml(page, referenceHtml, A4)
 
   const [firstPage] = await printDocument(page, { title, blocks: buildBlocks({ title, content }) })
 
-  expect(firstPage?.text.replace(/\s/g, "")).toBe(referencePage?.text.replace(/\s/g, ""))
-  expect(firstPage?.text).toContain("2> & ½ cup")
+  expect(firstPage?.text.replace(/\s/g, "")).toBe("肉じゃが🍲April14,2027砂糖<大さじ2>&½cup")
 })
 
 test("prints markup in every field as text", async ({ page }) => {

@@ -1,5 +1,5 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 
 import type { RootScreenProps } from "@/components/navigation/routes"
@@ -10,20 +10,19 @@ import { DocumentSettings } from "@/components/pdf/DocumentSettings"
 import { GenerateBar } from "@/components/pdf/GenerateBar"
 import { NoBlocksState } from "@/components/pdf/NoBlocksState"
 import { PdfMemoSheet } from "@/components/pdf/PdfMemoSheet"
+import { useIsPdfShared } from "@/components/pdf/pdfSharing"
 import { usePdfDocument } from "@/components/pdf/usePdfDocument"
 import { Screen } from "@/components/ui/Screen"
 import { useSheet } from "@/components/ui/Sheet"
 import { Skeleton } from "@/components/ui/Skeleton"
-import type { PdfDocument } from "@/lib/pdf/documentLayout"
 
 export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
   const { t } = useTranslation()
   const scrollableRef = useAnimatedRef<Animated.ScrollView>()
   const [pickerSheet, openPicker] = useSheet()
   const state = usePdfDocument(route.params.memoKeys)
-  const { title, blocks } = state.pdfDocument
-  const [sharedDocument, setSharedDocument] = useState<PdfDocument | null>(null)
-  const isShared = sharedDocument?.title === title && sharedDocument.blocks === blocks
+  const { blocks } = state.pdfDocument
+  const isShared = useIsPdfShared(state.pdfDocument)
 
   useDiscardConfirmation(state.isCustomized && !isShared, {
     title: t("pdf.discardTitle"),
@@ -45,12 +44,15 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
           <BlockList blocks={blocks} dispatch={state.dispatch} scrollableRef={scrollableRef} />
         )}
         {blocks.length === 0 &&
-          (state.isLoading ? <Skeleton /> : <NoBlocksState onOpenPicker={openPicker} />)}
+          (state.isLoading ? (
+            <View className="-mx-4">
+              <Skeleton />
+            </View>
+          ) : (
+            <NoBlocksState onOpenPicker={openPicker} />
+          ))}
       </Animated.ScrollView>
-      <GenerateBar
-        pdfDocument={state.pdfDocument}
-        onShare={() => setSharedDocument(state.pdfDocument)}
-      />
+      <GenerateBar pdfDocument={state.pdfDocument} />
       <PdfMemoSheet {...pickerSheet} state={state} />
     </Screen>
   )

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { PdfView } from "@/components/attachments/viewer/PdfView"
 import type { RootScreenProps } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
-import { useSharePdf } from "@/components/pdf/useSharePdf"
+import { useSharePdf } from "@/components/pdf/pdfSharing"
 import { Button } from "@/components/ui/Button"
 import { Screen } from "@/components/ui/Screen"
 import { logError } from "@/lib/errors/logError"
@@ -17,7 +17,7 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
   const { t } = useTranslation()
   const { fileStore } = useServices()
   const insets = useSafeAreaInsets()
-  const sharePdf = useSharePdf()
+  const sharing = useSharePdf()
   const isSharedRef = useRef(false)
   const { uri } = route.params
 
@@ -32,13 +32,19 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
 
   function shareFile(): void {
     isSharedRef.current = true
-    sharePdf(uri)
+    sharing.mutate(uri)
   }
 
   return (
     <Screen>
       <ScreenHeader title={t("pdf.preview")} tipsScreenId="pdfPreview">
-        <Button isCompact icon={Share} label={t("common.share")} onPress={shareFile} />
+        <Button
+          isCompact
+          icon={Share}
+          label={t("common.share")}
+          disabled={sharing.isPending}
+          onPress={shareFile}
+        />
       </ScreenHeader>
       <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
         <PdfView uri={uri} />

@@ -18,33 +18,27 @@ import { generatePdf } from "@/lib/pdf/generatePdf"
 import { findSelectionError } from "@/lib/pdf/pdfLimits"
 import { useServices } from "@/lib/services/servicesContext"
 
-import { useSharePdf } from "./useSharePdf"
+import { useSharePdf } from "./pdfSharing"
 
 /** In a narrower window, the buttons fit in one row only without their icons. */
 const MIN_WIDTH_WITH_ICONS = 360
 
-interface GenerateBarProps {
-  pdfDocument: PdfDocument
-  onShare: () => void
-}
-
-export function GenerateBar({ pdfDocument, onShare }: GenerateBarProps) {
+export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
   const { t } = useTranslation()
   const services = useServices()
   const { locale, formatDate } = useFormatter()
   const navigation = useRootNavigation()
   const insets = useSafeAreaInsets()
   const hasIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_ICONS
-  const sharePdf = useSharePdf()
+  const sharing = useSharePdf()
 
   async function exportDocument(
     destination: "preview" | "share",
     context: JobContext,
   ): Promise<void> {
     const uri = await generatePdf(services, pdfDocument, { ...context, locale, formatDate })
-    if (destination === "preview") return navigation.navigate("PdfPreview", { uri })
-    sharePdf(uri)
-    onShare()
+    if (destination === "preview") navigation.navigate("PdfPreview", { uri })
+    else sharing.mutate(uri)
   }
 
   const job = useJob(exportDocument, { hasInlineError: true })

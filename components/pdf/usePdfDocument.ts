@@ -30,7 +30,9 @@ export function usePdfDocument(initialMemoKeys: number[]): PdfDocumentState {
   const { mutate: addMemos, status } = useListPdfBlocks(blocks =>
     dispatch({ type: "addMemos", blocks }),
   )
-  useEffect(() => addMemos(initialMemoKeys), [addMemos, initialMemoKeys])
+  useEffect(() => {
+    if (initialMemoKeys.length > 0) addMemos(initialMemoKeys)
+  }, [addMemos, initialMemoKeys])
 
   const { blocks, memoKeys } = arrangement
   const defaultTitle = getDefaultTitle(blocks, formatDate, t)
@@ -38,7 +40,7 @@ export function usePdfDocument(initialMemoKeys: number[]): PdfDocumentState {
     pdfDocument: { title: typedTitle.trim() || defaultTitle, pageSize, blocks },
     defaultTitle,
     memoKeys,
-    isLoading: status === "idle" || status === "pending",
+    isLoading: status === "idle" ? initialMemoKeys.length > 0 : status === "pending",
     isCustomized: (arrangement.isCustomized && blocks.length > 0) || typedTitle.trim() !== "",
     setTitle,
     setPageSize,

@@ -9,7 +9,9 @@ const styles = StyleSheet.create({ video: { width: "100%", height: "100%" } })
 export function VideoPlayer({ uri, label, onError }: VideoPlayerProps) {
   const player = useVideoPlayer(uri)
 
-  useEffect(() => player.play(), [player])
+  useEffect(() => {
+    player.play()
+  }, [player])
   useEffect(() => {
     if (player.status === "error") onError()
     const subscription = player.addListener("statusChange", ({ status }) => {

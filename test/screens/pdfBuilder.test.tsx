@@ -193,3 +193,33 @@ it("closes without a question after the document was shared", async () => {
   await expectNoText("1 chosen")
   expect(await findControl("New memo")).toBeOnTheScreen()
 })
+
+it("closes without a question after the document was shared from the preview", async () => {
+  await openBuilder()
+  await fillField("Title", "Cookbook")
+  await pressButtons("Preview", "Share", "Back")
+  await expectText("1 chosen")
+
+  await pressControl("Back")
+
+  expect(await findControl("New memo")).toBeOnTheScreen()
+})
+
+it("asks before discarding changes made after sharing", async () => {
+  const { services } = await openBuilder()
+  await shareSteps(services)
+
+  await pressButtons("Remove: Step 1", "Back")
+
+  await expectText("Discard this PDF?")
+})
+
+it("keeps an ASCII percent sign out of the file name", async () => {
+  const { services } = await openBuilder()
+  await fillField("Title", "100% rye")
+
+  await pressControl("Create and share")
+
+  const { uri } = await readSharedFile(services)
+  expect(decodeURIComponent(uri)).toMatch(/\/100％ rye\.pdf$/)
+})
