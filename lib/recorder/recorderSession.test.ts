@@ -56,3 +56,18 @@ it("attaches nothing for a recording under half a second", async () => {
 
   expect(attachSource).not.toHaveBeenCalled()
 })
+
+it("ignores an interruption during the permission prompt", async () => {
+  const { session, attachSource, audioRecorder, onChange } = createSession()
+  const permission = Promise.withResolvers<boolean>()
+  audioRecorder.requestPermission.mockReturnValueOnce(permission.promise)
+  const start = session.startRecording()
+  await vi.waitFor(() => expect(audioRecorder.requestPermission).toHaveBeenCalled())
+
+  const interruption = session.interruptRecording()
+  permission.resolve(true)
+  await Promise.all([start, interruption])
+
+  expect(onChange).toHaveBeenLastCalledWith({ status: "active", recording: expect.anything() })
+  expect(attachSource).not.toHaveBeenCalled()
+})

@@ -37,6 +37,7 @@ export function createRecorderSession(
   const enqueueTask = createSerialQueue()
   let recording: Recording | null = null
   let unsavedAudio: RecordedAudio | null = null
+  let isRequestingPermission = false
 
   function enqueueCommand(command: () => Promise<void>): Promise<void> {
     return enqueueTask(command).catch((error: unknown) => {
@@ -48,7 +49,11 @@ export function createRecorderSession(
   async function startRecording(): Promise<void> {
     if (recording || unsavedAudio) return
     onChange({ status: "active" })
-    if (!(await audioRecorder.requestPermission())) return onChange({ status: "permissionDenied" })
+    isRequestingPermission = true
+    const isGranted = await audioRecorder.requestPermission().finally(() => {
+      isRequestingPermission = false
+    })
+    if (!isGranted) return onChange({ status: "permissionDenied" })
     recording = await audioRecorder.startRecording()
     onChange({ status: "active", recording })
   }
@@ -89,10 +94,13 @@ export function createRecorderSession(
   return {
     startRecording: () => enqueueCommand(startRecording),
     saveRecording: () => enqueueCommand(() => saveRecording("closed")),
-    interruptRecording: () =>
-      enqueueCommand(async () => {
+    interruptRecording: async () => {
+      // Android reports the app state "background" during its permission prompt.
+      if (isRequestingPermission) return
+      await enqueueCommand(async () => {
         if (recording) await saveRecording("interrupted")
-      }),
+      })
+    },
     discardRecording: () => enqueueCommand(discardRecording),
   }
 }

@@ -1,22 +1,11 @@
-import {
-  createAudioPlayer as createExpoAudioPlayer,
-  setAudioModeAsync,
-  type AudioMode,
-} from "expo-audio"
+import { createAudioPlayer as createExpoAudioPlayer } from "expo-audio"
 
 import type { AudioPlaybackStatus, AudioPlayer } from "@/lib/services/mediaPlayback"
 
+import { setAudioMode } from "../capture/audioMode"
+
 const STATUS_INTERVAL_MS = 100
 const LOAD_TIMEOUT_MS = 3000
-
-// Complete, because iOS resets each field that is left out.
-const PLAYBACK_MODE: AudioMode = {
-  allowsRecording: false,
-  interruptionMode: "doNotMix",
-  playsInSilentMode: true,
-  shouldPlayInBackground: false,
-  shouldRouteThroughEarpiece: false,
-}
 
 function convertToMilliseconds(seconds: number): number {
   return Number.isFinite(seconds) && seconds > 0 ? Math.round(seconds * 1000) : 0
@@ -44,7 +33,7 @@ export function createAudioPlayer(
 
   return {
     play: async () => {
-      await setAudioModeAsync(PLAYBACK_MODE)
+      await setAudioMode({ allowsRecording: false })
       if (!isReleased) player.play()
     },
     pause: () => player.pause(),

@@ -1,5 +1,6 @@
-import { setAudioModeAsync } from "expo-audio"
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
+
+import { setAudioMode } from "./audioMode"
 
 const KEEP_AWAKE_TAG = "audio-session"
 
@@ -8,17 +9,6 @@ export interface AudioSession {
   acquireSession: () => Promise<void>
   /** Never rejects. */
   releaseSession: () => Promise<void>
-}
-
-function setAudioMode(allowsRecording: boolean): Promise<void> {
-  // iOS resets every field that is omitted.
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: "doNotMix",
-    shouldPlayInBackground: false,
-    shouldRouteThroughEarpiece: false,
-  })
 }
 
 /**
@@ -30,14 +20,18 @@ export function createAudioSession(): AudioSession {
   return {
     acquireSession: async () => {
       referenceCount += 1
-      await Promise.all([setAudioMode(true), activateKeepAwakeAsync(KEEP_AWAKE_TAG)])
+      await Promise.all([
+        setAudioMode({ allowsRecording: true }),
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+      ])
     },
     releaseSession: async () => {
       referenceCount -= 1
       if (referenceCount > 0) return
-      await Promise.all([setAudioMode(false), deactivateKeepAwake(KEEP_AWAKE_TAG)]).catch(
-        console.warn,
-      )
+      await Promise.all([
+        setAudioMode({ allowsRecording: false }),
+        deactivateKeepAwake(KEEP_AWAKE_TAG),
+      ]).catch(console.warn)
     },
   }
 }

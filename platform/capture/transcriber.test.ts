@@ -24,11 +24,13 @@ const { native, listeners, getLocales } = vi.hoisted(() => {
     getPermissionsAsync: vi.fn(async () => ({ granted: false, canAskAgain: true })),
     requestPermissionsAsync: vi.fn(async () => ({ granted: false })),
     androidTriggerOfflineModelDownload: vi.fn(),
+    findOnDeviceLocale: vi.fn(async (localeTags: string[]) => localeTags[0] ?? null),
   }
   return { native, listeners, getLocales: vi.fn(() => [{ languageCode: "en", regionCode: "US" }]) }
 })
 
 vi.mock("expo-speech-recognition", () => ({ ExpoSpeechRecognitionModule: native }))
+vi.mock("@/modules/speech-locales", () => ({ findOnDeviceLocale: native.findOnDeviceLocale }))
 vi.mock("expo-localization", () => ({ getLocales }))
 
 const isAndroid = Platform.OS === "android"
@@ -63,12 +65,10 @@ describe("getAvailability", () => {
     expect(await transcriber.getAvailability()).toBe("permissionDenied")
   })
 
-  it("accepts another region of the language only on Android", async () => {
+  it("accepts another region of the language", async () => {
     getLocales.mockReturnValue([{ languageCode: "en", regionCode: "DE" }])
 
-    expect(await transcriber.getAvailability()).toBe(
-      isAndroid ? "available" : "unsupportedLanguage",
-    )
+    expect(await transcriber.getAvailability()).toBe("available")
   })
 
   it.runIf(isAndroid)("rejects Android 12, although its on-device check passes", async () => {
@@ -101,8 +101,9 @@ describe("startTranscription", () => {
     })
   })
 
-  it("never starts without on-device support", async () => {
-    native.supportsOnDeviceRecognition.mockReturnValue(false)
+  it("never starts without on-device support for the requested locale", async () => {
+    if (isAndroid) native.supportsOnDeviceRecognition.mockReturnValue(false)
+    else native.findOnDeviceLocale.mockResolvedValue(null)
 
     const { outcome } = await startTranscription()
 
