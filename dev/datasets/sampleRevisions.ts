@@ -1,4 +1,4 @@
-import { mergeRevision } from "@/lib/revisions/revisionRepository"
+import { contentRevisions } from "@/lib/database/schema"
 
 import type { SampleContext } from "./sampleContext"
 
@@ -22,8 +22,13 @@ export async function seedSampleRevisions({
   getMemoByTitle,
 }: SampleContext): Promise<void> {
   const memoKey = getMemoByTitle("Weeknight shoyu ramen").key
-  for (const { minutesAgo, content } of SAMPLE_REVISIONS) {
-    const createdAt = database.clock.getCurrentTime() - minutesAgo * MILLISECONDS_PER_MINUTE
-    await mergeRevision(database, { memoKey, content, createdAt })
-  }
+  const rows = SAMPLE_REVISIONS.map(({ minutesAgo, content }) => ({
+    id: database.createId(),
+    memoKey,
+    content,
+    createdAt: database.clock.getCurrentTime() - minutesAgo * MILLISECONDS_PER_MINUTE,
+  }))
+  await database.runTransaction(async transaction => {
+    await transaction.insert(contentRevisions).values(rows)
+  })
 }
