@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next"
 
-import { listWeekdays } from "@/lib/dates/epochDay"
+import { DAYS_PER_WEEK, listWeekdays } from "@/lib/dates/epochDay"
 import { getMinuteOfDay, toIsoDate } from "@/lib/dates/isoDate"
-import { DAYS_PER_WEEK } from "@/lib/dates/period"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { createDayRule } from "@/lib/schedules/recurrence"
 import type { ScheduleTiming } from "@/lib/schedules/schedule"

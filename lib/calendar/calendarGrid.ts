@@ -1,7 +1,7 @@
+import { DAYS_PER_WEEK } from "@/lib/dates/epochDay"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import {
   addPeriods,
-  DAYS_PER_WEEK,
   getMonthPeriod,
   getWeekPeriod,
   isInPeriod,

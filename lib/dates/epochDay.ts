@@ -1,24 +1,24 @@
-import type { IsoDate } from "./isoDate"
-import { DAYS_PER_WEEK } from "./period"
+import { millisecondsInDay } from "date-fns/constants"
 
-/** A calendar day as its distance from 1970-01-01, for loops that are too long for date strings. */
+/** A calendar day as its distance from 1970-01-01. All day arithmetic is done on it. */
 export type EpochDay = number
 
-const MILLISECONDS_PER_DAY = 86_400_000
+export const DAYS_PER_WEEK = 7
 const EPOCH_WEEKDAY = 4
 
-export function parseEpochDay(date: IsoDate): EpochDay {
-  return Date.parse(date) / MILLISECONDS_PER_DAY
+export function parseEpochDay(isoDate: string): EpochDay {
+  // A date without a time parses as UTC, where all days have the same length.
+  return Date.parse(isoDate) / millisecondsInDay
 }
 
-export function formatEpochDay(day: EpochDay): IsoDate {
-  return new Date(day * MILLISECONDS_PER_DAY).toISOString().slice(0, 10)
+export function formatEpochDay(day: EpochDay): string {
+  return new Date(day * millisecondsInDay).toISOString().slice(0, 10)
 }
 
 /** Returns the day of `time` in the phone's current time zone. */
 export function getLocalEpochDay(time: number): EpochDay {
   const date = new Date(time)
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MILLISECONDS_PER_DAY
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay
 }
 
 /** Returns the instant at which the phone's wall clock shows `minuteOfDay` on `day`. */
@@ -32,16 +32,16 @@ export function getWeekday(day: EpochDay): number {
 }
 
 export function getDayOfMonth(day: EpochDay): number {
-  return new Date(day * MILLISECONDS_PER_DAY).getUTCDate()
+  return new Date(day * millisecondsInDay).getUTCDate()
 }
 
 /** Returns `dayOfMonth` in the month `monthOffset` after `day`, or a shorter month's last day. */
 export function getDayInMonth(day: EpochDay, dayOfMonth: number, monthOffset = 0): EpochDay {
-  const date = new Date(day * MILLISECONDS_PER_DAY)
-  const year = date.getUTCFullYear()
-  const month = date.getUTCMonth() + monthOffset
-  const time = Math.min(Date.UTC(year, month, dayOfMonth), Date.UTC(year, month + 1, 0))
-  return time / MILLISECONDS_PER_DAY
+  const date = new Date(day * millisecondsInDay)
+  // Day 0 of a month is the last day of the month before it.
+  date.setUTCMonth(date.getUTCMonth() + monthOffset + 1, 0)
+  date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()))
+  return date.getTime() / millisecondsInDay
 }
 
 export function listEpochDays(firstDay: EpochDay, dayCount: number): EpochDay[] {

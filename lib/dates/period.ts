@@ -1,12 +1,6 @@
-import {
-  addDaysToIsoDate,
-  addMonthsToIsoDate,
-  countDaysBetween,
-  toLocalDate,
-  type IsoDate,
-} from "./isoDate"
+import { DAYS_PER_WEEK, getWeekday, parseEpochDay } from "./epochDay"
+import { addDaysToIsoDate, addMonthsToIsoDate, countDaysBetween, type IsoDate } from "./isoDate"
 
-export const DAYS_PER_WEEK = 7
 const MONTHS_PER_YEAR = 12
 
 export type PeriodUnit = "week" | "month" | "year"
@@ -23,7 +17,7 @@ export function getDayPeriod(date: IsoDate): Period {
 
 /** `weekStart` 0 is Sunday. */
 export function getWeekPeriod(date: IsoDate, weekStart: number): Period {
-  const columnIndex = (toLocalDate(date).getDay() - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK
+  const columnIndex = (getWeekday(parseEpochDay(date)) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK
   const startDate = addDaysToIsoDate(date, -columnIndex)
   return { startDate, endDate: addDaysToIsoDate(startDate, DAYS_PER_WEEK - 1) }
 }

@@ -3,9 +3,14 @@ import { and, eq, gte, sql } from "drizzle-orm"
 import type { Database } from "@/lib/database/database"
 import { cycleCompletions, memos, recurrenceSnapshots, schedules } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
-import { formatEpochDay, listEpochDays, parseEpochDay, type EpochDay } from "@/lib/dates/epochDay"
+import {
+  DAYS_PER_WEEK,
+  formatEpochDay,
+  listEpochDays,
+  parseEpochDay,
+  type EpochDay,
+} from "@/lib/dates/epochDay"
 import type { IsoDate } from "@/lib/dates/isoDate"
-import { DAYS_PER_WEEK } from "@/lib/dates/period"
 import { touchMemos, type Memo } from "@/lib/memos/memoRepository"
 import type { Schedule } from "@/lib/schedules/schedule"
 import { selectLastDoneOn } from "@/lib/schedules/scheduleRepository"

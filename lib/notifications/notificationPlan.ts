@@ -1,5 +1,10 @@
-import { getLocalEpochDay, getLocalTime, getWeekday, type EpochDay } from "@/lib/dates/epochDay"
-import { DAYS_PER_WEEK } from "@/lib/dates/period"
+import {
+  DAYS_PER_WEEK,
+  getLocalEpochDay,
+  getLocalTime,
+  getWeekday,
+  type EpochDay,
+} from "@/lib/dates/epochDay"
 import {
   createDayRule,
   findNextDueDay,
@@ -106,18 +111,22 @@ function planTriggersWithoutToday(candidate: Candidate, today: EpochDay): Planne
   ]
 }
 
-/** Plans the pending notifications at `now`, in the phone's time zone. */
-export function planNotifications(reminders: Reminder[], now: number): NotificationPlan {
+/** Plans at most `limit` pending notifications at `now`, in the phone's time zone. */
+export function planNotifications(
+  reminders: Reminder[],
+  now: number,
+  limit = MAX_PENDING_COUNT,
+): NotificationPlan {
   const today = getLocalEpochDay(now)
   const candidates = sortSoonestFirst(
     reminders.flatMap(reminder => createCandidate(reminder, now) ?? []),
   )
   // Each candidate needs at least one request, so later ones cannot be among the soonest.
   const groups = candidates
-    .slice(0, MAX_PENDING_COUNT)
+    .slice(0, limit)
     .map(candidate => ({ candidate, notifications: planTriggers(candidate, today) }))
 
-  let freeCount = MAX_PENDING_COUNT - groups.flatMap(group => group.notifications).length
+  let freeCount = limit - groups.flatMap(group => group.notifications).length
   for (const group of groups) {
     const { reminder, firstFireTime } = group.candidate
     if (!reminder.isDone || getLocalEpochDay(firstFireTime) !== today) continue
@@ -130,9 +139,9 @@ export function planNotifications(reminders: Reminder[], now: number): Notificat
   }
 
   const allNotifications = sortSoonestFirst(groups.flatMap(group => group.notifications))
-  const notifications = allNotifications.slice(0, MAX_PENDING_COUNT)
+  const notifications = allNotifications.slice(0, limit)
   const coveredReminders = new Set(notifications.map(({ reminder }) => reminder))
-  for (const { reminder, trigger } of allNotifications.slice(MAX_PENDING_COUNT)) {
+  for (const { reminder, trigger } of allNotifications.slice(limit)) {
     if (trigger.type !== "date") coveredReminders.delete(reminder)
   }
   const omittedScheduleIds = candidates

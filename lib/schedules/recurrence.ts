@@ -1,12 +1,12 @@
 import type { Recurrence, Repeat } from "@/lib/database/schema"
 import {
+  DAYS_PER_WEEK,
   getDayInMonth,
   getDayOfMonth,
   getWeekday,
   parseEpochDay,
   type EpochDay,
 } from "@/lib/dates/epochDay"
-import { DAYS_PER_WEEK } from "@/lib/dates/period"
 
 const SHORTEST_MONTH_LENGTH = 28
 
