@@ -11,7 +11,7 @@ export interface PlannedRequest extends NotificationRequest {
   scheduleId: string
 }
 
-interface RequestContext {
+export interface RequestContext {
   t: TFunction
   isLockEnabled: boolean
   timezoneOffset: number
@@ -27,7 +27,7 @@ export function hasSameText(left: NotificationText, right: NotificationText): bo
 }
 
 export function createRequest(
-  { reminder: { scheduleId, memo }, trigger }: PlannedNotification,
+  { reminder: { scheduleId, memo }, trigger }: Pick<PlannedNotification, "reminder" | "trigger">,
   { t, isLockEnabled, timezoneOffset }: RequestContext,
 ): PlannedRequest {
   const isHabit = memo.template === "cycle"

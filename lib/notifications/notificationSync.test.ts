@@ -1,4 +1,4 @@
-import { expect, it, vi } from "vitest"
+import { describe, expect, it, vi } from "vitest"
 
 import { schedules } from "@/lib/database/schema"
 import { setCompletion } from "@/lib/habits/habitRepository"
@@ -88,6 +88,17 @@ it("reschedules only the memo whose title changed", async () => {
   expect(scheduler.scheduleNotification.mock.calls).toMatchObject([[{ title: "Yoga" }]])
 })
 
+it("keeps a request pending when replacing its text does not complete", async () => {
+  const { database, scheduler, memo, runSync } = await createFixture()
+  vi.spyOn(console, "warn").mockImplementationOnce(() => undefined)
+  scheduler.scheduleNotification.mockRejectedValueOnce(new Error("injected failure"))
+
+  await updateMemoText(database, memo.key, { title: "Yoga" })
+  await runSync()
+
+  expect(scheduler.getPendingRequests()).toMatchObject([{ title: "Stretch" }])
+})
+
 it("schedules listed requests again at launch, since a force stop removes their alarms", async () => {
   const { database, scheduler } = await createFixture()
 
@@ -165,16 +176,97 @@ it("adds an omitted schedule once earlier ones have fired", async () => {
   expect(deliverUntil("2027-04-14T10:00")).toEqual([new Date("2027-04-14T09:00")])
 })
 
-it.each([
-  buildSchedule("none", "2027-04-16T08:00"),
-  buildSchedule("daily", "2027-04-16T08:00"),
-  buildSchedule("weekly", "2027-04-01T08:00", [5]),
-])("lets a late inexact alarm fire after a launch, with repeat $repeat", async fields => {
-  const { clock, database, scheduler, deliverUntil } = await createFixture({ schedules: [fields] })
-  const permissions = { notifications: "granted", exactAlarms: "denied" } as const
+describe("a request that is due but not delivered yet", () => {
+  const buildOneOff = () => buildSchedule("none", "2027-04-14T08:00")
 
-  clock.setTime("2027-04-16T08:05")
-  await createNotificationSync(database, scheduler)({ t, permissions })
+  it.each([
+    buildSchedule("none", "2027-04-16T08:00"),
+    buildSchedule("daily", "2027-04-16T08:00"),
+    buildSchedule("weekly", "2027-04-01T08:00", [5]),
+    buildSchedule("monthly", "2027-03-16T08:00"),
+  ])("fires after a launch with inexact alarms and repeat $repeat", async fields => {
+    const { clock, database, scheduler, deliverUntil } = await createFixture({
+      schedules: [fields],
+    })
+    const permissions = { notifications: "granted", exactAlarms: "denied" } as const
 
-  expect(deliverUntil("2027-04-16T08:10")).toHaveLength(1)
+    clock.setTime("2027-04-16T08:05")
+    await createNotificationSync(database, scheduler)({ t, permissions })
+
+    expect(deliverUntil("2027-04-16T08:10")).toHaveLength(1)
+  })
+
+  it("fires after a sync with exact alarms", async () => {
+    const { clock, runSync, deliverUntil } = await createFixture({ schedules: [buildOneOff()] })
+
+    clock.setTime("2027-04-14T08:00:01")
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T08:01")).toHaveLength(1)
+  })
+
+  it("fires after its memo's title is edited", async () => {
+    const { clock, database, memo, runSync, deliverUntil } = await createFixture({
+      schedules: [buildOneOff()],
+    })
+
+    clock.setTime("2027-04-14T08:05")
+    await updateMemoText(database, memo.key, { title: "Yoga" })
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T08:10")).toHaveLength(1)
+  })
+
+  it("fires when the plan is full", async () => {
+    const laterSchedules = Array.from({ length: 64 }, () =>
+      buildSchedule("none", "2027-05-01T08:00"),
+    )
+    const { clock, scheduler, runSync, deliverUntil } = await createFixture({
+      schedules: [buildOneOff(), ...laterSchedules],
+    })
+
+    clock.setTime("2027-04-14T08:05")
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T08:10")).toHaveLength(1)
+    expect(scheduler.getPeakPendingCount()).toBe(64)
+  })
+
+  it("fires, and then once a day, for a habit that was done early the day before", async () => {
+    const { clock, scheduler, runSync, deliverUntil } = await createFixture({
+      doneDates: ["2027-04-14"],
+    })
+    scheduler.state.permissions.exactAlarms = "denied"
+
+    clock.setTime("2027-04-15T20:05")
+    await runSync()
+
+    const daysOfMonth = deliverUntil("2027-04-23T23:00").map(date => date.getDate())
+    expect(daysOfMonth).toEqual([15, 16, 17, 18, 19, 20, 21, 22, 23])
+  })
+
+  it("does not fire once its habit is done", async () => {
+    const { clock, database, scheduler, memo, runSync, deliverUntil } = await createFixture()
+    scheduler.state.permissions.exactAlarms = "denied"
+    await runSync()
+    clock.setTime("2027-04-14T20:05")
+    await runSync()
+
+    await setCompletion(database, { memoKey: memo.key, date: "2027-04-14", isDone: true })
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T23:00")).toEqual([])
+  })
+
+  it("does not fire with memo text once the lock is enabled", async () => {
+    const { clock, database, runSync, deliverUntil } = await createFixture({
+      schedules: [buildOneOff()],
+    })
+
+    clock.setTime("2027-04-14T08:05")
+    await updateSettings(database, { isLockEnabled: true })
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T08:10")).toEqual([])
+  })
 })

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants"
 import type { TFunction } from "i18next"
 
 import { createSerialQueue } from "@/lib/async/serialQueue"
@@ -13,11 +14,9 @@ import type { NotificationPermissions, Scheduler } from "@/lib/services/reminder
 import { getSettings } from "@/lib/settings/settingsRepository"
 
 import { applyRequests } from "./applyRequests"
-import { planNotifications, type PlannedNotification } from "./notificationPlan"
+import { listLateRequests, MAX_DELIVERY_DELAY_MS, retainWeeklyTriggers } from "./lateRequests"
+import { MAX_PENDING_COUNT, planNotifications } from "./notificationPlan"
 import { createRequest, getRedactedText, hasSameText } from "./notificationRequest"
-
-/** Android delivers an inexact alarm within an hour of its time. */
-const MAX_DELIVERY_DELAY_MS = 3_600_000
 
 /** Why a schedule is not fully pending, by schedule id. */
 export type SchedulingProblems = Record<string, "overLimit" | "failed">
@@ -40,16 +39,6 @@ interface AppliedPlan {
   problems: SchedulingProblems
   /** From this time on, the same input needs a new plan. */
   expiresAt: number
-}
-
-/** Returns what an inexact alarm may not have delivered yet, under each trigger that it may have. */
-function listOverdueNotifications(reminders: Reminder[], now: number): PlannedNotification[] {
-  return planNotifications(reminders, now - MAX_DELIVERY_DELAY_MS)
-    .notifications.filter(({ firstFireTime }) => firstFireTime <= now)
-    .flatMap(notification => [
-      notification,
-      { ...notification, trigger: { type: "date", time: notification.firstFireTime } },
-    ])
 }
 
 /** Removes what the lock must hide, and today's notifications of habits that are done. */
@@ -78,12 +67,22 @@ export function createNotificationSync(
 
   async function applyPlan(input: SyncInput): Promise<AppliedPlan> {
     const { reminders, permissions, now } = input
-    const { notifications, omittedScheduleIds } = planNotifications(reminders, now)
-    const overdueNotifications =
-      permissions.exactAlarms === "denied" ? listOverdueNotifications(reminders, now) : []
+    const pendingById = new Map(
+      (await scheduler.listPendingNotifications()).map(pending => [pending.id, pending]),
+    )
+    const lateRequests = listLateRequests(pendingById, input)
+    // A plan holds only future dates, so these are added to it.
+    const lateDatedRequests = lateRequests.filter(({ trigger }) => trigger.type === "date")
+    const { notifications, omittedScheduleIds } = planNotifications(
+      reminders.map(reminder => retainWeeklyTriggers(reminder, lateRequests)),
+      now,
+      MAX_PENDING_COUNT - lateDatedRequests.length,
+    )
+    const plannedRequests = notifications.map(notification => createRequest(notification, input))
     const result = await applyRequests(scheduler, database.clock, {
-      requests: notifications.map(notification => createRequest(notification, input)),
-      overdueRequests: overdueNotifications.map(notification => createRequest(notification, input)),
+      requests: [...lateDatedRequests, ...plannedRequests],
+      pendingById,
+      lateIds: new Set(lateRequests.map(request => request.id)),
       confirmedIds,
       isPermitted: permissions.notifications === "granted",
     })
@@ -96,8 +95,11 @@ export function createNotificationSync(
     const problems: SchedulingProblems = {}
     for (const scheduleId of omittedScheduleIds) problems[scheduleId] = "overLimit"
     for (const { scheduleId } of result.failedRequests) problems[scheduleId] = "failed"
-    const needsRetry = result.hasLateRequests || result.failedRequests.length > 0
-    const expiresAt = needsRetry ? now : (notifications[0]?.firstFireTime ?? Infinity)
+    const expiresAt = Math.min(
+      notifications[0]?.firstFireTime ?? Infinity,
+      lateRequests.length > 0 ? now + millisecondsInMinute : Infinity,
+      result.failedRequests.length > 0 ? now : Infinity,
+    )
     return { idsByScheduleId, problems, expiresAt }
   }
 
