@@ -5,6 +5,7 @@ import { usePagedDatabaseQuery } from "@/lib/database/usePagedDatabaseQuery"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import type { Period } from "@/lib/dates/period"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
+import type { EventCursor } from "@/lib/memos/latestMemoRepository"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 
 import {
@@ -13,7 +14,6 @@ import {
   listAgendaDays,
   listDayMemoPage,
   type AgendaDay,
-  type DayCursor,
   type MarkersByDate,
 } from "./calendarRepository"
 
@@ -29,7 +29,7 @@ export function useDayMemos(
   date: IsoDate,
   filter: MemoFilter,
 ): UseInfiniteQueryResult<MemoSummary[]> {
-  return usePagedDatabaseQuery<MemoSummary, DayCursor>(
+  return usePagedDatabaseQuery<MemoSummary, EventCursor>(
     ["dayMemos", date, filter],
     (database, cursor) => listDayMemoPage(database, date, filter, cursor),
   )

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql, type SQL } from "drizzle-orm"
+import { and, count, desc, eq, sql } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
 import { memos, type Template } from "@/lib/database/schema"
@@ -7,14 +7,15 @@ import type { IsoDate } from "@/lib/dates/isoDate"
 import { listPeriodDates, type Period } from "@/lib/dates/period"
 import { isInDateRange, resolveMemoFilter } from "@/lib/filter/filterSql"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
-import { MEMO_PAGE_SIZE } from "@/lib/memos/memoListRepository"
+import {
+  LATEST_FIRST_ORDER,
+  listLatestMemoPage,
+  type EventCursor,
+} from "@/lib/memos/latestMemoRepository"
 import { listMemoSummaries, type MemoSummary } from "@/lib/memos/memoSummary"
 
 /** Keeps all seven days within reach, however many memos one of them has. */
 export const MAX_AGENDA_MEMOS_PER_DAY = 5
-const DAY_ORDER = sql`memos.event_at desc, memos.key desc`
-
-export type DayCursor = Pick<MemoSummary, "eventAt" | "key">
 
 export interface DayMarker {
   memoCount: number
@@ -53,30 +54,14 @@ export async function getDayMarkers(
   return markersByDate
 }
 
-function listLatestMemos(
-  database: Database,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<MemoSummary[]> {
-  // Limiting the keys first keeps the summary's subqueries off the rows that the sort discards.
-  const isWithinLimit = sql`memos.key in (
-    select memos.key from memos where ${condition} order by ${DAY_ORDER} limit ${limit})`
-  return listMemoSummaries(database, isWithinLimit, DAY_ORDER)
-}
-
 export async function listDayMemoPage(
   database: Database,
   date: IsoDate,
   filter: MemoFilter,
-  cursor: DayCursor | null = null,
-): Promise<Page<MemoSummary, DayCursor>> {
+  cursor: EventCursor | null = null,
+): Promise<Page<MemoSummary, EventCursor>> {
   const { condition } = await resolveMemoFilter(database, filter)
-  const isAfterCursor = cursor
-    ? sql`(memos.event_at, memos.key) < (${cursor.eventAt}, ${cursor.key})`
-    : undefined
-  const pageCondition = and(eq(memos.eventDate, date), isAfterCursor, condition)
-  const items = await listLatestMemos(database, pageCondition, MEMO_PAGE_SIZE)
-  return { items, nextCursor: items[MEMO_PAGE_SIZE - 1] ?? null }
+  return listLatestMemoPage(database, and(eq(memos.eventDate, date), condition), cursor)
 }
 
 /** Returns every day of `period`, including those without memos. */
@@ -89,10 +74,10 @@ export async function listAgendaDays(
   const isAmongLatestOfDay = sql`memos.key in (
     select memo_key from (
       select memos.key as memo_key,
-        row_number() over (partition by memos.event_date order by ${DAY_ORDER}) as day_rank
+        row_number() over (partition by memos.event_date order by ${LATEST_FIRST_ORDER}) as day_rank
       from memos where ${and(isInDateRange(memos.eventDate, period), condition)})
     where day_rank <= ${MAX_AGENDA_MEMOS_PER_DAY})`
-  const summaries = await listMemoSummaries(database, isAmongLatestOfDay, DAY_ORDER)
+  const summaries = await listMemoSummaries(database, isAmongLatestOfDay, LATEST_FIRST_ORDER)
   const markersByDate = await getDayMarkers(database, period, filter)
   return listPeriodDates(period).map(date => ({
     date,

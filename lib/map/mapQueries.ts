@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-que
 import { useDatabaseQuery } from "@/lib/database/useDatabaseQuery"
 import { usePagedDatabaseQuery } from "@/lib/database/usePagedDatabaseQuery"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
+import type { EventCursor } from "@/lib/memos/latestMemoRepository"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 import type { GeoBounds } from "@/lib/services/locationServices"
 
@@ -12,7 +13,6 @@ import {
   findMemoBounds,
   listMemoClusters,
   listMemoPageInBounds,
-  type CalloutCursor,
 } from "./mapRepository"
 
 export function useMemoBounds(
@@ -50,7 +50,7 @@ export function useMemosInBounds(
   filter: MemoFilter,
   bounds: GeoBounds,
 ): UseInfiniteQueryResult<MemoSummary[]> {
-  return usePagedDatabaseQuery<MemoSummary, CalloutCursor>(
+  return usePagedDatabaseQuery<MemoSummary, EventCursor>(
     ["memosInBounds", filter, bounds],
     (database, cursor) => listMemoPageInBounds(database, filter, bounds, cursor),
   )

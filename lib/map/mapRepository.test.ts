@@ -95,13 +95,13 @@ it("clusters only the memos of the filter", async () => {
 })
 
 it("pages through all memos at the same coordinates", async () => {
-  const database = await createLibrary(Array.from({ length: 45 }, () => KYOTO))
+  const database = await createLibrary(Array.from({ length: 75 }, () => KYOTO))
   const bounds = createPointBounds(KYOTO)
 
   const first = await listMemoPageInBounds(database, EMPTY_FILTER, bounds)
   const second = await listMemoPageInBounds(database, EMPTY_FILTER, bounds, first.nextCursor)
 
-  expect(new Set([...first.items, ...second.items].map(memo => memo.key)).size).toBe(45)
+  expect(new Set([...first.items, ...second.items].map(memo => memo.key)).size).toBe(75)
   expect(second.nextCursor).toBeNull()
 })
 

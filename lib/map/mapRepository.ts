@@ -5,17 +5,14 @@ import { memos } from "@/lib/database/schema"
 import type { Page } from "@/lib/database/usePagedDatabaseQuery"
 import { resolveMemoFilter } from "@/lib/filter/filterSql"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
-import { listMemoSummaries, type MemoSummary } from "@/lib/memos/memoSummary"
+import { listLatestMemoPage, type EventCursor } from "@/lib/memos/latestMemoRepository"
+import type { MemoSummary } from "@/lib/memos/memoSummary"
 import type { GeoBounds } from "@/lib/services/locationServices"
 
 import { findDensestBounds } from "./bounds"
 import { mergeOverlappingClusters, type ClusterGrid, type MemoCluster } from "./clusters"
 
 const BAND_LNG_SPAN = 10
-const CALLOUT_PAGE_SIZE = 30
-const CALLOUT_ORDER = sql`memos.event_at desc, memos.key desc`
-
-export type CalloutCursor = Pick<MemoSummary, "eventAt" | "key">
 
 const MEMO_COUNT = sql<number>`count(*)`.as("memo_count")
 const BOUNDS_COLUMNS = {
@@ -112,14 +109,7 @@ export async function listMemoPageInBounds(
   database: Database,
   filter: MemoFilter,
   bounds: GeoBounds,
-  cursor: CalloutCursor | null = null,
-): Promise<Page<MemoSummary, CalloutCursor>> {
-  const condition = and(
-    await resolveBoundedFilter(database, filter, bounds),
-    cursor ? sql`(memos.event_at, memos.key) < (${cursor.eventAt}, ${cursor.key})` : undefined,
-  )
-  const isOnPage = sql`memos.key in (select memos.key from memos
-    where ${condition} order by ${CALLOUT_ORDER} limit ${CALLOUT_PAGE_SIZE})`
-  const items = await listMemoSummaries(database, isOnPage, CALLOUT_ORDER)
-  return { items, nextCursor: items[CALLOUT_PAGE_SIZE - 1] ?? null }
+  cursor: EventCursor | null = null,
+): Promise<Page<MemoSummary, EventCursor>> {
+  return listLatestMemoPage(database, await resolveBoundedFilter(database, filter, bounds), cursor)
 }
