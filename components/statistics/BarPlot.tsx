@@ -1,3 +1,5 @@
+import { useState } from "react"
+import { View } from "react-native"
 import Animated, { useAnimatedProps, useDerivedValue, withSpring } from "react-native-reanimated"
 import Svg, { Line, Rect } from "react-native-svg"
 
@@ -6,8 +8,6 @@ import type { ValueAxis } from "@/lib/statistics/chartLayout"
 import type { Hue } from "@/lib/theme/hues"
 import { SPRING_CONFIG } from "@/lib/theme/motion"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
-
-import { toPercentage } from "./percentage"
 
 const PHONE_PLOT_HEIGHT = 104
 const TABLET_PLOT_HEIGHT = 300
@@ -21,8 +21,8 @@ const BAR_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
 const AnimatedRect = Animated.createAnimatedComponent(Rect)
 
 interface BarProps {
-  x: string
-  width: string
+  x: number
+  width: number
   height: number
   plotHeight: number
   fill: string
@@ -48,38 +48,43 @@ function Bar({ height, plotHeight, ...props }: BarProps) {
 export function BarPlot({ values, axis, hue, selectedIndex }: BarPlotProps) {
   const colors = useThemeColors()
   const plotHeight = useIsTablet() ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT
-  const selectedX =
-    selectedIndex === null ? null : toPercentage((selectedIndex + 0.5) / values.length)
+  // On a phone, react-native-svg caches percentage lengths across a resize, so these are points.
+  const [plotWidth, setPlotWidth] = useState(0)
+  const columnWidth = plotWidth / values.length
+  const selectedX = selectedIndex === null ? null : (selectedIndex + 0.5) * columnWidth
+
   return (
-    <Svg width="100%" height={plotHeight}>
-      {axis.ticks.map((tick, index) => {
-        // The half-point offset keeps the outer lines inside the viewport.
-        const y = 0.5 + (index / (axis.ticks.length - 1)) * (plotHeight - 1)
-        return <Line key={tick} x1={0} x2="100%" y1={y} y2={y} stroke={colors.border} />
-      })}
-      {selectedX && (
-        <Line
-          x1={selectedX}
-          x2={selectedX}
-          y1={0}
-          y2={plotHeight}
-          stroke={colors.secondary}
-          strokeDasharray="2 3"
-        />
-      )}
-      {values.map((value, index) => (
-        <Bar
-          key={index}
-          plotHeight={plotHeight}
-          x={toPercentage((index + (1 - BAR_WIDTH_RATIO) / 2) / values.length)}
-          width={toPercentage(BAR_WIDTH_RATIO / values.length)}
-          height={
-            value === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (value / axis.maximumMinor) * plotHeight)
-          }
-          fill={colors[`${hue}-solid`]}
-          opacity={selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_BAR_OPACITY}
-        />
-      ))}
-    </Svg>
+    <View onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}>
+      <Svg width={plotWidth} height={plotHeight}>
+        {axis.ticks.map((tick, index) => {
+          // The half-point offset keeps the outer lines inside the viewport.
+          const y = 0.5 + (index / (axis.ticks.length - 1)) * (plotHeight - 1)
+          return <Line key={tick} x1={0} x2={plotWidth} y1={y} y2={y} stroke={colors.border} />
+        })}
+        {selectedX !== null && (
+          <Line
+            x1={selectedX}
+            x2={selectedX}
+            y1={0}
+            y2={plotHeight}
+            stroke={colors.secondary}
+            strokeDasharray="2 3"
+          />
+        )}
+        {values.map((value, index) => (
+          <Bar
+            key={index}
+            plotHeight={plotHeight}
+            x={(index + (1 - BAR_WIDTH_RATIO) / 2) * columnWidth}
+            width={BAR_WIDTH_RATIO * columnWidth}
+            height={
+              value === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (value / axis.maximumMinor) * plotHeight)
+            }
+            fill={colors[`${hue}-solid`]}
+            opacity={selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_BAR_OPACITY}
+          />
+        ))}
+      </Svg>
+    </View>
   )
 }
