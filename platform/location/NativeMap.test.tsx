@@ -85,3 +85,12 @@ it("draws one memo as a system pin and several as a cluster image", async () => 
   expect(screen.getByLabelText("1").props.image).toBeUndefined()
   expect(JSON.stringify(screen.getByLabelText("37").props.image)).toContain("20.png")
 })
+
+it("dims the other pins while a marker is selected", async () => {
+  const markers = [buildMarker(1), { ...buildMarker(2), isSelected: true }]
+
+  await render(<NativeMap {...PROPS} markers={markers} />)
+
+  expect(screen.getByLabelText("1").props.opacity).toBeLessThan(1)
+  expect(screen.getByLabelText("2").props.opacity).toBe(1)
+})

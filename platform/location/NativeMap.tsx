@@ -7,6 +7,8 @@ import type { GeoBounds, MapViewProps } from "@/lib/services/locationServices"
 import { getClusterImage } from "./clusterImages"
 
 const MOVE_DURATION_MS = 400
+/** Google Maps does not enlarge a selected pin, and ignores a change of `zIndex`. */
+const UNSELECTED_PIN_OPACITY = 0.5
 
 function toRegion({ south, north, west, east }: GeoBounds): Region {
   const centerLng = (west + east) / 2
@@ -41,6 +43,7 @@ export function NativeMap({
   onPress,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null)
+  const hasSelection = markers.some(marker => marker.isSelected)
   const [isReady, setIsReady] = useState(false)
   const [viewport, setViewport] = useState(targetBounds)
   // Android reads the color scheme only at creation, so a change remounts the map in position.
@@ -92,7 +95,11 @@ export function NativeMap({
           image={getClusterImage(marker.memoCount)}
           anchor={{ x: 0.5, y: marker.memoCount > 1 ? 0.5 : 1 }}
           pinColor={marker.pinColor}
-          zIndex={marker.isSelected ? 1 : 0}
+          opacity={
+            hasSelection && !marker.isSelected && marker.memoCount === 1
+              ? UNSELECTED_PIN_OPACITY
+              : 1
+          }
           onPress={marker.onPress}
         />
       ))}
