@@ -6,15 +6,14 @@ import { Keypad } from "@/components/money/Keypad"
 import { useAmountForm } from "@/components/money/useAmountForm"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { DeleteButton } from "@/components/ui/DeleteButton"
 import { FieldError } from "@/components/ui/FieldError"
 import { SheetBody } from "@/components/ui/SheetBody"
 import type { BudgetUsage } from "@/lib/budgets/budget"
-import { useSaveBudget } from "@/lib/budgets/budgetQueries"
+import { useDeleteBudget, useSaveBudget } from "@/lib/budgets/budgetQueries"
 import { getCurrency } from "@/lib/money/currencies"
 import { createEmptyExpense, type MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useSettings } from "@/lib/settings/settingsQueries"
-
-import { DeleteBudgetButton } from "./DeleteBudgetButton"
 
 interface BudgetFormProps {
   /** The budget to edit. With null, the form adds one. */
@@ -27,6 +26,7 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
   const { t } = useTranslation()
   const settings = useSettings()
   const saveBudget = useSaveBudget()
+  const deleteBudget = useDeleteBudget()
   const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } = useAmountForm({
     ...createEmptyExpense(budget?.currency ?? settings.currency),
     amountMinor: budget?.limitMinor ?? 0,
@@ -43,7 +43,16 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
       title={t("statistics.budgets.formTitle")}
       titleAction={
         <>
-          {budget && <DeleteBudgetButton budgetId={budget.id} onDeleted={onDone} />}
+          {budget && (
+            <DeleteButton
+              label={t("statistics.budgets.delete")}
+              confirmation={{
+                title: t("statistics.budgets.deleteTitle"),
+                message: t("statistics.budgets.deleteMessage"),
+              }}
+              onConfirm={() => deleteBudget.mutate(budget.id, { onSuccess: onDone })}
+            />
+          )}
           <TipsButton screenId="budgets" />
         </>
       }

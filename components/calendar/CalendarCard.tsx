@@ -1,12 +1,12 @@
 import { useAtomValue } from "jotai"
-import CircleAlert from "lucide-react-native/icons/circle-alert"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
-import { Banner } from "@/components/ui/Banner"
 import { Card } from "@/components/ui/Card"
+import { mergeClassNames } from "@/components/ui/classNames"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { Text } from "@/components/ui/Text"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import {
   CALENDAR_UNITS,
   getAdjacentPageDate,
@@ -54,13 +54,15 @@ function WeekdayRow({ dates }: { dates: IsoDate[] }) {
 }
 
 export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardProps) {
-  const { t } = useTranslation()
   const today = useCurrentDate()
   const filter = useAtomValue(memoFilterAtom)
-  const markersQuery = useDayMarkers(getGridPeriod(page), filter)
+  // A tablet has room to show a week inside its month.
+  const gridPage: CalendarPage = useIsTablet() ? { ...page, unit: "month" } : page
+  const markersQuery = useDayMarkers(getGridPeriod(gridPage), filter)
   const markersByDate = markersQuery.data
   const period = getPagePeriod(page)
-  const rows = listGridRows(page)
+  const rows = listGridRows(gridPage)
+  const highlightedRow = gridPage.unit !== page.unit && rows.find(row => row.includes(page.date))
   const isPeriodEmpty =
     markersByDate && !Object.keys(markersByDate).some(date => isInPeriod(date, period))
   const changePage = (pageOffset: number): void =>
@@ -79,7 +81,13 @@ export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardP
         <WeekdayRow dates={rows[0] ?? []} />
         <SwipeArea onSwipe={changePage}>
           {rows.map(dates => (
-            <View key={`${period.startDate} ${dates[0]}`} className="flex-row">
+            <View
+              key={`${period.startDate} ${dates[0]}`}
+              className={mergeClassNames(
+                "flex-row",
+                dates === highlightedRow && "rounded-control bg-field",
+              )}
+            >
               {dates.map(date => (
                 <DayCell
                   key={date}
@@ -95,14 +103,7 @@ export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardP
           ))}
         </SwipeArea>
       </Card>
-      {markersQuery.isError && (
-        <Banner
-          isError
-          icon={CircleAlert}
-          message={t("common.loadFailed")}
-          action={{ label: t("common.retry"), onPress: () => void markersQuery.refetch() }}
-        />
-      )}
+      <QueryErrorBanner query={markersQuery} />
       {isPeriodEmpty && isFilterActive(filter) && (
         <NoMatchesBanner unit={page.unit} onSelectDate={onSelectDate} />
       )}

@@ -49,7 +49,7 @@ export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
       onPress={() => onSelect(date)}
       className={mergeClassNames(
         "flex-1 items-center",
-        isTablet ? "min-h-20 gap-1.5 pt-2" : "min-h-11.5 gap-0.75 pt-0.5",
+        isTablet ? "min-h-20 gap-0.5 pt-3.5" : "min-h-12.5 gap-px",
       )}
     >
       <View

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { useRootNavigation } from "@/components/navigation/routes"
+import { SchedulingProblem } from "@/components/schedules/SchedulingProblem"
 import { useScheduleFormatter } from "@/components/schedules/useScheduleFormatter"
 import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
@@ -103,6 +104,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
       </View>
       {/* The key stops a recycled row from animating between two habits. */}
       <RecentDays key={memo.key} days={habit.recentDays} onPress={openMemo} />
+      <SchedulingProblem scheduleIds={schedules.map(({ id }) => id)} inset={16} />
     </Card>
   )
 }

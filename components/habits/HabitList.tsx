@@ -58,7 +58,7 @@ function HabitListRow({ item }: { item: HabitListItem }) {
       header={<SectionHeader title={t(`reminders.groups.${item.group}`)} />}
     >
       <ReminderRow reminder={reminder} timeLabel={formatFireTime(time)} />
-      <SchedulingProblem scheduleId={reminder.scheduleId} />
+      <SchedulingProblem scheduleIds={[reminder.scheduleId]} />
     </GroupedListItem>
   )
 }

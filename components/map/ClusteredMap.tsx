@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { FilterPills } from "@/components/filter/FilterPills"
 import { PositionStatus } from "@/components/location/PositionStatus"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { usePositionRequest } from "@/lib/location/locationQueries"
 import { containsBounds, createPointBounds, padBounds } from "@/lib/map/bounds"
@@ -27,7 +28,6 @@ import { MapButton } from "./MapButton"
 import { MapCallout } from "./MapCallout"
 import { MapOverlay } from "./MapOverlay"
 import { MapSurface } from "./MapSurface"
-import { QueryErrorBanner } from "./QueryErrorBanner"
 import { useFitLimits } from "./useFitLimits"
 
 interface ClusteredMapProps {

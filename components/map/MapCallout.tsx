@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card"
 import { Divider } from "@/components/ui/Divider"
 import { IconButton } from "@/components/ui/IconButton"
 import { ICON_ROW_INSET } from "@/components/ui/ListGroup"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { Text } from "@/components/ui/Text"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
@@ -15,8 +16,6 @@ import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { useMemoCountInBounds, useMemosInBounds } from "@/lib/map/mapQueries"
 import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
 import type { GeoBounds } from "@/lib/services/locationServices"
-
-import { QueryErrorBanner } from "./QueryErrorBanner"
 
 interface MapCalloutProps {
   filter: MemoFilter

@@ -1,12 +1,10 @@
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
-import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { DeleteButton } from "@/components/ui/DeleteButton"
 import { FieldError } from "@/components/ui/FieldError"
-import { IconButton } from "@/components/ui/IconButton"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
 import { useShowToast } from "@/components/ui/Toast"
@@ -41,37 +39,13 @@ interface ScheduleFormProps {
   onDone: () => void
 }
 
-function DeleteButton({ schedule, onDeleted }: { schedule: Schedule; onDeleted: () => void }) {
-  const { t } = useTranslation()
-  const requestConfirmation = useRequestConfirmation()
-  const deleteSchedule = useDeleteSchedule()
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("reminders.deleteTitle"),
-      message: t("reminders.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    })
-    if (isConfirmed) deleteSchedule.mutate(schedule, { onSuccess: onDeleted })
-  }
-
-  return (
-    <IconButton
-      icon={Trash}
-      color="red-text"
-      label={t("reminders.deleteReminder")}
-      onPress={() => void confirmDeletion()}
-    />
-  )
-}
-
 /** The body of the reminder sheet. */
 export function ScheduleForm({ memo, schedule, isDoneToday, onDone }: ScheduleFormProps) {
   const { t } = useTranslation()
   const { formatFireTime, formatSchedule } = useScheduleFormatter()
   const now = useCurrentMinute()
   const saveSchedule = useSaveSchedule()
+  const deleteSchedule = useDeleteSchedule()
   const permissions = useNotificationPermissions().data
   const requestPermission = useRequestNotificationPermission()
   const showToast = useShowToast()
@@ -107,7 +81,16 @@ export function ScheduleForm({ memo, schedule, isDoneToday, onDone }: ScheduleFo
       title={t("reminders.reminder")}
       titleAction={
         <>
-          {schedule && <DeleteButton schedule={schedule} onDeleted={onDone} />}
+          {schedule && (
+            <DeleteButton
+              label={t("reminders.deleteReminder")}
+              confirmation={{
+                title: t("reminders.deleteTitle"),
+                message: t("reminders.deleteMessage"),
+              }}
+              onConfirm={() => deleteSchedule.mutate(schedule, { onSuccess: onDone })}
+            />
+          )}
           <TipsButton screenId="reminder" />
         </>
       }

@@ -70,7 +70,7 @@ export function ScheduleRow({ schedule, hue, isDoneToday, onPress }: ScheduleRow
           </Touchable>
         )}
       </View>
-      <SchedulingProblem scheduleId={id} />
+      <SchedulingProblem scheduleIds={[id]} />
     </>
   )
 }

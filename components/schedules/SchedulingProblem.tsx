@@ -6,17 +6,23 @@ import { Text } from "@/components/ui/Text"
 import { MAX_PENDING_COUNT } from "@/lib/notifications/notificationPlan"
 import { schedulingProblemsAtom } from "@/lib/notifications/useNotificationSync"
 
-/** Below a schedule's row, says why the phone does not hold its notification. */
-export function SchedulingProblem({ scheduleId }: { scheduleId: string }) {
+interface SchedulingProblemProps {
+  scheduleIds: string[]
+  inset?: number
+}
+
+/** Below a row, says why the phone does not hold the notifications of one of `scheduleIds`. */
+export function SchedulingProblem({ scheduleIds, inset = ICON_ROW_INSET }: SchedulingProblemProps) {
   const { t } = useTranslation()
-  const problem = useAtomValue(schedulingProblemsAtom)[scheduleId]
+  const problems = useAtomValue(schedulingProblemsAtom)
+  const problem = scheduleIds.map(id => problems[id]).find(Boolean)
   if (!problem) return null
   return (
     <Text
       variant="caption"
       color={problem === "failed" ? "red-text" : "brand-text"}
       className="-mt-1.5 pr-3.5 pb-3"
-      style={{ paddingStart: ICON_ROW_INSET }}
+      style={{ paddingStart: inset }}
     >
       {t(`reminders.problems.${problem}`, { limit: MAX_PENDING_COUNT })}
     </Text>

@@ -1,14 +1,21 @@
-import { expect } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 
 import { fillField, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
 
+const CAMERA_MOVE_MS = 600
+
+async function zoomToCluster(page: Page, name: string) {
+  await pressControl(page, name)
+  await page.waitForTimeout(CAMERA_MOVE_MS)
+}
+
 defineScene("map", { isMain: true }, async (page, captureScreenshot) => {
   await pressControl(page, "Map", "radio")
   await captureScreenshot("map-world")
-  await pressControl(page, "6 memos here")
+  await zoomToCluster(page, "6 memos here")
   await captureScreenshot("map-region")
-  await pressControl(page, "3 memos here")
+  await zoomToCluster(page, "3 memos here")
   await captureScreenshot("map-street")
   await pressControl(page, /^Pin: Fushimi Inari/)
   await captureScreenshot("map-callout")

@@ -36,6 +36,15 @@ async function expectDoneDates(database: Database, expected: string[]) {
 }
 
 describe("Habits tab", () => {
+  it("says when the limit leaves out a habit's schedule", async () => {
+    const schedules = Array.from({ length: 65 }, () => buildSchedule("daily", "2027-04-10T20:00"))
+    await renderWithHabit({ schedules })
+
+    await pressControl("Habits")
+
+    await expectText(/^Waiting for room/)
+  })
+
   it("creates a Cycle memo from the empty state", async () => {
     await renderApp()
 

@@ -6,17 +6,17 @@ import { removeBanner, showBanner } from "./notificationBanner"
 
 const POLL_INTERVAL_MS = 1000
 
-/** `?notifications=denied`, `undetermined` or `inexact` starts the preview in that state. */
-function readInitialPermissions(): NotificationPermissions {
-  const value = new URLSearchParams(location.search).get("notifications")
+function createPermissions(scenario: string | null): NotificationPermissions {
   return {
-    notifications: value === "denied" || value === "undetermined" ? value : "granted",
-    exactAlarms: value === "inexact" ? "denied" : null,
+    notifications: scenario === "denied" || scenario === "undetermined" ? scenario : "granted",
+    exactAlarms: scenario === "inexact" ? "denied" : null,
   }
 }
 
+/** `?notifications=denied`, `undetermined`, `inexact` or `failing` starts in that state. */
 export function createReminderServices({ clock }: CoreServices): ReminderServices {
-  const system = createMemoryScheduler(clock, readInitialPermissions())
+  const scenario = new URLSearchParams(location.search).get("notifications")
+  const system = createMemoryScheduler(clock, createPermissions(scenario))
 
   function showDueNotifications(): void {
     for (const notification of system.deliverDueNotifications()) {
@@ -35,6 +35,10 @@ export function createReminderServices({ clock }: CoreServices): ReminderService
         showDueNotifications()
         return system.listPendingNotifications()
       },
+      scheduleNotification: request =>
+        scenario === "failing"
+          ? Promise.reject(new Error(`request ${request.id} was rejected`))
+          : system.scheduleNotification(request),
       dismissNotification: id => {
         removeBanner(id)
         return system.dismissNotification(id)
