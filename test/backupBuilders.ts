@@ -7,7 +7,6 @@ import { SQLiteTable } from "drizzle-orm/sqlite-core"
 import { openBackupArchive, unlockBackup } from "@/lib/backup/backupArchive"
 import * as schema from "@/lib/database/schema"
 import { listFilesRecursively } from "@/lib/files/directoryListing"
-import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
 import type { JobContext } from "@/lib/jobs/job"
 import { readMemoAggregates } from "@/lib/memos/memoAggregateRepository"
 import { createBackup } from "@/lib/workflows/createBackup"
@@ -47,7 +46,7 @@ export async function restoreDevice(
   uri: string,
   options: { password?: string; job?: JobContext<RestoreProgress> } = {},
 ) {
-  const archive = await openBackupArchive(device, uri, createTemporaryDirectoryUri(device))
+  const archive = await openBackupArchive(device, uri)
   const backup = await unlockBackup(device, archive, options.password)
   return restoreBackup(device.database, device, backup, options.job ?? createTestJob())
 }

@@ -11,8 +11,11 @@ import type { MergeCounts } from "@/lib/backup/mergeMemos"
 import { useDatabase } from "@/lib/database/databaseContext"
 import { useDraftRegistry } from "@/lib/drafts/useMemoDraft"
 import { logError } from "@/lib/errors/logError"
+import { ensureLocalFile } from "@/lib/files/localFile"
 import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
 import { useJob, type Job } from "@/lib/jobs/useJob"
+import { useRequestNotificationPermission } from "@/lib/notifications/permissionQueries"
+import type { PickedDocument } from "@/lib/services/fileServices"
 import { useServices } from "@/lib/services/servicesContext"
 import { restoreBackup, type RestoreProgress } from "@/lib/workflows/restoreBackup"
 
@@ -23,7 +26,7 @@ type RestoreStep =
 
 export interface RestoreFlow {
   step: RestoreStep | null
-  openJob: Job<string>
+  openJob: Job<PickedDocument>
   restoreJob: Job<UnlockedBackup, RestoreProgress>
   pickBackup: () => void
   showPreview: (backup: UnlockedBackup) => void
@@ -35,6 +38,7 @@ export function useRestoreFlow(): RestoreFlow {
   const database = useDatabase()
   const services = useServices()
   const { flushDrafts } = useDraftRegistry()
+  const requestNotificationPermission = useRequestNotificationPermission()
   const [step, setStep] = useState<RestoreStep | null>(null)
   const [directoryUri, setDirectoryUri] = useState<string | null>(null)
 
@@ -44,11 +48,12 @@ export function useRestoreFlow(): RestoreFlow {
     return () => void services.fileStore.deleteEntry(directoryUri).catch(logError)
   }, [directoryUri, services])
 
-  const openJob = useJob<string, RestoreStep>(
-    async (sourceUri, { signal }) => {
+  const openJob = useJob<PickedDocument, RestoreStep>(
+    async (pickedDocument, { signal }) => {
       const nextDirectoryUri = createTemporaryDirectoryUri(services)
       setDirectoryUri(nextDirectoryUri)
-      const archive = await openBackupArchive(services, sourceUri, nextDirectoryUri)
+      const uri = await ensureLocalFile(services.fileStore, pickedDocument, nextDirectoryUri)
+      const archive = await openBackupArchive(services, uri)
       signal.throwIfAborted()
       if (archive.isEncrypted) return { name: "password", archive }
       return { name: "preview", backup: await unlockBackup(services, archive) }
@@ -60,7 +65,14 @@ export function useRestoreFlow(): RestoreFlow {
     async (backup, context) => {
       setStep(null)
       await flushDrafts()
-      return restoreBackup(database, services, backup, context).finally(() => setDirectoryUri(null))
+      try {
+        const counts = await restoreBackup(database, services, backup, context)
+        // A new phone has no permission yet, and would deliver none of the restored reminders.
+        if (backup.manifest.counts.schedules > 0) requestNotificationPermission()
+        return counts
+      } finally {
+        setDirectoryUri(null)
+      }
     },
     {
       onSuccess: counts => setStep({ name: "outcome", counts }),
@@ -72,7 +84,7 @@ export function useRestoreFlow(): RestoreFlow {
 
   const picking = useMutation({
     mutationFn: () => services.documentPicker.pickDocuments({ allowsMultiple: false }),
-    onSuccess: ([pickedDocument]) => pickedDocument && openJob.startJob(pickedDocument.uri),
+    onSuccess: ([pickedDocument]) => pickedDocument && openJob.startJob(pickedDocument),
   })
 
   return {

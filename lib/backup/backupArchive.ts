@@ -1,5 +1,5 @@
 import { ValidationError } from "@/lib/errors/validationError"
-import { ensureLocalFile, extractArchive, inspectArchive } from "@/lib/files/archives"
+import { extractArchive, inspectArchive } from "@/lib/files/archives"
 import { withTemporaryDirectory } from "@/lib/files/temporaryDirectory"
 import { joinUri } from "@/lib/files/uris"
 import type { ArchiveEntry } from "@/lib/services/archiver"
@@ -34,17 +34,15 @@ export interface UnlockedBackup extends BackupArchive {
   manifest: Manifest
 }
 
-/** Reads the list of entries only. `directoryUri` must exist for as long as the result is used. */
+/** Reads only the list of entries of the local file at `uri`. */
 export async function openBackupArchive(
   services: BackupArchiveServices,
-  sourceUri: string,
-  directoryUri: string,
+  uri: string,
 ): Promise<BackupArchive> {
-  const uri = await ensureLocalFile(services.fileStore, sourceUri, directoryUri)
   const entries = await inspectArchive(services, uri)
   const manifestEntry = entries.find(entry => MANIFEST_PATH_PATTERN.test(entry.path))
   if (!manifestEntry || manifestEntry.byteCount > MAX_MANIFEST_BYTE_COUNT) {
-    throw new ValidationError("backupForeign", `${sourceUri} has no backup manifest`)
+    throw new ValidationError("backupForeign", `${uri} has no backup manifest`)
   }
   const rootPath = manifestEntry.path.slice(0, -BACKUP_FILE_NAMES.manifest.length)
   return { uri, rootPath, entries, isEncrypted: manifestEntry.isEncrypted }

@@ -31,14 +31,15 @@ it("writes UTF-8 with a byte order mark, and keeps a formula in a note as text",
     tagPaths: ["Travel/Japan"],
     entries: [{ amountMinor: 1840, currency: "JPY", category: "食費", note: "=1+1" }],
   })
+  const [entry] = await device.database.select().from(moneyEntries)
 
   expect(await exportText(device)).toBe(
-    "\ufeffDate,Amount,Currency,Category,Description,Note,Tags\r\n" +
-      `2027-04-01,-1840,JPY,食費,"Lunch, ""large""",'=1+1,Travel/Japan\r\n`,
+    "\ufeffDate,Amount,Currency,Category,Description,Note,Tags,ID\r\n" +
+      `2027-04-01,-1840,JPY,食費,"Lunch, ""large""",'=1+1,Travel/Japan,${entry?.id}\r\n`,
   )
 })
 
-it.each(["=A1", "+1", "-1", "@SUM(A1)"])("escapes %s in every text column", async text => {
+it.each(["=A1", "+1", "-1", "@SUM(A1)", "＝A1"])("escapes %s in every text column", async text => {
   const device = await createTestDevice()
   const entries = [{ category: text, note: text }]
   await insertMemo(device.database, { title: text, tagPaths: [text], entries })

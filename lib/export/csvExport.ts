@@ -11,6 +11,7 @@ import { getTagTree } from "@/lib/tags/tagRepository"
 
 import { countExportedEntries, streamExportedEntries, type ExportedEntry } from "./exportRepository"
 import type { ExportedFile, ExportProgress } from "./exportTypes"
+import { escapeFormula } from "./formulaEscaping"
 import { formatSignedAmount } from "./signedAmount"
 import { listExportedTagPaths } from "./tagPaths"
 
@@ -22,16 +23,10 @@ export const CSV_COLUMN_NAMES = [
   "Description",
   "Note",
   "Tags",
+  "ID",
 ]
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\ufeff"
-/** Matches the position before a character that makes a spreadsheet evaluate the cell. */
-const FORMULA_START_PATTERN = /^(?=[=+\-@\t\r])/
-
-/** Papa's own `escapeFormulae` would also turn negative amounts into text. */
-function escapeFormula(text: string): string {
-  return text.replace(FORMULA_START_PATTERN, "'")
-}
 
 /** Writes the entries that match `filter` as the CSV that Excel expects in the phone's region. */
 export async function exportAmountsCsv(
@@ -53,7 +48,7 @@ export async function exportAmountsCsv(
     const amount = formatSignedAmount(entry).replace(".", usesDecimalComma ? "," : ".")
     // A CSV line of its own, because a tag name may contain a comma.
     const tags = Papa.unparse([listExportedTagPaths(tagTree, entry.tagIds)])
-    const texts = [entry.category, entry.memoTitle, entry.note, tags]
+    const texts = [entry.category, entry.memoTitle, entry.note, tags, entry.id]
     return [entry.occurredOn, amount, entry.currency, ...texts.map(escapeFormula)]
   }
 

@@ -5,7 +5,6 @@ import {
   type ArchiveErrorReason,
   type ExtractOptions,
 } from "@/lib/services/archiver"
-import type { FileStore } from "@/lib/services/fileServices"
 import type { Services } from "@/lib/services/services"
 
 import { assertFreeSpace } from "./freeSpace"
@@ -29,19 +28,6 @@ function rethrowArchiveError(error: unknown): never {
 
 export function sumByteCounts(entries: { byteCount: number }[]): number {
   return entries.reduce((sum, entry) => sum + entry.byteCount, 0)
-}
-
-/** Copies a provider's document into `directoryUri`: it has no path, and may not be seekable. */
-export async function ensureLocalFile(
-  fileStore: FileStore,
-  sourceUri: string,
-  directoryUri: string,
-): Promise<string> {
-  if (sourceUri.startsWith("file:")) return sourceUri
-  await assertFreeSpace(fileStore, (await fileStore.getFileSize(sourceUri)) ?? 0)
-  const localUri = `${directoryUri}source`
-  await fileStore.copyFile(sourceUri, localUri)
-  return localUri
 }
 
 /** Lists an untrusted archive. Refuses it if a path is unsafe or it expands past free space. */

@@ -22,8 +22,8 @@ export interface ImportedAttachment {
 export interface ImportedMemo {
   format: ImportFormat
   importKey: string
-  /** The id of the memo that this one was exported from. */
-  exportedMemoId?: string
+  /** The id of the memo or money entry that Sheaf exported as this item. */
+  exportedId?: string
   template: Template
   title: string
   content: string

@@ -26,8 +26,8 @@ export async function partitionByPresence(
   batch: ImportedMemo[],
 ): Promise<{ newMemos: ImportedMemo[]; duplicates: ImportedMemo[] }> {
   const importKeys = batch.map(memo => memo.importKey)
-  const ids = batch.flatMap(memo => memo.exportedMemoId ?? [])
-  const rows = await database
+  const ids = batch.flatMap(memo => memo.exportedId ?? [])
+  const memoRows = await database
     .select({ id: memos.id, importKey: memos.importKey })
     .from(memos)
     .where(
@@ -36,9 +36,16 @@ export async function partitionByPresence(
         isInList(memos.id, ids),
       ),
     )
-  const knownKeys = new Set<unknown>(rows.flatMap(row => [row.id, row.importKey]))
+  const entryRows = await database
+    .select({ id: moneyEntries.id })
+    .from(moneyEntries)
+    .where(isInList(moneyEntries.id, ids))
+  const knownKeys = new Set<unknown>([
+    ...memoRows.flatMap(row => [row.id, row.importKey]),
+    ...entryRows.map(row => row.id),
+  ])
   const { newMemos = [], duplicates = [] } = Object.groupBy(batch, memo =>
-    knownKeys.has(memo.importKey) || knownKeys.has(memo.exportedMemoId) ? "duplicates" : "newMemos",
+    knownKeys.has(memo.importKey) || knownKeys.has(memo.exportedId) ? "duplicates" : "newMemos",
   )
   return { newMemos, duplicates }
 }
@@ -46,7 +53,7 @@ export async function partitionByPresence(
 function toMemoRow(database: Database, memo: ImportedMemo): MemoRow {
   const now = database.clock.getCurrentTime()
   const eventTime = memo.eventTime ?? createEventTime(now)
-  const createdAt = memo.createdAt ?? Math.min(eventTime.eventAt, now)
+  const createdAt = Math.min(memo.createdAt ?? eventTime.eventAt, now)
   return {
     ...memo,
     ...eventTime,

@@ -1,7 +1,8 @@
 import { ValidationError } from "@/lib/errors/validationError"
 import { readArchiveEntryTimes } from "@/lib/files/archiveEntryTimes"
-import { ensureLocalFile, extractArchive, inspectArchive } from "@/lib/files/archives"
+import { extractArchive, inspectArchive } from "@/lib/files/archives"
 import { listFilesRecursively } from "@/lib/files/directoryListing"
+import { ensureLocalFile } from "@/lib/files/localFile"
 import type { JobContext } from "@/lib/jobs/job"
 import type { PickedDocument } from "@/lib/services/fileServices"
 import type { Services } from "@/lib/services/services"
@@ -47,11 +48,12 @@ export async function stageDocuments(
   }
 
   const listings: SourceFile[][] = []
-  for (const [index, { uri, fileName, mime, modifiedAt }] of documents.entries()) {
+  for (const [index, pickedDocument] of documents.entries()) {
+    const { fileName, mime, modifiedAt } = pickedDocument
     job.signal.throwIfAborted()
     const localUri = await ensureLocalFile(
       services.fileStore,
-      uri,
+      pickedDocument,
       `${directoryUri}sources/${index}/`,
     )
     if (getFileType(fileName) === "zip" || mime === "application/zip") {

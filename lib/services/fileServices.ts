@@ -35,6 +35,8 @@ export interface PickedDocument {
   byteCount: number | null
   /** Milliseconds since the Unix epoch. */
   modifiedAt?: number
+  /** True for a copy that the picker made, which the app may move. */
+  isTemporary?: boolean
 }
 
 export interface DocumentPicker {

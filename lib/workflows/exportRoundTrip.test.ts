@@ -28,6 +28,7 @@ const FRAGMENTS = [
   ",",
   ";",
   "=1+1",
+  "'@",
   "-",
   "#",
   "a/b",
@@ -164,6 +165,12 @@ describe("a CSV export", () => {
       await fc.assert(property, PROPERTY_OPTIONS)
     },
   )
+
+  it("adds nothing to the library that it came from", async () => {
+    const library = await createLibrary([{ entries: [{}, {}] }])
+
+    expect(await exportAndImport(library, exportAmountsCsv, library.database)).toHaveLength(1)
+  })
 
   it("of income alone imports back as income", async () => {
     const library = await createLibrary([{ entries: [{ direction: "income", amountMinor: 500 }] }])

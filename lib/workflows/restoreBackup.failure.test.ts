@@ -5,6 +5,7 @@ import { expect, it, vi } from "vitest"
 import { deleteUncommittedFiles } from "@/lib/backup/restoredFiles"
 import { openDatabase } from "@/lib/database/openDatabase"
 import { listFilesRecursively } from "@/lib/files/directoryListing"
+import { ArchiveError } from "@/lib/services/archiver"
 import { insertAttachment } from "@/test/attachmentBuilders"
 import {
   backUpDevice,
@@ -52,6 +53,16 @@ it("refuses a wrong password", async () => {
   const result = restoreDevice(target, uri, { password: "Secret" })
 
   await expectRefusal(result, { code: "archiveWrongPassword" })
+})
+
+it("reports damage, not a wrong password, for an entry that fails after the manifest", async () => {
+  const { target, uri, expectRefusal } = await createScenario("secret")
+  const { extractArchive } = target.archiver
+  vi.spyOn(target.archiver, "extractArchive")
+    .mockImplementationOnce(extractArchive)
+    .mockRejectedValue(new ArchiveError("wrongPassword", "failed to read zip entry"))
+
+  await expectRefusal(restoreDevice(target, uri, { password: "secret" }), { code: "backupDamaged" })
 })
 
 it.each([0, 700])("refuses an archive that is truncated to %i bytes", async byteCount => {

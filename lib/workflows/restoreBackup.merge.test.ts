@@ -10,7 +10,7 @@ import { MAX_REVISION_COUNT, saveRevision } from "@/lib/revisions/revisionReposi
 import { insertDefaultCycleSchedule } from "@/lib/schedules/scheduleRepository"
 import { getSettings, updateSettings } from "@/lib/settings/settingsRepository"
 import { renameTag } from "@/lib/tags/tagRepository"
-import { insertAttachment } from "@/test/attachmentBuilders"
+import { FILE_HEADERS, insertAttachment, writeSourceFile } from "@/test/attachmentBuilders"
 import {
   backUpDevice,
   captureLibraryState,
@@ -27,7 +27,9 @@ import {
   listTitles,
   type MemoOptions,
 } from "@/test/builders"
+import { importDocuments } from "@/test/importing"
 import { insertRandomLibrary, libraryArbitrary } from "@/test/libraryArbitraries"
+import { createNodeImportServices } from "@/test/node/mediaProcessing"
 
 /** The key of the first memo on each device. */
 const memoKey = 1
@@ -179,6 +181,27 @@ it("does not double an item that both libraries imported", async () => {
 
   expect(await captureLibraryState(target)).toEqual(expectedState)
 })
+
+it.each(["Text", "![](a.pdf)"])(
+  "prefers an edited import of %s to a later, unedited one",
+  async text => {
+    const { source, target, mergeIntoTarget } = await createDevicePair()
+    target.clock.setTime("2027-06-01")
+    for (const device of [source, target]) {
+      const documents = [
+        await writeSourceFile(device.fileStore, "2020-01-15.md", text),
+        await writeSourceFile(device.fileStore, "a.pdf", FILE_HEADERS.pdf),
+      ]
+      const services = { ...device, ...createNodeImportServices(device.fileStore) }
+      await importDocuments(device.database, services, documents)
+    }
+    await editMemo(source, "2027-05-01", "Edited")
+
+    await mergeIntoTarget()
+
+    expect(await listTitles(target.database)).toEqual(["Edited"])
+  },
+)
 
 it("keeps the settings and budgets of a library in use", async () => {
   const { source, target, mergeIntoTarget } = await createDevicePair({})

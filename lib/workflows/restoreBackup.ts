@@ -14,6 +14,7 @@ import type { Database } from "@/lib/database/database"
 import { memos } from "@/lib/database/schema"
 import { getRootCause } from "@/lib/errors/errorMessage"
 import { logError } from "@/lib/errors/logError"
+import { ValidationError } from "@/lib/errors/validationError"
 import { extractArchive, sumByteCounts } from "@/lib/files/archives"
 import { assertFreeSpace } from "@/lib/files/freeSpace"
 import { withTemporaryDirectory } from "@/lib/files/temporaryDirectory"
@@ -59,6 +60,12 @@ async function mergeRecords(transaction: Database, input: MergeInput): Promise<M
   return totals
 }
 
+/** The password has opened the manifest. iOS also reports a damaged entry as a wrong password. */
+function rethrowExtractionError(error: unknown): never {
+  const isPasswordError = error instanceof ValidationError && error.code === "archiveWrongPassword"
+  throw isPasswordError ? createDamagedBackupError(error.message) : error
+}
+
 /** Only the database detects two records with one id. */
 function rethrowMergeError(error: unknown): never {
   const message = String(getRootCause(error))
@@ -81,7 +88,7 @@ export async function restoreBackup(
   return withTemporaryDirectory(services, async directoryUri => {
     const { signal, reportProgress } = startStage(job, STAGES, "extracting")
     const options = { password: backup.password, signal, onProgress: reportProgress }
-    await extractArchive(services, backup.uri, directoryUri, options)
+    await extractArchive(services, backup.uri, directoryUri, options).catch(rethrowExtractionError)
 
     const rootUri = joinUri(directoryUri, backup.rootPath)
     const validating = startStage(job, STAGES, "validating")

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker"
+import { Platform } from "react-native"
 import { expect, it, vi } from "vitest"
 
 import { documentPicker } from "./documentPicker"
@@ -10,7 +11,14 @@ it("returns the provider's documents without copying them", async () => {
   vi.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets })
 
   expect(await documentPicker.pickDocuments({ allowsMultiple: true })).toEqual([
-    { uri: "content://1", fileName: "a.zip", mime: null, byteCount: null, modifiedAt: 5 },
+    {
+      uri: "content://1",
+      fileName: "a.zip",
+      mime: null,
+      byteCount: null,
+      modifiedAt: 5,
+      isTemporary: Platform.OS === "ios",
+    },
   ])
   expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, copyToCacheDirectory: false })
 })

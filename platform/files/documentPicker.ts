@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker"
+import { Platform } from "react-native"
 
 import type { DocumentPicker } from "@/lib/services/fileServices"
 
@@ -15,6 +16,7 @@ export const documentPicker: DocumentPicker = {
       mime: asset.mimeType ?? null,
       byteCount: asset.size ?? null,
       modifiedAt: asset.lastModified,
+      isTemporary: Platform.OS === "ios",
     }))
   },
 }

@@ -1,7 +1,10 @@
+import Papa from "papaparse"
+
 import type { Direction } from "@/lib/database/schema"
 import type { EventTime } from "@/lib/dates/eventTime"
 import { parseWrittenTime } from "@/lib/dates/writtenTime"
 import { ValidationError } from "@/lib/errors/validationError"
+import { CSV_COLUMN_NAMES } from "@/lib/export/csvExport"
 import { assertStorableAmount, parseAmount, toSignedMoney, type Money } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 
@@ -10,7 +13,6 @@ import { isFailedStatus, listUnitCurrencies, parseDirectionWord } from "./cellVo
 import type { ColumnRole } from "./columnProposal"
 import { isBlankCell } from "./csvColumns"
 import { chooseCurrency, listDetailColumns, type CompleteCsvMapping } from "./csvMapping"
-import { splitCsvRows } from "./csvRows"
 import { isSheafExport, type CsvTable } from "./csvTable"
 import { expandSerialDate } from "./dateCell"
 import {
@@ -120,7 +122,7 @@ function assertAmountIsWhole(
 }
 
 function parseTagsCell(cell: string): string[][] {
-  const tags = cell === "" ? [] : splitCsvRows(cell, ",").flatMap(row => row.cells)
+  const tags = Papa.parse<string[]>(cell, { delimiter: "," }).data.flat()
   return tags.map(splitExportedTagPath)
 }
 
@@ -136,7 +138,7 @@ function createRowName(cells: string[]): string {
 /** Yields an Income/Expense memo for each row of `table`, or the reason why it is skipped. */
 export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Generator<ImportItem> {
   const createImportKey = createImportKeyFactory()
-  const keepsSpacing = isSheafExport(table)
+  const isExport = isSheafExport(table)
   const detailColumns = listDetailColumns(mapping)
 
   function readRow(cells: string[]): ImportItem {
@@ -152,13 +154,14 @@ export function* readCsvItems(table: CsvTable, mapping: CompleteCsvMapping): Gen
     const amount = toMoneyEntryAmount(readSignedMoney({ mapping, getCell }))
     const [title = "", ...details] = new Set(
       [getCell("description"), ...detailColumns.map(column => cells[column.index] ?? "")].map(
-        text => (keepsSpacing ? text : removePadding(text)),
+        text => (isExport ? text : removePadding(text)),
       ),
     )
     return {
       format: "csv",
       // The cells, not their interpretation: a corrected mapping must not import a row twice.
       importKey: createImportKey("csv", cells.filter(Boolean)),
+      exportedId: isExport ? cells[CSV_COLUMN_NAMES.indexOf("ID")] : undefined,
       template: "finance",
       title,
       content: details.filter(Boolean).join("\n"),

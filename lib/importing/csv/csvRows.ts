@@ -1,5 +1,7 @@
 import Papa from "papaparse"
 
+import { unescapeFormula } from "@/lib/export/formulaEscaping"
+
 export interface CsvRow {
   /** As a spreadsheet numbers it, from 1. */
   rowNumber: number
@@ -11,12 +13,8 @@ const QUOTE_PADDING_PATTERN = /("[^"]*")|(?<=[,;|\t]) +(?=")/g
 
 /** Removes the guards with which exports keep a spreadsheet from reinterpreting a value. */
 function cleanCell(cell: string): string {
-  return cell
-    .replaceAll("\0", "")
-    .replace(/^="(.*)"$/, "$1")
-    .replace(/^'(?=[=+\-@\t\r\n])/, "")
-    .trim()
-    .normalize("NFC")
+  const text = cell.replaceAll("\0", "").replace(/^="(.*)"$/, "$1")
+  return unescapeFormula(text).trim().normalize("NFC")
 }
 
 /** Splits `text` into its rows that are not blank. */

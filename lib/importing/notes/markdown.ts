@@ -70,8 +70,8 @@ export function parseMarkdownNote(fileText: string, context: NoteContext): Impor
   const stem = getStem(context.file.path).normalize("NFC")
   const { body, takeField, formatRemainingFields } = splitFrontMatter(text)
   const template = takeField(["template"], templateField)
-  const exportedMemoId = template && takeField(["id"], textField)
-  const { attachments, content } = exportedMemoId
+  const exportedId = template && takeField(["id"], textField)
+  const { attachments, content } = exportedId
     ? extractExportedFiles(body, takeField(["attachments"], textListField) ?? [], context)
     : extractLinkedFiles(body, context)
   const title = takeField(["title"], textField)
@@ -96,13 +96,13 @@ export function parseMarkdownNote(fileText: string, context: NoteContext): Impor
     ...metadata,
     format: "markdown",
     importKey: context.createImportKey("markdown", [stem, text]),
-    exportedMemoId,
+    exportedId,
     // The export has no schedule, without which a Cycle memo would be a broken habit.
     template: template && template !== "cycle" ? template : "general",
     title: memoText.title,
     content: joinParagraphs([memoText.content, formatRemainingFields()]),
     tagPaths: tags.map(tag =>
-      exportedMemoId ? splitExportedTagPath(tag) : splitTagPath(tag.trim().replace(/^#/, "")),
+      exportedId ? splitExportedTagPath(tag) : splitTagPath(tag.trim().replace(/^#/, "")),
     ),
     attachments,
   }
