@@ -6,6 +6,7 @@ import { I18nextProvider } from "react-i18next"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 
+import { applyServiceTimeouts } from "@/lib/async/serviceTimeouts"
 import { createI18n } from "@/lib/i18n/i18n"
 import type { Services } from "@/lib/services/services"
 import { ServicesContext } from "@/lib/services/servicesContext"
@@ -20,7 +21,8 @@ import { SettingsProvider } from "./providers/SettingsProvider"
 import { TodayProvider } from "./providers/TodayProvider"
 import { Startup } from "./Startup"
 
-export function App({ services }: { services: Services }) {
+export function App({ services: deviceServices }: { services: Services }) {
+  const [services] = useState(() => applyServiceTimeouts(deviceServices))
   const [i18n] = useState(createI18n)
   return (
     <ServicesContext value={services}>

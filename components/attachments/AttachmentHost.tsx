@@ -20,7 +20,7 @@ export function AttachmentHost() {
   useEffect(() => startFileDeletion(database, fileStore), [database, fileStore])
   usePickRecovery()
 
-  if (activeImport) return <SavingDialog progress={activeImport.progress} />
+  if (activeImport) return <SavingDialog {...activeImport} />
   if (failures.length === 0) return null
   return <ImportFailuresDialog failures={failures} onDismiss={() => setFailures([])} />
 }

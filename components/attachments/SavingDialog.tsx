@@ -2,10 +2,11 @@ import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ActivityIndicator, View } from "react-native"
 
+import { Button } from "@/components/ui/Button"
 import { Dialog } from "@/components/ui/Dialog"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
-import type { ImportProgress } from "@/lib/attachments/importAttachments"
+import type { ActiveImport } from "@/lib/attachments/importState"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { formatByteCount } from "@/lib/i18n/units"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
@@ -16,7 +17,7 @@ const PICKER_PRESENTATION_MS = 1200
  * Blocks the app during a write. A picker goes on copying after it has closed and gives no sign of
  * that, so the dialog also appears without `progress`, once the picker covers it.
  */
-export function SavingDialog({ progress }: { progress: ImportProgress | null }) {
+export function SavingDialog({ progress, onCancel }: ActiveImport) {
   const { t } = useTranslation()
   const { locale } = useFormatter()
   const { foreground } = useThemeColors()
@@ -46,6 +47,14 @@ export function SavingDialog({ progress }: { progress: ImportProgress | null }) 
           </Text>
         )}
       </View>
+      {onCancel && (
+        <Button
+          variant="secondary"
+          label={t("common.cancel")}
+          onPress={onCancel}
+          className="mt-2"
+        />
+      )}
     </Dialog>
   )
 }

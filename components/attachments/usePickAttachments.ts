@@ -34,8 +34,11 @@ export function usePickAttachments(): (request: PickRequest) => Promise<Attachme
     if (usesCamera && !(await requestCameraAccess())) return []
     // A double tap must not open a second picker.
     if (store.get(activeImportAtom)) return []
-    const result = await runImport(onProgress =>
-      pickAttachments(database, services, request, onProgress),
+    const controller = new AbortController()
+    const { signal } = controller
+    const result = await runImport(
+      onProgress => pickAttachments(database, services, { ...request, signal }, onProgress),
+      controller,
     )
     return result.attachments
   }

@@ -1,3 +1,4 @@
+import { withTimeout } from "@/lib/async/timeout"
 import { assertFreeSpace } from "@/lib/files/freeSpace"
 import type { FileStore } from "@/lib/services/fileServices"
 import type { Services } from "@/lib/services/services"
@@ -12,6 +13,8 @@ export type ImportServices = Pick<Services, "fileStore" | "imageProcessor" | "me
 const JPEG_QUALITY = 0.85
 /** Checked beforehand, because Android's encoder leaves a truncated file on a full disk. */
 const ENCODING_BYTE_COUNT = 5_000_000
+/** A cloud provider downloads the source during the copy. */
+const COPY_TIMEOUT_MS = 300_000
 
 /** Where the source goes first: an image to `originalUri`, any other kind to `fileUri`. */
 function getStagedUri(fileStore: FileStore, attachment: Attachment): string {
@@ -47,7 +50,7 @@ async function stageSource(
     await fileStore.moveFile(sourceUri, stagedUri)
   } else {
     await assertFreeSpace(fileStore, attachment.bytes)
-    await fileStore.copyFile(sourceUri, stagedUri)
+    await withTimeout(fileStore.copyFile(sourceUri, stagedUri), { timeoutMs: COPY_TIMEOUT_MS })
   }
   return stagedUri
 }

@@ -12,21 +12,37 @@ import {
   type ImportResult,
 } from "./importAttachments"
 
-/** Null while no import runs. `progress` is null until the first file is written. */
-export const activeImportAtom = atom<{ progress: ImportProgress | null } | null>(null)
+export interface ActiveImport {
+  /** Null until the first file is written. */
+  progress: ImportProgress | null
+  /** Set while the import waits for a picker, which may never answer. */
+  onCancel?: () => void
+}
+
+export const activeImportAtom = atom<ActiveImport | null>(null)
 export const importFailuresAtom = atom<ImportFailure[]>([])
 const importQueueAtom = atom(createSerialQueue)
 
 type ImportTask = (onProgress: (progress: ImportProgress) => void) => Promise<ImportResult>
 
-/** Returns a function that runs `task` behind the blocking dialog, then shows what failed. */
-export function useRunImport(): (task: ImportTask) => Promise<ImportResult> {
+/**
+ * Returns a function that runs `task` behind the blocking dialog, then shows what failed.
+ * With `controller`, the dialog offers Cancel until the first file is written.
+ */
+export function useRunImport(): (
+  task: ImportTask,
+  controller?: AbortController,
+) => Promise<ImportResult> {
   const store = useStore()
-  return task =>
+  return (task, controller) =>
     store.get(importQueueAtom)(async () => {
-      store.set(activeImportAtom, { progress: null })
+      const onCancel = controller && ((): void => controller.abort())
+      store.set(activeImportAtom, { progress: null, onCancel })
       const result = await task(progress => store.set(activeImportAtom, { progress })).catch(
-        (error: unknown) => ({ attachments: [], failures: [{ fileName: null, error }] }),
+        (error: unknown) => ({
+          attachments: [],
+          failures: controller?.signal.aborted ? [] : [{ fileName: null, error }],
+        }),
       )
       store.set(activeImportAtom, null)
       store.set(importFailuresAtom, failures => [...failures, ...result.failures])

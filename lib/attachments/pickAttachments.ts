@@ -1,3 +1,4 @@
+import { withAbortSignal } from "@/lib/async/timeout"
 import type { Database } from "@/lib/database/database"
 import type { AttachmentKind } from "@/lib/database/schema"
 import { logError } from "@/lib/errors/logError"
@@ -20,6 +21,8 @@ export interface PickRequest {
   origin: PickOrigin
   /** A failed attachment that the picked files replace. */
   replacedAttachmentId?: string
+  /** Stops waiting for the picker. */
+  signal?: AbortSignal
 }
 
 /** The kind that an interrupted pick is recorded as. It selects the picker that Retry opens. */
@@ -80,13 +83,14 @@ async function completePick(
 export async function pickAttachments(
   database: Database,
   services: PickServices,
-  { memoKey, origin, replacedAttachmentId }: PickRequest,
+  { memoKey, origin, replacedAttachmentId, signal }: PickRequest,
   onProgress?: ImportRequest["onProgress"],
 ): Promise<ImportResult> {
   const attachmentId = replacedAttachmentId ?? database.createId()
   const pick = { memoKey, attachmentId, kind: PENDING_KINDS[origin] }
   await storePendingPick(services.flagStore, pick)
-  return completePick(database, services, pick, pickSources(services, origin), onProgress)
+  const sources = withAbortSignal(pickSources(services, origin), signal)
+  return completePick(database, services, pick, sources, onProgress)
 }
 
 /** Imports what Android kept of an interrupted pick. Without it, the failed attachment stays. */

@@ -1,19 +1,15 @@
+import { withTimeout } from "@/lib/async/timeout"
 import { ValidationError } from "@/lib/errors/validationError"
 import type { Coordinates, Locator } from "@/lib/services/locationServices"
 
 const FIX_TIMEOUT_MS = 20_000
 
 function waitForFix(locator: Locator): Promise<Coordinates> {
-  return new Promise((resolve, reject) => {
-    function rejectFix(reason: unknown): void {
-      reject(new ValidationError("locationUnavailable", `no location fix: ${String(reason)}`))
-    }
-    const timer = setTimeout(() => rejectFix(`timeout after ${FIX_TIMEOUT_MS} ms`), FIX_TIMEOUT_MS)
-    void locator
-      .getCurrentCoordinates()
-      .then(resolve, rejectFix)
-      .finally(() => clearTimeout(timer))
-  })
+  return withTimeout(locator.getCurrentCoordinates(), { timeoutMs: FIX_TIMEOUT_MS }).catch(
+    (error: unknown) => {
+      throw new ValidationError("locationUnavailable", `no location fix: ${String(error)}`)
+    },
+  )
 }
 
 /** Asks for permission if needed. Each way to fail has an error code of its own. */

@@ -1,3 +1,4 @@
+import { withTimeout } from "@/lib/async/timeout"
 import { resolveStoredPath } from "@/lib/attachments/attachmentPaths"
 import { logError } from "@/lib/errors/logError"
 import { ValidationError } from "@/lib/errors/validationError"
@@ -46,29 +47,18 @@ async function readImages(
 }
 
 /** The printer cannot be stopped, so after a timeout or cancellation its late file is deleted. */
-async function printWithTimeout(
+function printWithTimeout(
   { fileStore, pdfPrinter }: GenerationServices,
   job: PrintJob,
   signal: AbortSignal,
 ): Promise<string> {
   signal.throwIfAborted()
-  const interruption = Promise.withResolvers<never>()
-  signal.addEventListener("abort", () => interruption.reject(signal.reason))
-  const timer = setTimeout(() => {
-    interruption.reject(
-      new ValidationError("pdfTimeout", `printing exceeded ${PRINT_TIMEOUT_MS} ms`),
-    )
-  }, PRINT_TIMEOUT_MS)
-
-  const printing = pdfPrinter.printToFile(job)
-  try {
-    return await Promise.race([printing, interruption.promise])
-  } catch (error) {
-    printing.then(fileStore.deleteEntry).catch(() => undefined)
-    throw error
-  } finally {
-    clearTimeout(timer)
-  }
+  return withTimeout(pdfPrinter.printToFile(job), {
+    timeoutMs: PRINT_TIMEOUT_MS,
+    code: "pdfTimeout",
+    signal,
+    releaseResult: fileStore.deleteEntry,
+  })
 }
 
 /** Returns the URI of a temporary PDF that is named after the title. */

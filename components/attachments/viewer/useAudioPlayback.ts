@@ -1,5 +1,8 @@
 import { useEffect, useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
 
+import { useShowToast } from "@/components/ui/Toast"
+import { getErrorMessage } from "@/lib/errors/errorMessage"
 import { logError } from "@/lib/errors/logError"
 import type { AudioPlaybackStatus, AudioPlayer } from "@/lib/services/mediaPlayback"
 import { useServices } from "@/lib/services/servicesContext"
@@ -17,6 +20,8 @@ export function useAudioPlayback(
   storedDurationMs: number | null,
   isEnabled: boolean,
 ): AudioPlayback {
+  const { t } = useTranslation()
+  const showToast = useShowToast()
   const { createAudioPlayer } = useServices()
   const playerRef = useRef<AudioPlayer>(null)
   const [status, setStatus] = useState(INITIAL_STATUS)
@@ -35,7 +40,10 @@ export function useAudioPlayback(
 
   function togglePlayback(): void {
     if (status.isPlaying) playerRef.current?.pause()
-    else playerRef.current?.play().catch(logError)
+    else
+      playerRef.current
+        ?.play()
+        .catch((error: unknown) => showToast({ message: getErrorMessage(error, t) }))
   }
 
   function seekTo(requestedPositionMs: number): void {

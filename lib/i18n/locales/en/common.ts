@@ -47,6 +47,7 @@ export const failures = {
 }
 
 export const commonErrors = {
+  deviceTimeout: "Your phone took too long to respond. Please try again.",
   memoNotFound: "This memo has been deleted.",
   storageFull: "Your phone’s storage is full. Free up some space and try again.",
   textTooLong: "Use at most {{limit, number}} characters.",
