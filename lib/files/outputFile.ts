@@ -1,5 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat"
 
+import { withAbortSignal } from "@/lib/async/timeout"
 import { logError } from "@/lib/errors/logError"
 import { ValidationError } from "@/lib/errors/validationError"
 import type { PickedDirectory } from "@/lib/services/backupServices"
@@ -15,7 +16,10 @@ export async function saveVerifiedFile(
   sourceUri: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const savedFile = await directory.saveFile(sourceUri)
+  // A cloud provider can stall, and the user must still be able to cancel.
+  const savedFile = await withAbortSignal(directory.saveFile(sourceUri), signal, lateFile =>
+    lateFile.deleteFile(),
+  )
   if (savedFile.isIdentical && !signal.aborted) return
   await savedFile.deleteFile().catch(logError)
   signal.throwIfAborted()

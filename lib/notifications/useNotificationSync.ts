@@ -2,10 +2,13 @@ import { atom, useSetAtom } from "jotai"
 import { useEffect, useEffectEvent, useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import type { Database } from "@/lib/database/database"
 import { useDatabase } from "@/lib/database/databaseContext"
+import { toIsoDate } from "@/lib/dates/isoDate"
 import { useCurrentMinute } from "@/lib/dates/useCurrentMinute"
 import { logError } from "@/lib/errors/logError"
 import { useAppStateChange } from "@/lib/react/useAppStateChange"
+import { parseReminders, readRemindersJson } from "@/lib/schedules/reminderRepository"
 import { useServices } from "@/lib/services/servicesContext"
 
 import { createNotificationSync, type SchedulingProblems } from "./notificationSync"
@@ -13,22 +16,43 @@ import { useNotificationPermissions } from "./permissionQueries"
 
 export const schedulingProblemsAtom = atom<SchedulingProblems>({})
 
+/** After a sync that failed as a whole, no schedule is known to be pending. */
+async function listAllAsFailed(database: Database): Promise<SchedulingProblems> {
+  const now = database.clock.getCurrentTime()
+  const json = await readRemindersJson(database, { date: toIsoDate(now), fromTime: now })
+  return Object.fromEntries(parseReminders(json).map(({ scheduleId }) => [scheduleId, "failed"]))
+}
+
 /** Keeps the pending notifications current for as long as the app runs. Mount it once. */
 export function useNotificationSync(): void {
   const { t } = useTranslation()
   const database = useDatabase()
   const { scheduler } = useServices()
-  const { data: permissions, refetch: refetchPermissions } = useNotificationPermissions()
+  const {
+    data: permissions,
+    error: permissionsError,
+    refetch: refetchPermissions,
+  } = useNotificationPermissions()
   const currentMinute = useCurrentMinute()
   const setProblems = useSetAtom(schedulingProblemsAtom)
   const [syncNotifications] = useState(() => createNotificationSync(database, scheduler))
 
+  function reportFailure(error: unknown): void {
+    logError(error)
+    listAllAsFailed(database).then(setProblems, logError)
+  }
+
   function requestSync(): void {
-    if (permissions) syncNotifications({ t, permissions }).then(setProblems, logError)
+    if (permissions) syncNotifications({ t, permissions }).then(setProblems, reportFailure)
+    else if (permissionsError) reportFailure(permissionsError)
   }
   const handleInputChange = useEffectEvent(requestSync)
 
-  useEffect(() => handleInputChange(), [t, permissions, currentMinute])
+  useEffect(() => handleInputChange(), [t, permissions, permissionsError, currentMinute])
+  useEffect(() => {
+    // Nothing is scheduled until the permissions are known, so a failed read is repeated.
+    if (!permissions) void refetchPermissions({ cancelRefetch: false })
+  }, [permissions, refetchPermissions, currentMinute])
   useEffect(() => database.addCommitListener(() => handleInputChange()), [database])
   useAppStateChange(status => {
     if (status !== "active") return

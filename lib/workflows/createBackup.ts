@@ -1,3 +1,4 @@
+import { withAbortSignal } from "@/lib/async/timeout"
 import type { BackupArchiveServices } from "@/lib/backup/backupArchive"
 import { BACKUP_FILE_NAMES, type Manifest } from "@/lib/backup/backupFormat"
 import { prepareMediaDirectory } from "@/lib/backup/mediaFiles"
@@ -38,7 +39,7 @@ function verifyArchive(
   const { archiver, fileStore } = services
   return withTemporaryDirectory(services, async directoryUri => {
     try {
-      const entries = await archiver.listEntries(uri)
+      const entries = await withAbortSignal(archiver.listEntries(uri), job.signal)
       const entryPaths = Object.values(BACKUP_FILE_NAMES)
       await archiver.extractArchive(uri, directoryUri, { entryPaths, password, signal: job.signal })
       await validateRecords(fileStore, { entries, manifest, rootPath: "" }, directoryUri, job)
