@@ -12,13 +12,17 @@ const AAC_SAMPLE_RATES = [
 ]
 
 /** Ends where the body of the "fmt " chunk starts. */
-const WAV_FORMAT_PATTERN = /^RIFF.{4}WAVE.*?fmt .{4}/s
+const WAV_FORMAT_PATTERN = /^RIFF.{4}WAVE.*?fmt .{4}(?=.{8})/s
 /** Ends where the AudioSpecificConfig of ISO 14496-3 starts, inside descriptors 3, 4 and 5. */
-const AAC_CONFIG_PATTERN = /^.*?esds.{4}\x03.{4,7}\x04\x80{0,3}.\x40.{12}\x05\x80{0,3}./s
+const AAC_CONFIG_PATTERN = /^.*?esds.{4}\x03.{4,7}\x04\x80{0,3}.\x40.{12}\x05\x80{0,3}.(?=.{2})/s
 
 function findPatternEnd(view: DataView, pattern: RegExp): number | undefined {
   const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength)
   return pattern.exec(String.fromCharCode(...bytes))?.[0].length
+}
+
+function createFormat(sampleRate: number | undefined, channelCount: number): AudioFormat | null {
+  return sampleRate && channelCount ? { sampleRate, channelCount } : null
 }
 
 function parseAacFormat(movieBox: DataView): AudioFormat | null {
@@ -26,8 +30,8 @@ function parseAacFormat(movieBox: DataView): AudioFormat | null {
   if (offset === undefined) return null
   const config = movieBox.getUint16(offset)
   const sampleRate = AAC_SAMPLE_RATES[(config >> 7) & 0xf]
-  if (config >> 11 !== AAC_LC_OBJECT_TYPE || !sampleRate) return null
-  return { sampleRate, channelCount: (config >> 3) & 0xf }
+  if (config >> 11 !== AAC_LC_OBJECT_TYPE) return null
+  return createFormat(sampleRate, (config >> 3) & 0xf)
 }
 
 /** A recorder writes the "moov" box last, so the top-level boxes are skipped one by one. */
@@ -57,8 +61,5 @@ export async function readAudioFormat(
   if (findPatternEnd(header, /^.{4}ftyp/s)) return readMp4Format(readView)
   const offset = findPatternEnd(header, WAV_FORMAT_PATTERN)
   if (offset === undefined) return null
-  return {
-    sampleRate: header.getUint32(offset + 4, true),
-    channelCount: header.getUint16(offset + 2, true),
-  }
+  return createFormat(header.getUint32(offset + 4, true), header.getUint16(offset + 2, true))
 }

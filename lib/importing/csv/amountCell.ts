@@ -18,7 +18,7 @@ export interface AmountCell {
 
 const AMOUNT_PATTERN =
   /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,'’ ]*\d)?)(?:[eE]([+-]?\d{1,2}))?(\D*)$/u
-const MINUS_PATTERN = /[-−–▲△]|\(.*\)/
+const MINUS_PATTERN = /[-−–▲△]|\([^()]*\)/
 const AFFIX_SEPARATOR_PATTERN = /[-−–▲△+() ]+/
 
 function shiftDecimalPoint(digits: string, exponent: number): string {

@@ -66,7 +66,7 @@ const entryNameSchema = z.object({ text: z.string() }).catch({ text: "" })
 
 type Entry = z.infer<typeof entrySchema>
 
-const MEDIA_LINK_PATTERN = /!\[[^\]]*\]\(dayone-moment:[^)]*\)/.source
+const MEDIA_LINK_PATTERN = /!\[[^[\]]*\]\(dayone-moment:[^()]*\)/.source
 const MEDIA_PLACEHOLDER_PATTERN = new RegExp(
   `^(${MEDIA_LINK_PATTERN})+\\n*|${MEDIA_LINK_PATTERN}`,
   "gm",

@@ -82,7 +82,8 @@ export function createEnexStream(createResourceUri: () => string): EnexStream {
       elementText += `</${name}>`
       return
     }
-    fields[name] = [...(fields[name] ?? []), elementText.trim()]
+    fields[name] ??= []
+    fields[name].push(elementText.trim())
     if (streamedResource) decodePendingText(streamedResource, true)
     streamedResource = undefined
     elementText = ""

@@ -7,7 +7,8 @@ type LinkedContent = Pick<ImportedMemo, "content" | "attachments">
 const LINK_PATTERN = new RegExp(
   [
     /!?\[\[([^[\]|#\n]+)(?:[|#][^[\]\n]*)?\]\]/,
-    /!?\[[^[\]\n]*\]\(<?((?:[^()<>"\n]|\([^()\n]*\))+)>?(?: ?"[^"\n]*")?\)/,
+    // The path's length is bounded, because a data URI of megabytes overflows the matcher's stack.
+    /!?\[[^[\]\n]*\]\(<?((?:[^()<>"\n]|\([^()\n]*\)){1,4096})>?(?: ?"[^"\n]*")?\)/,
     /<img [^<>]*?src="([^"]+)"[^<>]*>/,
   ]
     .map(pattern => pattern.source)
