@@ -31,7 +31,7 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
   })
 
   return (
-    <Screen>
+    <Screen bottomBar={<GenerateBar pdfDocument={state.pdfDocument} />}>
       <ScreenHeader title={t("more.makePdf")} tipsScreenId="pdfBuilder" />
       <Animated.ScrollView
         ref={scrollableRef}
@@ -52,7 +52,6 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
             <NoBlocksState onOpenPicker={openPicker} />
           ))}
       </Animated.ScrollView>
-      <GenerateBar pdfDocument={state.pdfDocument} />
       <PdfMemoSheet {...pickerSheet} state={state} />
     </Screen>
   )

@@ -48,26 +48,28 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
 
   return (
     <View
-      className="gap-2 border-t border-border px-4 pt-3"
+      className="items-center border-t border-border pt-3"
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
-      {error && <Banner isError icon={TriangleAlert} message={getErrorMessage(error, t)} />}
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
-          icon={hasIcons ? Eye : undefined}
-          label={t("pdf.preview")}
-          disabled={selectionError !== null}
-          onPress={() => job.startJob("preview")}
-          className="grow px-2"
-        />
-        <Button
-          icon={hasIcons ? Share : undefined}
-          label={t("pdf.createAndShare")}
-          disabled={selectionError !== null}
-          onPress={() => job.startJob("share")}
-          className="grow"
-        />
+      <View className="w-full max-w-readable gap-2 px-4">
+        {error && <Banner isError icon={TriangleAlert} message={getErrorMessage(error, t)} />}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            icon={hasIcons ? Eye : undefined}
+            label={t("pdf.preview")}
+            disabled={selectionError !== null}
+            onPress={() => job.startJob("preview")}
+            className="grow px-2"
+          />
+          <Button
+            icon={hasIcons ? Share : undefined}
+            label={t("pdf.createAndShare")}
+            disabled={selectionError !== null}
+            onPress={() => job.startJob("share")}
+            className="grow"
+          />
+        </View>
       </View>
       <ProgressDialog job={job} title={t("pdf.creating")} fraction={job.progress} />
     </View>
