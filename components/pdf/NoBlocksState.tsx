@@ -19,8 +19,8 @@ export function NoBlocksState({ onOpenPicker }: { onOpenPicker: () => void }) {
 
   if (height < MIN_ILLUSTRATED_HEIGHT) {
     return (
-      <View className="grow items-center justify-center gap-3 pt-4">
-        <Text color="secondary" className="text-center">
+      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-3 pt-4">
+        <Text color="secondary" className="shrink text-center">
           {t("errors.pdfEmpty")}
         </Text>
         {button}
