@@ -25,6 +25,21 @@ describe("listRowTexts", () => {
     expect(listRowTexts(buildPageLines(RECEIPT_ROWS, { tiltDegrees }))).toEqual(EXPECTED_TEXTS)
   })
 
+  it("does not join a short label with the amount of the next row", () => {
+    const rows = [
+      ["Bar Luna"],
+      ["Beer", "7.50"],
+      ["Tapas", "16.00"],
+      ["Tax", "2.35"],
+      ["Total", "25.85"],
+      ["Thank you"],
+    ]
+
+    const texts = listRowTexts(buildPageLines(rows, { tiltDegrees: -3 }))
+
+    expect(texts).toEqual(rows.map(row => row.join(" ")))
+  })
+
   it("keeps right-aligned lines that have rows of their own", () => {
     const lines = buildPageLines([["Are you coming?"], ["", "On my way"], ["Bring the keys"]])
 

@@ -1,9 +1,9 @@
 import type { RecognizedLine } from "@/lib/services/textRecognizer"
 
 /** Candidate slopes on each side of zero. */
-const SLOPE_STEP_COUNT = 40
+const SLOPE_STEP_COUNT = 80
 /** Some slope aligns any two lines, so the steepest candidate must align this many more pairs. */
-const MAX_SLOPE_PENALTY = 2
+const MAX_SLOPE_PENALTY = 1
 /** The largest vertical distance between the centers of two lines of a row, in text heights. */
 const ROW_TOLERANCE = 0.6
 /** The share of the narrower box that two lines of a row may have in common horizontally. */
@@ -45,17 +45,18 @@ function measureAlignment(first: DeskewedLine, second: DeskewedLine): number {
 }
 
 /**
- * Sums the alignment of neighboring lines. Evenly spaced rows also align when each label meets
- * the amount of the next row, but only the true slope gives both the same text height.
+ * Sums how well neighboring lines agree in alignment and text height. Evenly spaced rows also
+ * align when each label meets the next row's amount, but only the true slope evens the heights.
  */
 function scoreSlope(lines: readonly RecognizedLine[], slope: number): number {
   return deskewLines(lines, slope).reduce((score, current, index, deskewedLines) => {
     const previous = deskewedLines[index - 1]
-    if (!previous || !areSideBySide(previous.line, current.line)) return score
-    const alignment = measureAlignment(previous, current)
-    if (alignment <= 0) return score
+    if (!previous) return score
     const heights = [previous.textHeight, current.textHeight]
-    return score + alignment * (Math.min(...heights) / Math.max(...heights))
+    const heightRatio = Math.min(...heights) / Math.max(...heights) || 0
+    const isPair = areSideBySide(previous.line, current.line)
+    const alignment = isPair ? Math.max(0, measureAlignment(previous, current)) : 0
+    return score + heightRatio * (1 + alignment)
   }, 0)
 }
 
