@@ -6,12 +6,13 @@ const ENGLISH_KEYWORDS = {
   /** Marks a total that mentions what it includes, as in "Total incl. VAT". */
   inclusive: "inc, incl, including, inclusive, with, after, rounded",
   tax: "tax, taxes, taxable, vat, gst, hst, pst",
-  adjustment: "rounding, tip, gratuity",
-  discount: "discount, discounts, saving, savings, saved, coupon, coupons",
+  adjustment: "rounding, tip, gratuity, service, surcharge",
+  discount: "discount, discounts, saving, savings, save, saved, coupon, coupons",
   cash: "cash, tender, tendered, tend, received",
-  payment: "card, credit, debit, visa, master, mastercard, amex, payment, paid, amount",
-  change: "change, cash back, cashback",
-  unrelated: "points, rewards, suggested, remaining",
+  payment:
+    "card, credit, debit, visa, master, mastercard, amex, discover, contactless, payment, paid, amount, charged, sale",
+  change: "change, cash back, cashback, cash out",
+  unrelated: "points, rewards, suggested, remaining, available, spend, spent, new balance",
   heading: "receipt, invoice, welcome, thank, thanks, copy, feedback, survey, tel",
 }
 
@@ -28,7 +29,7 @@ const KEYWORDS_BY_LANGUAGE: Record<string, Record<KeywordKind, string>> = {
     discount: "rabatt, ersparnis, gespart",
     cash: "bar, bargeld, barzahlung, gegeben",
     payment: "karte, kartenzahlung, kreditkarte, girocard, ec, betrag",
-    change: "rückgeld, zurück, wechselgeld",
+    change: "rückgeld, zurück, wechselgeld, auszahlung",
     unrelated: "punkte, guthaben",
     heading: "kassenbon, quittung, rechnung, beleg, willkommen",
   },
@@ -42,7 +43,7 @@ const KEYWORDS_BY_LANGUAGE: Record<string, Record<KeywordKind, string>> = {
     cash: "espèces, espèce, reçu",
     payment: "carte, cb, montant, règlement",
     change: "rendu, monnaie, à rendre",
-    unrelated: "cagnotte, solde, éligible",
+    unrelated: "cagnotte, solde, éligible, reste",
     heading: "ticket, facture, bienvenue, duplicata",
   },
   es: {
@@ -75,21 +76,28 @@ const KEYWORDS_BY_LANGUAGE: Record<string, Record<KeywordKind, string>> = {
 
 /** Japanese labels are often letter-spaced, as in "合 計". */
 const JAPANESE_SPACING_PATTERN = /(?<=[\u3040-\u9fff])\s+(?=[\u3040-\u9fff])/g
+/** So are headline labels in Latin letters, as in "T O T A L". */
+const LATIN_SPACING_PATTERN = /\b(?:[a-z] ){2,}[a-z]\b/g
+
 const patternsByKind = new Map<KeywordKind, RegExp>()
+
+/** Matches the whole word, also with the characters that recognizers mistake for its letters. */
+function createWordSource(keyword: string): string {
+  return `(?<![a-z])${keyword.replace(/[il]/g, "[il1]").replaceAll("o", "[o0]")}(?![a-z])`
+}
 
 function createKeywordPattern(kind: KeywordKind): RegExp {
   const alternatives = Object.values(KEYWORDS_BY_LANGUAGE)
     .flatMap(keywords => normalizeSearchText(keywords[kind]).replaceAll(".", "\\.").split(", "))
-    .map(keyword => (/^[a-z]/.test(keyword) ? `(?<![a-z])${keyword}(?![a-z])` : keyword))
+    .map(keyword => (/^[a-z]/.test(keyword) ? createWordSource(keyword) : keyword))
   return new RegExp(alternatives.join("|"))
 }
 
 /** Returns the form of a row that `hasKeyword` expects. */
 export function normalizeLabel(text: string): string {
-  // Recognizers often read the letter O as a zero.
   return normalizeSearchText(text)
     .replace(JAPANESE_SPACING_PATTERN, "")
-    .replace(/(?<=[a-z])0(?=[a-z])/g, "o")
+    .replace(LATIN_SPACING_PATTERN, word => word.replaceAll(" ", ""))
 }
 
 export function hasKeyword(label: string, kind: KeywordKind): boolean {

@@ -2,6 +2,7 @@ import { findWrittenDate } from "@/lib/dates/writtenDate"
 import { parseAmount } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 
+import { normalizeAmountNotation } from "./amountNotation"
 import { hasKeyword, normalizeLabel } from "./keywords"
 
 /** A row takes the first role whose keyword it has, so "Total tax" is tax. */
@@ -33,10 +34,13 @@ const WHOLE_AMOUNT_PATTERN = new RegExp(
   "g",
 )
 const CURRENCY_SIGN_PATTERN = /[$¥₩円]/
+/** Three words after the last number make a row an advertisement or a notice. */
+const SENTENCE_PATTERN = /\d(?: [a-z]+,?){3}\D*$/i
 
+/** Matches ".55" too, but not behind a letter, which is a misread digit. */
 export function createDecimalAmountPattern(exponent: number): RegExp {
   return new RegExp(
-    String.raw`(?<!\d|\d[.,])(${INTEGER_SOURCE})?([.,]) ?(\d{${exponent}})(?!\d|[.,]\d| ?%)`,
+    String.raw`(?<!\d|\d[.,])(${INTEGER_SOURCE})?(?<![A-Za-z])([.,]) ?(\d{${exponent}})(?!\d|[.,]\d| ?%)`,
     "g",
   )
 }
@@ -84,13 +88,32 @@ function isBareAmount(text: string): boolean {
   return /^\P{N}{0,4}[\d.,]+\P{N}{0,4}$/u.test(text) && classifyRow(text) === "unlabelled"
 }
 
-/** Returns the rows that have an amount. `rowTexts` must be in NFKC form. */
-export function parseReceiptRows(rowTexts: string[], currency: string): ReceiptRow[] {
+/** Removes a remark with an amount of its own, as in "Total 33.00 (tax 3.00)". */
+function removeTrailingRemark(text: string): string {
+  return text.replace(/(?<=\d\d\D{0,4})\(\p{L}[^()]*\d[^()]*\)$/u, "")
+}
+
+/** Several tips with a percentage are suggestions, and so is the total below each. */
+function excludeSuggestedTips(rowTexts: string[], roles: RowRole[]): RowRole[] {
+  const tipIndexes = rowTexts.flatMap((text, index) =>
+    roles[index] === "adjustment" && text.includes("%") ? index : [],
+  )
+  const hasTotalsBelow = tipIndexes.every(index => roles[index + 1] === "total")
+  if (tipIndexes.length < 2 || !hasTotalsBelow) return roles
+  return roles.map((role, index) =>
+    tipIndexes.includes(index) || tipIndexes.includes(index - 1) ? "unrelated" : role,
+  )
+}
+
+/** Returns the rows that have an amount. `printedTexts` must be in NFKC form. */
+export function parseReceiptRows(printedTexts: string[], currency: string): ReceiptRow[] {
+  const rowTexts = printedTexts.map(normalizeAmountNotation).map(removeTrailingRemark)
   const findAmounts = createAmountFinder(rowTexts, currency)
-  return rowTexts.flatMap((text, index) => {
-    const role = classifyRow(text)
+
+  return excludeSuggestedTips(rowTexts, rowTexts.map(classifyRow)).flatMap((role, index) => {
+    const [text = "", nextText = ""] = rowTexts.slice(index, index + 2)
+    if (role !== "total" && SENTENCE_PATTERN.test(text)) return []
     const ownAmounts = findAmounts(text, role)
-    const nextText = rowTexts[index + 1] ?? ""
     const isAmountBelow = role !== "unlabelled" && ownAmounts.length === 0 && isBareAmount(nextText)
     const amountMinor = (isAmountBelow ? findAmounts(nextText, role) : ownAmounts).at(-1)
     if (amountMinor === undefined) return []

@@ -32,7 +32,7 @@ function listLastTotalBeforePayment(rows: ReceiptRow[]): number[] {
 }
 
 function listPayments(rows: ReceiptRow[]): number[] {
-  const change = listAmounts(rows, "change")[0] ?? 0
+  const change = listAmounts(rows, "change").find(amount => amount > 0) ?? 0
   return listAmounts(rows, "cash", "payment").map(amount => amount - change)
 }
 
@@ -79,8 +79,23 @@ function listCandidates(rows: ReceiptRow[]): number[] {
   )
 }
 
+/** Below the change come account balances and offers. */
+function listAmountsOnlyInFooter(rows: ReceiptRow[]): number[] {
+  const changeIndex = rows.findIndex(row => row.role === "change")
+  const earlierRows = rows.slice(0, changeIndex + 1)
+  if (listLabelledTotals(earlierRows).length === 0) return []
+  const earlierAmounts = [...listCandidates(earlierRows), ...listAdjustedTotals(rows)]
+  return listCandidates(rows).filter(amount => !earlierAmounts.includes(amount))
+}
+
+/** Prefers a labelled total to the cash given, which is larger when the change is unreadable. */
 function listLargestCandidate(rows: ReceiptRow[]): number[] {
-  return [Math.max(...listCandidates(rows))]
+  const totals = listLabelledTotals(rows)
+  const cashAmounts = totals.length > 0 ? listAmounts(rows, "cash") : []
+  const amounts = listCandidates(rows).filter(
+    amount => totals.includes(amount) || !cashAmounts.includes(amount),
+  )
+  return [Math.max(...amounts)]
 }
 
 /** Each rule adds its weight to the score of the amounts that it lists. */
@@ -92,6 +107,7 @@ const RULES = [
   { weight: 2, listMatches: listSubtotalsWithTax },
   { weight: 2, listMatches: listLargestCandidate },
   { weight: 1, listMatches: listRepeatedAmounts },
+  { weight: -2, listMatches: listAmountsOnlyInFooter },
   { weight: -4, listMatches: listSupersededTotals },
 ]
 
