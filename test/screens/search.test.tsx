@@ -4,6 +4,7 @@ import {
   expectText,
   expectTextOrder,
   fillField,
+  findControl,
   findField,
   pressButtons,
   pressControl,
@@ -100,4 +101,14 @@ it("resets the filter at launch", async () => {
   await relaunchApp(services)
 
   await expectTextOrder(TITLE_PATTERN, ["Memo B", "Memo A"])
+})
+
+it("names a preset date range in its pill", async () => {
+  await renderLibrary()
+  await pressButtons("Search", "Dates")
+
+  await pressControl("This year", "radio")
+  await pressControl("Done")
+
+  expect(await findControl("Remove filter: This year")).toBeOnTheScreen()
 })
