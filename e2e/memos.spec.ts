@@ -51,3 +51,32 @@ test("loads further pages while a large library scrolls", async ({ page }) => {
     await expect(getControl(page, / 9[0-8]\d\d /).first()).toBeVisible({ timeout: 300 })
   }).toPass({ intervals: [100] })
 })
+
+test("keeps an open sheet in view after a rotation", async ({ page }) => {
+  await openPreview(page, "empty")
+  await pressControl(page, "New memo")
+  await getControl(page, "Receipt").hover()
+
+  await page.setViewportSize({ width: 844, height: 390 })
+
+  await expect(getControl(page, /^Diary/)).toBeInViewport({ ratio: 1 })
+})
+
+test("focuses Content after a tap on the blank page", async ({ page }) => {
+  await openPreview(page, "empty")
+  await pressButtons(page, "New memo", /^General/)
+  await pressControl(page, "Title", "textbox")
+
+  await page.mouse.click(200, 600)
+
+  await expect(getControl(page, "Content", "textbox")).toBeFocused()
+})
+
+test("says that another tab holds the database", async ({ page, context }) => {
+  await openPreview(page, "empty")
+  const secondPage = await context.newPage()
+
+  await secondPage.goto(page.url())
+
+  await expect(secondPage.getByText("Sheaf is open in another tab.")).toBeVisible()
+})

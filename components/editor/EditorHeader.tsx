@@ -1,11 +1,13 @@
 import Pin from "lucide-react-native/icons/pin"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
+import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import type { Template } from "@/lib/database/schema"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
@@ -18,10 +20,24 @@ import { useThemeColors } from "@/lib/theme/useThemeColors"
 import { EditorMenu } from "./EditorMenu"
 import { SaveStatus } from "./SaveStatus"
 
+/** The narrowest header, at 100% text size, that has room for the template's name. */
+const MIN_WIDTH_FOR_TEMPLATE_NAME = 370
+
 function TemplatePill({ template }: { template: Template }) {
   const { t } = useTranslation()
   const { icon, hue } = TEMPLATE_APPEARANCES[template]
   const backgroundColor = useThemeColors()[`${hue}-tint`]
+  const { width } = useSafeAreaFrame()
+  const { fontScale } = useWindowDimensions()
+  const name = t(`memos.templates.${template}.shortName`)
+
+  if (width / fontScale < MIN_WIDTH_FOR_TEMPLATE_NAME) {
+    return (
+      <View accessible role="img" aria-label={name}>
+        <IconTile isRound icon={icon} hue={hue} size={34} />
+      </View>
+    )
+  }
   return (
     <View
       className="min-h-8.5 max-w-full flex-row items-center gap-1.5 rounded-full px-3"
@@ -35,7 +51,7 @@ function TemplatePill({ template }: { template: Template }) {
         numberOfLines={1}
         className="shrink"
       >
-        {t(`memos.templates.${template}.shortName`)}
+        {name}
       </Text>
     </View>
   )

@@ -2,7 +2,7 @@ import Bell from "lucide-react-native/icons/bell"
 import Banknote from "lucide-react-native/icons/banknote"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type TextInputInstance } from "react-native"
+import { Pressable, View, type TextInputInstance } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AttachmentStrip } from "@/components/attachments/AttachmentStrip"
@@ -54,6 +54,7 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
     initialFocus === "amount" ? "new" : null,
   )
   const [isAddingSchedule, setIsAddingSchedule] = useState(false)
+  const focusContent = (): void => contentRef.current?.focus()
 
   return (
     <>
@@ -63,13 +64,13 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
         bottomOffset={TOOLBAR_CLEARANCE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + TOOLBAR_CLEARANCE }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + TOOLBAR_CLEARANCE }}
       >
         <TitleInput
           draft={draft}
           placeholder={t(memo.template === "cycle" ? "editor.habitPlaceholder" : "editor.title")}
           autoFocus={initialFocus === "title"}
-          onSubmit={() => contentRef.current?.focus()}
+          onSubmit={focusContent}
         />
         <View className="flex-row flex-wrap gap-2 px-5 pt-1.5">
           <EventTimeChip memo={memo} />
@@ -90,6 +91,8 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
           isAdding={isAddingSchedule}
           onChangeAdding={setIsAddingSchedule}
         />
+        {/* The blank rest of the page acts as part of Content. */}
+        <Pressable accessible={false} focusable={false} className="grow" onPress={focusContent} />
       </KeyboardAwareScrollView>
       <EditorToolbar>
         <LibraryButton memoKey={memo.key} />

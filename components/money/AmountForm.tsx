@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
@@ -25,6 +26,11 @@ import { EntryDateChip } from "./EntryDateChip"
 import { Keypad } from "./Keypad"
 import { useAmountForm } from "./useAmountForm"
 import { useConfirmEntryDeletion } from "./useConfirmEntryDeletion"
+
+/** On a lower screen, a phone in landscape, the keypad stands beside the fields. */
+const MIN_STACKED_HEIGHT = 480
+/** On a lower screen, the form fits without scrolling only with narrow gaps. */
+const MIN_HEIGHT_FOR_WIDE_GAPS = 600
 
 interface AmountFormProps {
   memo: Pick<Memo, "key" | "eventDate">
@@ -50,6 +56,9 @@ export function AmountForm({
   const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } =
     useAmountForm(initialFields)
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
+  const { width, height } = useSafeAreaFrame()
+  const isSideBySide = height < MIN_STACKED_HEIGHT && width > MIN_STACKED_HEIGHT
+  const gapStyle = { rowGap: height < MIN_HEIGHT_FOR_WIDE_GAPS ? 8 : 12 }
   const saveMoneyEntry = useSaveMoneyEntry()
   const confirmDeletion = useConfirmEntryDeletion()
 
@@ -87,49 +96,57 @@ export function AmountForm({
       }
     >
       {notice}
-      <SegmentedControl
-        label={t("money.direction")}
-        segments={DIRECTIONS.map(value => ({ value, label: t(`money.directions.${value}`) }))}
-        value={values.direction}
-        onChange={direction => updateValues({ direction })}
-      />
-      <AmountDisplay
-        decimalText={values.decimalText}
-        currency={values.currency}
-        onChangeCurrency={currency => updateValues({ currency })}
-      />
-      <AmountSuggestions
-        decimalTexts={suggestions.map(toDecimalText).filter(text => text !== values.decimalText)}
-        currency={values.currency}
-        onSelect={decimalText => updateValues({ decimalText })}
-      />
-      <CategoryChips
-        direction={values.direction}
-        category={values.category}
-        onChange={category => updateValues({ category })}
-      />
-      <View className="flex-row items-start gap-2">
-        <EntryDateChip
-          date={values.customDate ?? memo.eventDate}
-          onChange={customDate => updateValues({ customDate })}
-        />
-        <TextField
-          label={t("money.note")}
-          placeholder={t("money.notePlaceholder")}
-          initialText={values.note}
-          characterLimit={MAX_NOTE_LENGTH}
-          enterKeyHint="done"
-          onChangeText={note => updateValues({ note })}
-          className="flex-1"
-        />
+      <View className={isSideBySide ? "flex-row items-center gap-x-4" : undefined} style={gapStyle}>
+        <View className={isSideBySide ? "flex-1" : undefined} style={gapStyle}>
+          <SegmentedControl
+            label={t("money.direction")}
+            segments={DIRECTIONS.map(value => ({ value, label: t(`money.directions.${value}`) }))}
+            value={values.direction}
+            onChange={direction => updateValues({ direction })}
+          />
+          <AmountDisplay
+            decimalText={values.decimalText}
+            currency={values.currency}
+            onChangeCurrency={currency => updateValues({ currency })}
+          />
+          <AmountSuggestions
+            decimalTexts={suggestions
+              .map(toDecimalText)
+              .filter(text => text !== values.decimalText)}
+            currency={values.currency}
+            onSelect={decimalText => updateValues({ decimalText })}
+          />
+          <CategoryChips
+            direction={values.direction}
+            category={values.category}
+            onChange={category => updateValues({ category })}
+          />
+          <View className="flex-row items-start gap-2">
+            <EntryDateChip
+              date={values.customDate ?? memo.eventDate}
+              onChange={customDate => updateValues({ customDate })}
+            />
+            <TextField
+              label={t("money.note")}
+              placeholder={t("money.notePlaceholder")}
+              initialText={values.note}
+              characterLimit={MAX_NOTE_LENGTH}
+              enterKeyHint="done"
+              onChangeText={note => updateValues({ note })}
+              className="flex-1"
+            />
+          </View>
+        </View>
+        {!isKeyboardVisible && (
+          <View className={isSideBySide ? "w-2/5" : undefined}>
+            <Keypad
+              allowsDecimals={getCurrency(values.currency).exponent > 0}
+              onPressKey={pressKey}
+              onClear={() => updateValues({ decimalText: "" })}
+            />
+          </View>
+        )}
       </View>
-      {!isKeyboardVisible && (
-        <Keypad
-          allowsDecimals={getCurrency(values.currency).exponent > 0}
-          onPressKey={pressKey}
-          onClear={() => updateValues({ decimalText: "" })}
-        />
-      )}
     </SheetBody>
   )
 }

@@ -25,7 +25,7 @@ export function CaptureShortcuts({ onSelect }: { onSelect: (action: CaptureActio
           icon={icon}
           label={t(`memos.captureActions.${action}`)}
           onPress={() => onSelect(action)}
-          className="min-h-12 grow bg-field"
+          className="min-h-12 min-w-[30%] grow gap-1.5 bg-field px-2"
         />
       ))}
     </View>

@@ -25,6 +25,30 @@ export function useOpenTemplatePicker(): (eventDate?: IsoDate) => void {
   return eventDate => setRequest({ eventDate })
 }
 
+interface TemplateRowProps {
+  template: Template
+  isDefault: boolean
+  onPress: () => void
+}
+
+function TemplateRow({ template, isDefault, onPress }: TemplateRowProps) {
+  const { t } = useTranslation()
+  const name = t(`memos.templates.${template}.name`)
+  const description = t(`memos.templates.${template}.description`)
+  const badgeLabel = t("memos.defaultTemplate")
+  return (
+    <ListRow
+      isEmphasized
+      aria-label={[name, description, isDefault && badgeLabel].filter(Boolean).join(", ")}
+      title={name}
+      subtitle={description}
+      leading={<IconTile {...TEMPLATE_APPEARANCES[template]} />}
+      trailing={isDefault && <Badge hue="brand" label={badgeLabel} />}
+      onPress={onPress}
+    />
+  )
+}
+
 export function TemplatePickerHost() {
   const [request, setRequest] = useAtom(templatePickerAtom)
   const { t } = useTranslation()
@@ -42,17 +66,10 @@ export function TemplatePickerHost() {
       <SheetBody title={t("memos.newMemo")} titleAction={<TipsButton screenId="templatePicker" />}>
         <ListGroup hasIconRows>
           {templates.map(template => (
-            <ListRow
+            <TemplateRow
               key={template}
-              isEmphasized
-              title={t(`memos.templates.${template}.name`)}
-              subtitle={t(`memos.templates.${template}.description`)}
-              leading={<IconTile {...TEMPLATE_APPEARANCES[template]} />}
-              trailing={
-                template === defaultTemplate && (
-                  <Badge hue="brand" label={t("memos.defaultTemplate")} />
-                )
-              }
+              template={template}
+              isDefault={template === defaultTemplate}
               onPress={() => selectTemplate(template)}
             />
           ))}
