@@ -1,5 +1,4 @@
 import { openBackupArchive, unlockBackup } from "@/lib/backup/backupArchive"
-import { withTemporaryDirectory } from "@/lib/files/temporaryDirectory"
 import { createBackup } from "@/lib/workflows/createBackup"
 import { restoreBackup } from "@/lib/workflows/restoreBackup"
 
@@ -43,8 +42,6 @@ export async function backUpLibrary({ database, services }: OperationContext) {
 
 export async function restoreLibrary({ database, services }: OperationContext) {
   const [file] = await services.fileStore.listEntries(getExternalUri(services, "backups/"))
-  await withTemporaryDirectory(services, async directoryUri => {
-    const archive = await openBackupArchive(services, file!.uri, directoryUri)
-    await restoreBackup(database, services, await unlockBackup(services, archive), createTestJob())
-  })
+  const backup = await unlockBackup(services, await openBackupArchive(services, file!.uri))
+  await restoreBackup(database, services, backup, createTestJob())
 }
