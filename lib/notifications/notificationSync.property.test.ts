@@ -7,7 +7,7 @@ import { expect, it } from "vitest"
 
 import type { Database } from "@/lib/database/database"
 import { cycleCompletions, REPEATS, schedules } from "@/lib/database/schema"
-import { toIsoDate, toLocalDate } from "@/lib/dates/isoDate"
+import { toIsoDate } from "@/lib/dates/isoDate"
 import { setCompletion } from "@/lib/habits/habitRepository"
 import { createI18n } from "@/lib/i18n/i18n"
 import { findScheduleError, type Schedule } from "@/lib/schedules/schedule"
@@ -101,9 +101,8 @@ function listExpectedTimes(schedule: Schedule, days: Date[]) {
         schedule.repeat !== "monthly" ||
         day.getDate() === Math.min(dayOfMonth, getDaysInMonth(day)),
     )
-    .map(day => toIsoDate(day))
-    .filter(date => date >= schedule.startDate)
-    .map(date => toLocalDate(date, schedule.minuteOfDay).getTime())
+    .filter(day => toIsoDate(day) >= schedule.startDate)
+    .map(day => new Date(day).setHours(0, schedule.minuteOfDay))
 }
 
 async function listExpectedOccurrences(database: Database, start: number, end: number) {
