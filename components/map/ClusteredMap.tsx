@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { FilterPills } from "@/components/filter/FilterPills"
 import { PositionStatus } from "@/components/location/PositionStatus"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { usePositionRequest } from "@/lib/location/locationQueries"
@@ -41,7 +42,9 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
   const { t } = useTranslation()
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
-  const mapWidth = useSafeAreaFrame().width - insets.left - insets.right
+  const frame = useSafeAreaFrame()
+  const isLandscape = frame.width > frame.height
+  const mapWidth = frame.width - insets.left - insets.right
   const { minSpan } = useFitLimits()
   const positionRequest = usePositionRequest()
   const [targetBounds, setTargetBounds] = useState(() => padBounds(memoBounds, minSpan))
@@ -107,20 +110,23 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
         onPress={dismissOverlays}
       />
       <MapOverlay className="absolute inset-x-0 top-3 gap-2">
-        <MapOverlay className="flex-row items-center gap-2 pr-4">
-          <View className="mr-auto shrink">
+        <MapOverlay className="flex-row items-start gap-2 pr-4">
+          <View className="mr-auto min-h-11 shrink justify-center">
             <FilterPills />
           </View>
-          <MapButton
-            icon={Maximize}
-            label={t("map.showAll")}
-            onPress={() => showBounds(memoBounds, minSpan)}
-          />
-          <MapButton
-            icon={LocateFixed}
-            label={t("map.showPosition")}
-            onPress={showCurrentPosition}
-          />
+          {/* On a wide map, a row of buttons would cover a fitted marker. */}
+          <MapOverlay className={isLandscape ? "gap-2" : "flex-row gap-2"}>
+            <MapButton
+              icon={Maximize}
+              label={t("map.showAll")}
+              onPress={() => showBounds(memoBounds, minSpan)}
+            />
+            <MapButton
+              icon={LocateFixed}
+              label={t("map.showPosition")}
+              onPress={showCurrentPosition}
+            />
+          </MapOverlay>
         </MapOverlay>
         <MapOverlay className="max-w-lg gap-2 px-4">
           <PositionStatus request={positionRequest} />
@@ -128,7 +134,12 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
         </MapOverlay>
       </MapOverlay>
       {selectedBounds && (
-        <MapOverlay className="absolute inset-3 justify-end">
+        <MapOverlay
+          className={mergeClassNames(
+            "absolute inset-y-3 left-3 justify-end",
+            isLandscape ? "w-[45%]" : "right-3",
+          )}
+        >
           <MapCallout
             filter={filter}
             bounds={selectedBounds}

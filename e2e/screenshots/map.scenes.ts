@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test"
 
-import { fillField, pressButtons, pressControl } from "../preview"
+import { fillField, getControl, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
 
 const CAMERA_MOVE_MS = 600
@@ -17,6 +17,8 @@ defineScene("map", { isMain: true }, async (page, captureScreenshot) => {
   await captureScreenshot("map-region")
   await zoomToCluster(page, "3 memos here")
   await captureScreenshot("map-street")
+  // A short map still clusters two of the three.
+  if (await getControl(page, "2 memos here").isVisible()) await zoomToCluster(page, "2 memos here")
   await pressControl(page, /^Pin: Fushimi Inari/)
   await captureScreenshot("map-callout")
 })
