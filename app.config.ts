@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config"
 
+import { FALLBACK_LANGUAGE, LANGUAGES } from "./lib/i18n/languages.ts"
+import { USAGE_DESCRIPTIONS } from "./lib/i18n/usageDescriptions.ts"
 import { COLORS_BY_SCHEME } from "./lib/theme/colors.ts"
 
 const APPLICATION_ID = "app.sheaf.memos"
@@ -10,8 +12,8 @@ const FONT_DEFINITIONS = [
   { weight: 700, path: `${FONT_DIRECTORY}/700Bold/Inter_700Bold.ttf` },
 ]
 
-const MICROPHONE_PURPOSE =
-  "Sheaf uses the microphone to record audio and video for a memo, and to take dictation."
+const PURPOSES = USAGE_DESCRIPTIONS[FALLBACK_LANGUAGE]
+const MICROPHONE_PURPOSE = PURPOSES.NSMicrophoneUsageDescription
 
 // Without a key, Android shows the offline map.
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined
@@ -27,12 +29,14 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    LANGUAGES.map(language => [language, { ios: USAGE_DESCRIPTIONS[language] }]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     infoPlist: {
-      NSPhotoLibraryAddUsageDescription:
-        "Sheaf saves a photo or video to your library when you choose that in the share sheet.",
+      NSPhotoLibraryAddUsageDescription: PURPOSES.NSPhotoLibraryAddUsageDescription,
     },
   },
   android: {
@@ -72,8 +76,8 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "Sheaf uses the camera to add photos, videos and receipts to a memo.",
-        photosPermission: "Sheaf adds the photos and videos that you pick to a memo.",
+        cameraPermission: PURPOSES.NSCameraUsageDescription,
+        photosPermission: PURPOSES.NSPhotoLibraryUsageDescription,
         microphonePermission: MICROPHONE_PURPOSE,
       },
     ],
@@ -82,14 +86,13 @@ const config: ExpoConfig = {
       "expo-speech-recognition",
       {
         microphonePermission: MICROPHONE_PURPOSE,
-        speechRecognitionPermission: "Sheaf turns your speech into text on this phone.",
+        speechRecognitionPermission: PURPOSES.NSSpeechRecognitionUsageDescription,
       },
     ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Sheaf uses your location when you ask it to add your current place to a memo or show it on the map.",
+        locationWhenInUsePermission: PURPOSES.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -103,9 +106,9 @@ const config: ExpoConfig = {
         enableRemoteNotifications: false,
       },
     ],
-    ["expo-local-authentication", { faceIDPermission: "Sheaf uses Face ID to unlock your memos." }],
+    ["expo-local-authentication", { faceIDPermission: PURPOSES.NSFaceIDUsageDescription }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
-    "expo-localization",
+    ["expo-localization", { supportedLocales: [...LANGUAGES] }],
     "expo-sqlite",
     "@react-native-community/datetimepicker",
   ],

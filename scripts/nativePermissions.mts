@@ -4,14 +4,17 @@ import path from "node:path"
 
 import { DomUtils, parseDocument } from "htmlparser2"
 
+import { LANGUAGES } from "../lib/i18n/languages.ts"
 import packageJson from "../package.json" with { type: "json" }
 import { runExpo } from "./expoCli.mts"
 
-const PREBUILD_INPUTS = ["package.json", "app.config.ts", "assets", "lib/theme"]
+const PREBUILD_INPUTS = ["package.json", "app.config.ts", "assets", "lib/i18n", "lib/theme"]
 
 export interface NativePermissions {
   /** The purpose string of each iOS permission. */
   iosUsageDescriptions: Record<string, string>
+  /** The keys of the purpose strings that each language translates. */
+  iosTranslatedKeys: Record<string, string[]>
   /** Entitlements and background modes. */
   iosCapabilities: string[]
   androidPermissions: string[]
@@ -27,6 +30,14 @@ function readPlistEntries(filePath: string): [key: string, value: string][] {
     DomUtils.textContent(key),
     DomUtils.textContent(DomUtils.nextElementSibling(key) ?? []).trim(),
   ])
+}
+
+function readTranslatedKeys(projectDirectory: string, language: string): string[] {
+  const filePath = path.join(
+    projectDirectory,
+    `ios/Sheaf/Supporting/${language}.lproj/InfoPlist.strings`,
+  )
+  return readFileSync(filePath, "utf8").match(/(?<=^")\w+/gm) ?? []
 }
 
 /** Merges the app's manifest with those of its libraries, as Gradle does. */
@@ -69,6 +80,9 @@ export function readPrebuiltPermissions(): NativePermissions {
     return {
       iosUsageDescriptions: Object.fromEntries(
         infoEntries.filter(([key]) => key.endsWith("UsageDescription")),
+      ),
+      iosTranslatedKeys: Object.fromEntries(
+        LANGUAGES.map(language => [language, readTranslatedKeys(projectDirectory, language)]),
       ),
       iosCapabilities: [...entitlements, ...backgroundModes].map(entry => entry.join(": ")),
       androidPermissions: readAndroidPermissions(projectDirectory),

@@ -9,7 +9,9 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Sheet, type SheetState } from "@/components/ui/Sheet"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
-import { CURRENCIES, formatCurrencyLabel } from "@/lib/money/currencies"
+import { useFormatter } from "@/lib/i18n/formatterContext"
+import { CURRENCIES } from "@/lib/money/currencies"
+import { formatCurrencyLabel } from "@/lib/money/currencyNames"
 import { useRecentCurrencies } from "@/lib/money/moneyEntryQueries"
 import { matchesQuery } from "@/lib/search/normalization"
 import { useSettings } from "@/lib/settings/settingsQueries"
@@ -28,6 +30,7 @@ function CurrencyGroup({
   currency,
   onSelect,
 }: CurrencyPickerProps & { title: string; codes: string[] }) {
+  const { language } = useFormatter()
   if (codes.length === 0) return null
   return (
     <View>
@@ -36,7 +39,7 @@ function CurrencyGroup({
         {codes.map(code => (
           <OptionRow
             key={code}
-            title={formatCurrencyLabel(code)}
+            title={formatCurrencyLabel(code, language)}
             isSelected={code === currency}
             onPress={() => onSelect(code)}
           />
@@ -48,6 +51,7 @@ function CurrencyGroup({
 
 function CurrencyPicker(props: CurrencyPickerProps) {
   const { t } = useTranslation()
+  const { language } = useFormatter()
   const settings = useSettings()
   const [query, setQuery] = useState("")
   const rowLimit = useDeferredValue(CURRENCIES.length, INITIAL_ROW_COUNT)
@@ -57,7 +61,8 @@ function CurrencyPicker(props: CurrencyPickerProps) {
     settings.currency,
   ])
 
-  const isMatch = (code: string): boolean => matchesQuery(formatCurrencyLabel(code), query)
+  const isMatch = (code: string): boolean =>
+    matchesQuery(formatCurrencyLabel(code, language), query)
   const recentMatches = [...recentCodes].filter(isMatch)
   const otherMatches = CURRENCIES.map(({ code }) => code).filter(
     code => !recentCodes.has(code) && isMatch(code),

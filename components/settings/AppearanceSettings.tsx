@@ -7,6 +7,8 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { THEMES } from "@/lib/database/schema"
 import { useSettings, useUpdateSettings } from "@/lib/settings/settingsQueries"
 
+import { LanguageSettingRow } from "./LanguageSettingRow"
+
 export function AppearanceSettings() {
   const { t } = useTranslation()
   const settings = useSettings()
@@ -27,6 +29,7 @@ export function AppearanceSettings() {
             />
           }
         />
+        <LanguageSettingRow />
       </ListGroup>
     </>
   )

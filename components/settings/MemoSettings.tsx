@@ -11,8 +11,9 @@ import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useSheet } from "@/components/ui/Sheet"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatCurrencyLabel } from "@/lib/money/currencies"
+import { formatCurrencyLabel } from "@/lib/money/currencyNames"
 import { useSettings, useUpdateSettings } from "@/lib/settings/settingsQueries"
+import { capitalizeFirstLetter } from "@/lib/text/capitalization"
 
 import { OptionSettingRow } from "./OptionSettingRow"
 
@@ -20,7 +21,7 @@ const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 
 export function MemoSettings() {
   const { t } = useTranslation()
-  const { formatWeekday } = useFormatter()
+  const { formatWeekday, language } = useFormatter()
   const settings = useSettings()
   const updateSettings = useUpdateSettings()
   const [currencySheet, openCurrencySheet] = useSheet()
@@ -42,12 +43,15 @@ export function MemoSettings() {
         <ListRow
           hasChevron
           title={t("money.currency")}
-          value={formatCurrencyLabel(settings.currency)}
+          value={formatCurrencyLabel(settings.currency, language)}
           onPress={openCurrencySheet}
         />
         <OptionSettingRow
           title={t("settings.weekStart")}
-          options={WEEKDAYS.map(value => ({ value, label: formatWeekday(value) }))}
+          options={WEEKDAYS.map(value => ({
+            value,
+            label: capitalizeFirstLetter(formatWeekday(value)),
+          }))}
           value={settings.weekStart}
           onChange={weekStart => updateSettings.mutate({ weekStart })}
         />

@@ -31,7 +31,7 @@ const inlineRequestAtom = atom<InlineDateRequest | null>(null)
 export function usePickDate(): (request: DateRequest) => Promise<Date | null> {
   const { t } = useTranslation()
   const { datePicker } = useServices()
-  const { locale, deviceLocale } = useFormatter()
+  const { language, systemLanguage, locale, deviceLocale } = useFormatter()
   const { weekStart } = useSettings()
   const setInlineRequest = useSetAtom(inlineRequestAtom)
   const showToast = useShowToast()
@@ -40,7 +40,7 @@ export function usePickDate(): (request: DateRequest) => Promise<Date | null> {
     const options = {
       mode,
       value,
-      locale,
+      localeOverride: language === systemLanguage ? null : locale,
       weekStart,
       uses24HourClock: deviceLocale.uses24HourClock,
     }

@@ -2,13 +2,11 @@ import type { DateFormatter } from "@/lib/dates/dateFormatter"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import type { MoneyFormatter } from "@/lib/money/moneyFormatter"
 import { createRequiredContext } from "@/lib/react/createRequiredContext"
-import type { DeviceLocale } from "@/lib/services/coreServices"
+
+import type { AppLocale } from "./appLocale"
 
 /** Formats values in the app's language with the conventions of the phone's region. */
-export interface Formatter extends DateFormatter, MoneyFormatter {
-  /** A BCP 47 tag of the app's language and the phone's region. */
-  locale: string
-  deviceLocale: DeviceLocale
+export interface Formatter extends AppLocale, DateFormatter, MoneyFormatter {
   formatRelativeDate: (date: IsoDate) => string
 }
 

@@ -4,7 +4,6 @@ import { ValidationError } from "@/lib/errors/validationError"
 
 export interface Currency {
   code: string
-  name: string
   /** The number of decimal digits of the minor unit. */
   exponent: number
 }
@@ -15,9 +14,9 @@ const NON_TENDER_CODES = new Set("XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XU
 export const CURRENCIES: Currency[] = [
   ...isoCurrencies
     .filter(record => !NON_TENDER_CODES.has(record.code))
-    .map(record => ({ code: record.code, name: record.currency, exponent: record.digits })),
+    .map(record => ({ code: record.code, exponent: record.digits })),
   // Issued after the list in currency-codes was published.
-  { code: "XCG", name: "Caribbean Guilder", exponent: 2 },
+  { code: "XCG", exponent: 2 },
 ].sort((left, right) => (left.code < right.code ? -1 : 1))
 
 const CURRENCIES_BY_CODE = new Map(CURRENCIES.map(currency => [currency.code, currency]))
@@ -32,8 +31,4 @@ export function getCurrency(code: string): Currency {
     throw new ValidationError("unknownCurrency", `currency ${code} is not in ISO 4217`, { code })
   }
   return currency
-}
-
-export function formatCurrencyLabel(code: string): string {
-  return `${code} · ${getCurrency(code).name}`
 }

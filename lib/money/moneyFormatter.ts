@@ -1,4 +1,4 @@
-import type { DeviceLocale } from "@/lib/services/coreServices"
+import { createNumberFormatter, type NumberSeparators } from "@/lib/i18n/numberFormatter"
 
 import { toDecimalText, type Money } from "./amounts"
 
@@ -14,11 +14,8 @@ export interface MoneyFormatter {
   formatSignedMoney: (money: Money) => string
 }
 
-export function createMoneyFormatter(
-  locale: string,
-  separators: Pick<DeviceLocale, "decimalSeparator" | "groupingSeparator">,
-): MoneyFormatter {
-  const integerFormat = new Intl.NumberFormat(locale)
+export function createMoneyFormatter(locale: string, separators: NumberSeparators): MoneyFormatter {
+  const { formatNumber, localizeDecimalText } = createNumberFormatter(locale, separators)
   const patternsByCurrency = new Map<string, string>()
 
   /** Returns one unit of `currency`, such as "$1". Hermes on iOS has no `formatToParts`. */
@@ -35,19 +32,8 @@ export function createMoneyFormatter(
     return pattern
   }
 
-  function formatInteger(value: number): string {
-    // The phone's number format can differ from the default of its region.
-    return integerFormat.format(value).replace(/(?<=\d)\D/g, separators.groupingSeparator)
-  }
-
   function formatDecimalText(decimalText: string, currency: string): string {
-    const [integerPart, fractionPart] = decimalText.split(".")
-    const fractionText =
-      fractionPart === undefined ? "" : separators.decimalSeparator + fractionPart
-    return getCurrencyPattern(currency).replace(
-      "1",
-      formatInteger(Number(integerPart)) + fractionText,
-    )
+    return getCurrencyPattern(currency).replace("1", localizeDecimalText(decimalText))
   }
 
   function formatMoney(money: Money): string {
@@ -56,7 +42,7 @@ export function createMoneyFormatter(
   }
 
   return {
-    formatInteger,
+    formatInteger: formatNumber,
     formatDecimalText,
     formatMoney,
     formatSignedMoney: money => (money.amountMinor > 0 ? "+" : "") + formatMoney(money),

@@ -3,7 +3,8 @@ import type { ComponentType } from "react"
 export interface DatePickerOptions {
   mode: "date" | "time" | "datetime"
   value: Date
-  locale: string
+  /** Null while the app is in the phone's language, which the picker follows by itself. */
+  localeOverride: string | null
   uses24HourClock: boolean
   /** 0 is Sunday. */
   weekStart: number

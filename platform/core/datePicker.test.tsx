@@ -2,6 +2,8 @@ import type { AndroidNativeProps, IOSNativeProps } from "@react-native-community
 import { render } from "@testing-library/react-native"
 import { expect, it, vi } from "vitest"
 
+import type { InlineDatePickerProps } from "@/lib/services/datePicker"
+
 import { createDatePicker } from "./datePicker"
 
 const { openDialog, NativePicker } = vi.hoisted(() => ({
@@ -16,7 +18,7 @@ vi.mock("@react-native-community/datetimepicker", () => ({
 const OPTIONS = {
   mode: "datetime",
   value: new Date(0),
-  locale: "en-DE",
+  localeOverride: null,
   uses24HourClock: true,
   weekStart: 1,
 } as const
@@ -50,20 +52,39 @@ if (datePicker.presentation === "dialog") {
     await expect(datePicker.pickDate(OPTIONS)).rejects.toThrow("E_NO_ACTIVITY")
   })
 } else {
-  it("reports the value of the inline picker", async () => {
-    const onChange = vi.fn()
-    await render(
+  const renderPicker = (props: Partial<InlineDatePickerProps> = {}) =>
+    render(
       <datePicker.View
         {...OPTIONS}
         accessibilityLabel="Date"
         colorScheme="dark"
         accentColor="blue"
-        onChange={onChange}
+        onChange={vi.fn()}
+        {...props}
       />,
     )
+
+  it("reports the value of the inline picker", async () => {
+    const onChange = vi.fn()
+    await renderPicker({ onChange })
 
     NativePicker.mock.lastCall?.[0].onValueChange?.(CHANGE_EVENT, PICKED_TIME)
 
     expect(onChange).toHaveBeenCalledWith(PICKED_TIME)
+  })
+
+  it("shows the phone's own calendar without a locale override", async () => {
+    await renderPicker()
+
+    expect(NativePicker.mock.lastCall?.[0]).toMatchObject({ display: "inline", locale: undefined })
+  })
+
+  it("shows a spinner in the overriding locale with the phone's clock format", async () => {
+    await renderPicker({ localeOverride: "de-US" })
+
+    expect(NativePicker.mock.lastCall?.[0]).toMatchObject({
+      display: "spinner",
+      locale: "de_US@hours=h23",
+    })
   })
 }

@@ -10,9 +10,16 @@ import type {
   InlineDatePickerProps,
 } from "@/lib/services/datePicker"
 
+/** An explicit locale discards the phone's clock format, so an ICU keyword states it again. */
+function toLocaleIdentifier(locale: string, uses24HourClock: boolean): string {
+  return `${locale.replace("-", "_")}@hours=${uses24HourClock ? "h23" : "h12"}`
+}
+
 function IosDatePicker({
   mode,
   value,
+  localeOverride,
+  uses24HourClock,
   accessibilityLabel,
   colorScheme,
   accentColor,
@@ -22,8 +29,10 @@ function IosDatePicker({
     <DateTimePicker
       accessibilityLabel={accessibilityLabel}
       mode={mode}
-      display={mode === "time" ? "spinner" : "inline"}
+      // Only the spinner applies `locale` fully: the calendar would mix two languages.
+      display={mode === "time" || localeOverride ? "spinner" : "inline"}
       value={value}
+      locale={localeOverride ? toLocaleIdentifier(localeOverride, uses24HourClock) : undefined}
       themeVariant={colorScheme}
       accentColor={accentColor}
       onValueChange={(_event, date) => onChange(date)}

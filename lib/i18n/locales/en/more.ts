@@ -8,6 +8,8 @@ export const more = {
 export const settings = {
   appearance: "Appearance",
   defaultTemplate: "Default template",
+  language: "Language",
+  systemLanguage: "System ({{name}})",
   theme: "Theme",
   themes: { dark: "Dark", light: "Light", system: "System" },
   title: "Settings",
@@ -65,7 +67,7 @@ export const moreTips = {
     },
     {
       title: "Make Sheaf yours",
-      body: "Settings has your default template, currency, first weekday and theme.",
+      body: "Settings has your default template, currency, first weekday, theme and language.",
     },
   ],
   settings: [
@@ -78,5 +80,9 @@ export const moreTips = {
       body: "New amounts start in this currency. Changing it never changes an amount that you saved.",
     },
     { title: "Theme", body: "System follows your phone’s light or dark mode." },
+    {
+      title: "Language",
+      body: "It changes Sheaf’s own words, never yours. Numbers keep the format of your phone’s region.",
+    },
   ],
 }
