@@ -1,10 +1,17 @@
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs"
 import { tmpdir } from "node:os"
 import path from "node:path"
 
 import { DomUtils, parseDocument } from "htmlparser2"
 
-import { LANGUAGES } from "../lib/i18n/languages.ts"
 import packageJson from "../package.json" with { type: "json" }
 import { runExpo } from "./expoCli.mts"
 
@@ -32,12 +39,14 @@ function readPlistEntries(filePath: string): [key: string, value: string][] {
   ])
 }
 
-function readTranslatedKeys(projectDirectory: string, language: string): string[] {
-  const filePath = path.join(
-    projectDirectory,
-    `ios/Sheaf/Supporting/${language}.lproj/InfoPlist.strings`,
+function readTranslatedKeys(supportingDirectory: string): Record<string, string[]> {
+  const localeDirectories = readdirSync(supportingDirectory).filter(name => name.endsWith(".lproj"))
+  return Object.fromEntries(
+    localeDirectories.map(name => {
+      const text = readFileSync(path.join(supportingDirectory, name, "InfoPlist.strings"), "utf8")
+      return [path.parse(name).name, text.match(/(?<=^")\w+/gm) ?? []]
+    }),
   )
-  return readFileSync(filePath, "utf8").match(/(?<=^")\w+/gm) ?? []
 }
 
 /** Merges the app's manifest with those of its libraries, as Gradle does. */
@@ -81,9 +90,7 @@ export function readPrebuiltPermissions(): NativePermissions {
       iosUsageDescriptions: Object.fromEntries(
         infoEntries.filter(([key]) => key.endsWith("UsageDescription")),
       ),
-      iosTranslatedKeys: Object.fromEntries(
-        LANGUAGES.map(language => [language, readTranslatedKeys(projectDirectory, language)]),
-      ),
+      iosTranslatedKeys: readTranslatedKeys(path.join(projectDirectory, "ios/Sheaf/Supporting")),
       iosCapabilities: [...entitlements, ...backgroundModes].map(entry => entry.join(": ")),
       androidPermissions: readAndroidPermissions(projectDirectory),
     }
