@@ -62,6 +62,13 @@ describe("PdfPages", () => {
     expect(onPageChange).toHaveBeenNthCalledWith(2, 2, 5)
   })
 
+  it("encodes a percent sign once for each time that the platform decodes it", async () => {
+    await render(<PdfPages {...props} uri="file:///100%25%20rye.pdf" onPageChange={vi.fn()} />)
+
+    const uri = Platform.OS === "ios" ? "file:///100%2525%20rye.pdf" : "file:///100%25%20rye.pdf"
+    expect(screen.getByTestId("native-view")).toHaveProp("source", { uri })
+  })
+
   it("keeps its native props identical across renders", async () => {
     await render(<PdfPages {...props} onPageChange={vi.fn()} />)
     const { source, style } = screen.getByTestId("native-view").props
