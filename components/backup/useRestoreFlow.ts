@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query"
 import { useEffect, useState } from "react"
 
+import { withAbortSignal } from "@/lib/async/timeout"
 import {
   openBackupArchive,
   unlockBackup,
@@ -48,16 +49,17 @@ export function useRestoreFlow(): RestoreFlow {
     return () => void services.fileStore.deleteEntry(directoryUri).catch(logError)
   }, [directoryUri, services])
 
+  async function openBackup(pickedDocument: PickedDocument): Promise<RestoreStep> {
+    const nextDirectoryUri = createTemporaryDirectoryUri(services)
+    setDirectoryUri(nextDirectoryUri)
+    const uri = await ensureLocalFile(services.fileStore, pickedDocument, nextDirectoryUri)
+    const archive = await openBackupArchive(services, uri)
+    if (archive.isEncrypted) return { name: "password", archive }
+    return { name: "preview", backup: await unlockBackup(services, archive) }
+  }
+
   const openJob = useJob<PickedDocument, RestoreStep>(
-    async (pickedDocument, { signal }) => {
-      const nextDirectoryUri = createTemporaryDirectoryUri(services)
-      setDirectoryUri(nextDirectoryUri)
-      const uri = await ensureLocalFile(services.fileStore, pickedDocument, nextDirectoryUri)
-      const archive = await openBackupArchive(services, uri)
-      signal.throwIfAborted()
-      if (archive.isEncrypted) return { name: "password", archive }
-      return { name: "preview", backup: await unlockBackup(services, archive) }
-    },
+    (pickedDocument, { signal }) => withAbortSignal(openBackup(pickedDocument), signal),
     { onSuccess: setStep, hasInlineError: true },
   )
 

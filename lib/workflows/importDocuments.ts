@@ -1,3 +1,4 @@
+import { withAbortSignal } from "@/lib/async/timeout"
 import type { Database } from "@/lib/database/database"
 import { logError } from "@/lib/errors/logError"
 import { ValidationError } from "@/lib/errors/validationError"
@@ -55,7 +56,8 @@ export async function openImportSource(
   const { fileStore } = services
   const directoryUri = createTemporaryDirectoryUri({ fileStore, createId: database.createId })
   try {
-    const files = await stageDocuments(services, documents, directoryUri, job)
+    const staging = stageDocuments(services, documents, directoryUri, job)
+    const files = await withAbortSignal(staging, job.signal)
     const onlyFile = files.length === 1 ? files[0] : undefined
     return onlyFile && (await isCsvFile(fileStore, onlyFile))
       ? await readCsvSource(database, fileStore, { directoryUri, uri: onlyFile.uri })

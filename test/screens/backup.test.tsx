@@ -146,6 +146,18 @@ it("schedules only the enabled reminder after a restore, under new ids", async (
   })
 })
 
+it("cancels opening a file whose provider never responds", async () => {
+  const { services } = await renderApp()
+  services.fileStore.getFileSize = async () => null
+  services.fileStore.copyFile = () => new Promise(() => undefined)
+  await chooseBackupFile(services, "content://drive/1")
+  await expectText("Opening the backup")
+
+  await pressButtons("Cancel")
+
+  await expectNoText("Opening the backup")
+})
+
 it("asks again after a wrong password", async () => {
   const { uri } = await createBackupFile("secret")
   const { services } = await renderApp()

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest"
 
 import { buildJournal, writeDocuments, type FileContents } from "../importFixtures"
 import { readImportedMemos } from "../importing"
-import { expectText, findControl, pressButtons, pressControl } from "../interactions"
+import { expectNoText, expectText, findControl, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
 
 const JOURNAL = buildJournal({ text: "# Lake day" }, { text: "Undated", creationDate: null })
@@ -83,6 +83,18 @@ describe("importing notes", () => {
     await pressControl("Western (Windows-1252)", "radio")
 
     await expectText("Grüße")
+  })
+
+  it("cancels reading an archive that never responds", async () => {
+    const { services } = await chooseFiles({ "Export.zip": { "Journal.json": JOURNAL } })
+    await expectText("Ready to import")
+    services.archiver.listEntries = () => new Promise(() => undefined)
+    await pressControl("Choose other files")
+    await expectText("Reading your files")
+
+    await pressControl("Cancel")
+
+    await expectNoText("Reading your files")
   })
 
   it("points a backup to Restore", async () => {
