@@ -1,8 +1,10 @@
 import Lock from "lucide-react-native/icons/lock"
 import LockOpen from "lucide-react-native/icons/lock-open"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { Fragment } from "react"
 import { useTranslation } from "react-i18next"
-import { BackHandler, ScrollView, View } from "react-native"
+import { BackHandler, Platform, ScrollView, View } from "react-native"
+import { FullWindowOverlay } from "react-native-screens"
 
 import { AppIcon } from "@/components/about/AppIcon"
 import { Banner } from "@/components/ui/Banner"
@@ -14,6 +16,9 @@ import { useAndroidBack } from "@/components/ui/useAndroidBack"
 
 import type { AppLock } from "./useAppLock"
 
+// iOS presents the share sheet, Quick Look and full-screen video above the app's root view.
+const TopmostLayer = Platform.OS === "ios" ? FullWindowOverlay : Fragment
+
 /** Asks to unlock. While the app is only inactive, it shows the icon alone. */
 export function LockScreen({ lock }: { lock: AppLock }) {
   const { t } = useTranslation()
@@ -21,41 +26,43 @@ export function LockScreen({ lock }: { lock: AppLock }) {
   useAndroidBack(lock.isLocked, () => BackHandler.exitApp())
 
   return (
-    <View className="absolute inset-0">
-      <Screen>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerClassName="grow items-center justify-center px-8 pt-6 pb-16"
-        >
-          <View>
-            <AppIcon size={88} />
-            <View className="absolute -right-3 -bottom-3 size-11 items-center justify-center rounded-full border-4 border-background bg-foreground">
-              <Icon icon={Lock} size={17} color="card" strokeWidth={2.4} />
-            </View>
-          </View>
-          {lock.isLocked && (
-            <View className="w-full max-w-80 gap-5 pt-8">
-              <View className="gap-1.5">
-                <Text role="heading" variant="title" className="text-center">
-                  {t("lock.lockedTitle")}
-                </Text>
-                <Text color="secondary" className="text-center">
-                  {t("lock.lockedMessage")}
-                </Text>
+    <TopmostLayer>
+      <View className="absolute inset-0">
+        <Screen>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="grow items-center justify-center px-8 pt-6 pb-16"
+          >
+            <View>
+              <AppIcon size={88} />
+              <View className="absolute -right-3 -bottom-3 size-11 items-center justify-center rounded-full border-4 border-background bg-foreground">
+                <Icon icon={Lock} size={17} color="card" strokeWidth={2.4} />
               </View>
-              {lock.hasUnlockFailed && (
-                <Banner isError icon={TriangleAlert} message={t("errors.authenticationFailed")} />
-              )}
-              <Button
-                icon={LockOpen}
-                label={t("lock.unlock")}
-                onPress={() => void lock.requestUnlock()}
-                className="min-w-56 self-center"
-              />
             </View>
-          )}
-        </ScrollView>
-      </Screen>
-    </View>
+            {lock.isLocked && (
+              <View className="w-full max-w-80 gap-5 pt-8">
+                <View className="gap-1.5">
+                  <Text role="heading" variant="title" className="text-center">
+                    {t("lock.lockedTitle")}
+                  </Text>
+                  <Text color="secondary" className="text-center">
+                    {t("lock.lockedMessage")}
+                  </Text>
+                </View>
+                {lock.hasUnlockFailed && (
+                  <Banner isError icon={TriangleAlert} message={t("errors.authenticationFailed")} />
+                )}
+                <Button
+                  icon={LockOpen}
+                  label={t("lock.unlock")}
+                  onPress={() => void lock.requestUnlock()}
+                  className="min-w-56 self-center"
+                />
+              </View>
+            )}
+          </ScrollView>
+        </Screen>
+      </View>
+    </TopmostLayer>
   )
 }
