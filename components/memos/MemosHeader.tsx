@@ -5,23 +5,28 @@ import ListChecks from "lucide-react-native/icons/list-checks"
 import MapIcon from "lucide-react-native/icons/map"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { FilterButton } from "@/components/filter/FilterButton"
 import { FilterPills } from "@/components/filter/FilterPills"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { SearchButton } from "@/components/search/SearchButton"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { memoSelectionAtom } from "@/lib/memos/selectionState"
 import { MEMO_VIEWS, memoViewAtom } from "@/lib/memos/viewState"
 import { useServices } from "@/lib/services/servicesContext"
 
+/** A phone in landscape needs the height for the calendar and the map. */
+const MIN_HEIGHT_FOR_TWO_ROWS = 500
 const VIEW_ICONS = { list: List, calendar: CalendarDays, map: MapIcon }
 
 export function MemosHeader() {
   const { t } = useTranslation()
   const { haptics } = useServices()
   const [view, setView] = useAtom(memoViewAtom)
+  const isSingleRow = useSafeAreaFrame().height < MIN_HEIGHT_FOR_TWO_ROWS
   const setSelection = useSetAtom(memoSelectionAtom)
 
   function startSelection(): void {
@@ -29,9 +34,30 @@ export function MemosHeader() {
     setSelection(new Set())
   }
 
+  const searchRow = (
+    <View
+      className={mergeClassNames(
+        "flex-row items-center gap-2",
+        isSingleRow ? "flex-2 pr-2" : "px-4 pb-1",
+      )}
+    >
+      <SearchButton />
+      <FilterButton hasBackground />
+      {view === "list" && (
+        <IconButton
+          hasBackground
+          icon={ListChecks}
+          label={t("selection.select")}
+          onPress={startSelection}
+        />
+      )}
+    </View>
+  )
+
   return (
     <>
       <ScreenHeader isTab title={t("common.tabs.Memos")} tipsScreenId={view}>
+        {isSingleRow && searchRow}
         <SegmentedControl
           label={t("memos.view")}
           segments={MEMO_VIEWS.map(value => ({
@@ -43,18 +69,7 @@ export function MemosHeader() {
           onChange={setView}
         />
       </ScreenHeader>
-      <View className="flex-row items-center gap-2 px-4 pb-1">
-        <SearchButton />
-        <FilterButton hasBackground />
-        {view === "list" && (
-          <IconButton
-            hasBackground
-            icon={ListChecks}
-            label={t("selection.select")}
-            onPress={startSelection}
-          />
-        )}
-      </View>
+      {!isSingleRow && searchRow}
       {/* The map floats the pills over its own surface. */}
       {view !== "map" && <FilterPills />}
     </>

@@ -18,7 +18,7 @@ export function BottomBar({ children }: PropsWithChildren) {
       className="items-center border-t border-border bg-card"
       style={{ paddingBottom: Math.max(insets.bottom - 6, 4) }}
     >
-      <View className="w-full max-w-140 flex-row items-center px-2">{children}</View>
+      <View className="w-full max-w-140 flex-row items-start px-2">{children}</View>
     </View>
   )
 }
@@ -46,14 +46,15 @@ export function BottomBarItem({
       accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={() => onPress()}
-      className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1"
+      className="min-h-14 flex-1 items-center gap-0.5 pt-2"
     >
       <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
       <Text
         variant="caption"
         color={color}
         weight={isSelected ? "semibold" : "normal"}
-        numberOfLines={1}
+        numberOfLines={2}
+        className="text-center"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {label}
