@@ -21,7 +21,7 @@ interface Toast {
   action?: { label: string; onPress: () => void }
 }
 
-export const toastAtom = atom<Toast | null>(null)
+const toastAtom = atom<Toast | null>(null)
 
 export function useShowToast(): (toast: Toast) => void {
   return useSetAtom(toastAtom)

@@ -36,6 +36,7 @@ export function defineScene(
   test(title, { tag: isMain ? "@main" : [] }, async ({ page }, { project }) => {
     const deviceName = project.name.replace("screenshots-", "")
     test.slow()
+    await page.emulateMedia({ reducedMotion: "reduce" })
     await page.clock.setSystemTime(SCENE_TIME)
     await openPreview(page, dataset)
     await runSteps(page, async name => {

@@ -17,7 +17,7 @@ export interface StorageUsage {
   totalByteCount: number
 }
 
-export async function getDatabaseByteCount(database: Database): Promise<number> {
+async function getDatabaseByteCount(database: Database): Promise<number> {
   const [row] = await database.values<[number]>(
     sql`select page_count * page_size from pragma_page_count, pragma_page_size`,
   )
