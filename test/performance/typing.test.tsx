@@ -1,0 +1,60 @@
+import { expect, it, vi } from "vitest"
+
+import { Text } from "@/components/ui/Text"
+
+import { createFakeServices } from "../fakes/services"
+import { expectText, fillField, findControl, pressButtons, pressControl } from "../interactions"
+import { renderApp } from "../renderApp"
+
+// Every row and section renders a Text, so its calls show what rendered.
+vi.mock("@/components/ui/Text", { spy: true })
+
+const HIDDEN_SCREEN_QUERY_PATTERNS = [/memos_list_order/, /occurred_on" >=/, /template = 'cycle'/]
+
+async function openMemoOverAllTabs() {
+  const services = createFakeServices()
+  const executeQuery = vi.spyOn(await services.openSqlConnection(), "executeQuery")
+  await renderApp({ services, memos: [{ title: "Trip", tagPaths: ["Travel"], entries: [{}] }] })
+  await pressButtons(/^Money/, /^Habits/, /^Memos/, /^Trip/)
+  await expectText("Amounts")
+  await findControl(/Travel/)
+
+  function listExecutedPatterns() {
+    return HIDDEN_SCREEN_QUERY_PATTERNS.filter(pattern =>
+      executeQuery.mock.calls.some(([sql]) => pattern.test(sql)),
+    )
+  }
+  return { executeQuery, listExecutedPatterns }
+}
+
+it("renders only the save status on a keystroke", async () => {
+  await openMemoOverAllTabs()
+  vi.mocked(Text).mockClear()
+
+  await fillField("Content", "a")
+
+  expect(vi.mocked(Text).mock.calls.map(([props]) => props.children)).toEqual(["Saving…"])
+})
+
+it("refetches no hidden screen after an autosave", async () => {
+  const { executeQuery, listExecutedPatterns } = await openMemoOverAllTabs()
+  expect(listExecutedPatterns()).toEqual(HIDDEN_SCREEN_QUERY_PATTERNS)
+  executeQuery.mockClear()
+
+  await fillField("Content", "Packed")
+  await expectText("Saved")
+
+  expect(executeQuery).toHaveBeenCalledWith("commit", [])
+  expect(listExecutedPatterns()).toEqual([])
+})
+
+it("refetches only the list when the editor closes", async () => {
+  const { executeQuery, listExecutedPatterns } = await openMemoOverAllTabs()
+  executeQuery.mockClear()
+
+  await fillField("Content", "Packed")
+  await pressControl("Back")
+  await expectText("Packed")
+
+  expect(listExecutedPatterns()).toEqual([/memos_list_order/])
+})
