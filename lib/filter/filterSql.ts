@@ -21,6 +21,8 @@ export interface ResolvedFilter {
   condition: SQL | undefined
   /** True when `condition` starts from a short list of keys. */
   hasFewCandidates: boolean
+  /** True when that list is empty, so that no memo can match. */
+  hasNoCandidates: boolean
 }
 
 export function isInDateRange(column: SQLiteColumn, dateRange: DateRange): SQL | undefined {
@@ -88,8 +90,13 @@ export async function resolveMemoFilter(
     return {
       condition: and(isInList(memos.key, candidateKeys), exactCondition),
       hasFewCandidates: true,
+      hasNoCandidates: candidateKeys.length === 0,
     }
   }
   const isCandidate = trigramCandidates ? sql`+memos.key in (${trigramCandidates})` : undefined
-  return { condition: and(isCandidate, exactCondition), hasFewCandidates: false }
+  return {
+    condition: and(isCandidate, exactCondition),
+    hasFewCandidates: false,
+    hasNoCandidates: false,
+  }
 }

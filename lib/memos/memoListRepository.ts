@@ -49,7 +49,8 @@ export async function listMemoPage(
   filter: MemoFilter,
   cursor: MemoCursor | null = null,
 ): Promise<Page<MemoSummary, MemoCursor>> {
-  const { condition, hasFewCandidates } = await resolveMemoFilter(database, filter)
+  const { condition, hasFewCandidates, hasNoCandidates } = await resolveMemoFilter(database, filter)
+  if (hasNoCandidates) return { items: [], nextCursor: null }
   // A scan in list order stops after one page; the planner would sort every match instead.
   const indexClause = hasFewCandidates ? sql`not indexed` : sql`indexed by memos_list_order`
   const pageCondition = and(cursor ? isAfterCursor(cursor) : sql`true`, condition)
@@ -70,12 +71,11 @@ export async function countMemos(database: Database, filter: MemoFilter): Promis
 
 export async function listMemoKeys(database: Database, filter: MemoFilter): Promise<number[]> {
   const { condition } = await resolveMemoFilter(database, filter)
-  const rows = await database
-    .select({ key: memos.key })
-    .from(memos)
-    .where(condition)
-    .orderBy(LIST_ORDER)
-  return rows.map(row => row.key)
+  // Drizzle's mapping of each row to an object takes several times as long as the query.
+  const rows = await database.values<[number]>(
+    database.select({ key: memos.key }).from(memos).where(condition).orderBy(LIST_ORDER).getSQL(),
+  )
+  return rows.map(([memoKey]) => memoKey)
 }
 
 export async function getLibrarySummary(database: Database): Promise<LibrarySummary> {

@@ -28,8 +28,7 @@ const REPLACEABLE_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`
 const ACCENT_OR_VARIATION_SELECTOR_PATTERN = /[\u0300-\u036f]|\ufe0e|\ufe0f/g
 
 /** Symbols, kana, Han, Hangul, and the supplementary planes, which hold emoji and rare Han. */
-const STANDALONE_CHARACTER_PATTERN =
-  /[\u2600-\u27bf\u3040-\u9fff\uac00-\ud7af\u{10000}-\u{3ffff}]/gu
+const STANDALONE_RUN_PATTERN = /[\u2600-\u27bf\u3040-\u9fff\uac00-\ud7af\u{10000}-\u{3ffff}]+/gu
 
 /** Removes differences of case, accents and width. Kana voicing and Hangul syllables survive. */
 export function normalizeSearchText(text: string): string {
@@ -43,7 +42,7 @@ export function normalizeSearchText(text: string): string {
 
 /** Surrounds each CJK character and emoji with spaces, which makes a single one a whole trigram. */
 export function padStandaloneCharacters(normalizedText: string): string {
-  return normalizedText.replace(STANDALONE_CHARACTER_PATTERN, " $& ")
+  return normalizedText.replace(STANDALONE_RUN_PATTERN, run => ` ${[...run].join("  ")} `)
 }
 
 /** Splits `query` into distinct normalized terms, all of which a memo must contain. */

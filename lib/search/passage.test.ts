@@ -12,6 +12,18 @@ it("starts at a word shortly before a match deep in the Content", () => {
   )
 })
 
+it.each([495, 499, 500, 501])(
+  "finds a decomposed word at offset %i, near a chunk boundary",
+  offset => {
+    const word = "résumé".normalize("NFD")
+    const content = `${"x".repeat(offset - 1)} ${word} sent`
+
+    expect(findPassage({ ...EMPTY_FIELDS, content }, ["sent", "resume"])?.text).toBe(
+      `…${word} sent`,
+    )
+  },
+)
+
 it("returns null when only the title matches", () => {
   expect(findPassage({ ...EMPTY_FIELDS, title: "Tea", content: "Hot" }, ["tea"])).toBeNull()
 })

@@ -9,16 +9,28 @@ const PASSAGE_FIELDS = ["content", "placeLabel", "moneyText", "recognizedText"] 
 /** Short enough for the match to stay within a row's two lines, in wide scripts too. */
 const LEADING_CHARACTER_COUNT = 20
 const TRAILING_CHARACTER_COUNT = 140
+const CHUNK_LENGTH = 500
+/** With combining marks, a match is longer in the source than in its normalized form. */
+const MAX_SOURCE_LENGTH_RATIO = 4
 
 export interface Passage {
   field: (typeof PASSAGE_FIELDS)[number]
   text: string
 }
 
+/** Normalizes `text` in chunks, so that the cost ends at the first match. */
 function findFirstMatchOffset(text: string, terms: string[]): number | null {
-  const normalizedText = normalizeSearchText(text)
-  const offsets = terms.map(term => normalizedText.indexOf(term)).filter(offset => offset !== -1)
-  return offsets.length === 0 ? null : findSourceOffset(text, Math.min(...offsets))
+  const overlapLength = MAX_SOURCE_LENGTH_RATIO * Math.max(...terms.map(term => term.length))
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    const chunk = text.slice(start, start + CHUNK_LENGTH + overlapLength)
+    const normalizedChunk = normalizeSearchText(chunk)
+    const offsets = terms.map(term => normalizedChunk.indexOf(term)).filter(offset => offset !== -1)
+    if (offsets.length === 0) continue
+    const offset = findSourceOffset(chunk, Math.min(...offsets))
+    // A match that starts in the overlap belongs to the next chunk.
+    if (offset < CHUNK_LENGTH) return start + offset
+  }
+  return null
 }
 
 function extractLeadingText(text: string, matchOffset: number): string {

@@ -45,7 +45,9 @@ export async function readSearchableFields(
 
 function createIndexedText(fields: SearchableFields): string {
   const text = Object.values(fields).join("\n")
-  return padStandaloneCharacters(normalizeSearchText(text)) + TRAILING_PADDING
+  // No term contains a space, so a repeated word would add only work for the index.
+  const words = new Set(normalizeSearchText(text).split(" "))
+  return padStandaloneCharacters([...words].join(" ")) + TRAILING_PADDING
 }
 
 /** Call this in the transaction that changes any of a memo's `SearchableFields`. */

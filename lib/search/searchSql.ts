@@ -38,7 +38,8 @@ export function selectShortTermCandidates(terms: string[]): SQL[] {
 
 /** The exact test on a row of `memos`. Candidates only narrow the rows that it runs on. */
 export function containsAllTerms(terms: string[]): SQL {
-  const termList = JSON.stringify(terms.map(padStandaloneCharacters))
+  // With a leading space, `instr` would start a comparison at most offsets of CJK text.
+  const termList = JSON.stringify(terms.map(term => padStandaloneCharacters(term).trim()))
   return sql`exists (
     select 1 from memo_search_texts where memo_key = memos.key and not exists (
       select 1 from json_each(${termList}) as term where instr(indexed_text, term.value) = 0))`

@@ -8,6 +8,9 @@ export function countCharacters(text: string): number {
 /** Returns the first `characterCount` code points of `text`. */
 export function takeCharacters(text: string, characterCount: number): string {
   if (text.length <= characterCount) return text
+  // Splitting into code points is slow, and needed only where a surrogate pair occurs.
+  const hasPair = text.slice(0, characterCount + 1).search(SURROGATE_PAIR_PATTERN) !== -1
+  if (!hasPair) return text.slice(0, characterCount)
   return Array.from(text.slice(0, characterCount * 2))
     .slice(0, characterCount)
     .join("")
