@@ -12,6 +12,8 @@ export async function initializeSettings(
   database: Database,
   { currencyCode, weekStart }: Pick<DeviceLocale, "currencyCode" | "weekStart">,
 ): Promise<void> {
+  // A later launch must not depend on a write, which fails on a full disk.
+  if ((await database.$count(settings)) > 0) return
   const currency = currencyCode && isKnownCurrency(currencyCode) ? currencyCode : FALLBACK_CURRENCY
   await database.runTransaction(async transaction => {
     await transaction
