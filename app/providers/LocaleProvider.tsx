@@ -10,6 +10,8 @@ import { resolveAppLocale } from "@/lib/i18n/appLocale"
 import { FormatterContext, type Formatter } from "@/lib/i18n/formatterContext"
 import { applyAppLocale } from "@/lib/i18n/i18n"
 import { writeCachedLanguage } from "@/lib/i18n/languageCache"
+import { createNumberFormatter } from "@/lib/i18n/numberFormatter"
+import { formatByteCount } from "@/lib/i18n/units"
 import { createMoneyFormatter } from "@/lib/money/moneyFormatter"
 import { useAppStateChange } from "@/lib/react/useAppStateChange"
 import { useServices } from "@/lib/services/servicesContext"
@@ -40,6 +42,8 @@ export function LocaleProvider({ children }: PropsWithChildren) {
       ...appLocale,
       ...dateFormatter,
       ...createMoneyFormatter(appLocale.locale, deviceLocale),
+      ...createNumberFormatter(appLocale.locale, deviceLocale),
+      formatByteCount: byteCount => formatByteCount(byteCount, t),
       formatRelativeDate: date => formatRelativeDate(date, { ...dateFormatter, today, t }),
     }
   }, [appLocale, deviceLocale, today, t])

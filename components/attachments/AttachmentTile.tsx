@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text"
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount, formatDuration } from "@/lib/i18n/units"
+import { formatDuration } from "@/lib/i18n/units"
 import type { ColorToken } from "@/lib/theme/colors"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
@@ -97,10 +97,10 @@ interface AttachmentTileProps extends TouchableProps {
 
 export function AttachmentTile({ attachment, name, ...props }: AttachmentTileProps) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const { bytes, durationMs, fileName, kind } = attachment
   const thumbnailPath = getThumbnailPath(attachment)
-  const detail = durationMs === null ? formatByteCount(bytes, locale) : formatDuration(durationMs)
+  const detail = durationMs === null ? formatByteCount(bytes) : formatDuration(durationMs)
   const visibleTexts = thumbnailPath ? [kind === "video" && detail] : [fileName, detail]
   const label = [name, ...visibleTexts].filter(Boolean).join(t("common.listSeparator"))
 

@@ -8,7 +8,6 @@ import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import type { ActiveImport } from "@/lib/attachments/importState"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 const PICKER_PRESENTATION_MS = 1200
@@ -19,7 +18,7 @@ const PICKER_PRESENTATION_MS = 1200
  */
 export function SavingDialog({ progress, onCancel }: ActiveImport) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const { foreground } = useThemeColors()
   const [isPickerPresented, setIsPickerPresented] = useState(false)
   useAnnouncement(progress && t("attachments.saving"))
@@ -42,7 +41,7 @@ export function SavingDialog({ progress, onCancel }: ActiveImport) {
             {t("attachments.savingProgress", {
               position: progress.fileNumber,
               total: progress.fileCount,
-              size: formatByteCount(progress.byteCount, locale),
+              size: formatByteCount(progress.byteCount),
             })}
           </Text>
         )}

@@ -9,7 +9,6 @@ import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useIsBackupDue } from "@/lib/backup/backupQueries"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 import { useStorageUsage } from "@/lib/storage/storageQueries"
 
 import { DATA_APPEARANCES } from "./dataAppearance"
@@ -17,7 +16,7 @@ import { useLastBackupAge } from "./useBackupTime"
 
 export function DataSection() {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const navigation = useRootNavigation()
   const lastBackupAge = useLastBackupAge()
   const isBackupDue = useIsBackupDue()
@@ -58,7 +57,7 @@ export function DataSection() {
           <ListRow
             hasChevron
             title={t("storage.title")}
-            value={usage && formatByteCount(usage.totalByteCount, locale)}
+            value={usage && formatByteCount(usage.totalByteCount)}
             leading={<IconTile {...DATA_APPEARANCES.storage} />}
             onPress={() => navigation.navigate("Storage")}
           />

@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/Text"
 import type { UnlockedBackup } from "@/lib/backup/backupArchive"
 import { sumByteCounts } from "@/lib/files/archives"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 
 import { DATA_APPEARANCES } from "./dataAppearance"
 import { RecordCountGrid } from "./RecordCountGrid"
@@ -23,7 +22,7 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const formatBackupTime = useFormatBackupTime()
   return (
     <SheetBody
@@ -35,7 +34,7 @@ export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
         <ListRow
           isEmphasized
           title={formatBackupTime(backup.manifest.createdAt)}
-          subtitle={formatByteCount(sumByteCounts(backup.entries), locale)}
+          subtitle={formatByteCount(sumByteCounts(backup.entries))}
           leading={<IconTile {...DATA_APPEARANCES.backup} />}
         />
       </ListGroup>

@@ -28,7 +28,7 @@ export function BudgetRow({ budget, month, onPress }: BudgetRowProps) {
   const formatAmount = (amountMinor: number): string => formatMoney({ currency, amountMinor })
 
   const isExceeded = remainingMinor < 0
-  const appearance = category ? getCategoryAppearance(category, t) : OVERALL_BUDGET_APPEARANCE
+  const appearance = category ? getCategoryAppearance(category) : OVERALL_BUDGET_APPEARANCE
   const name = category ?? t("statistics.budgets.allSpending")
   const balanceText = t(`statistics.budgets.${isExceeded ? "exceeded" : "remaining"}`, {
     amount: formatAmount(Math.abs(remainingMinor)),

@@ -12,9 +12,9 @@ export function NoBudgetsState({ onAddBudget }: { onAddBudget: () => void }) {
   return (
     <EmptyState
       illustration={{
-        left: getCategoryAppearance(t("money.categories.food"), t),
+        left: getCategoryAppearance(t("money.categories.food")),
         center: OVERALL_BUDGET_APPEARANCE,
-        right: getCategoryAppearance(t("money.categories.shopping"), t),
+        right: getCategoryAppearance(t("money.categories.shopping")),
       }}
       title={t("statistics.budgets.emptyTitle")}
       message={t("statistics.budgets.emptyMessage")}

@@ -20,7 +20,7 @@ import { getMeasure } from "@/lib/statistics/totals"
 /** The net is grouped by `occurredOn`, as on Money, so it links to the entries behind it. */
 export function DayHeader({ date }: { date: IsoDate }) {
   const { t } = useTranslation()
-  const { formatDate, formatSignedMoney } = useFormatter()
+  const { formatDate, formatDateHeading, formatSignedMoney } = useFormatter()
   const settings = useSettings()
   const navigation = useRootNavigation()
   const openTemplatePicker = useOpenTemplatePicker()
@@ -33,7 +33,7 @@ export function DayHeader({ date }: { date: IsoDate }) {
     <View className="flex-row items-center pt-1 pr-3 pl-5">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 py-2">
         <Text role="heading" variant="label" weight="semibold" className="shrink grow">
-          {formatDate(date, "weekdayMonthDay")}
+          {formatDateHeading(date, "weekdayMonthDay")}
         </Text>
         {sumByCurrency(netAmounts, settings.currency).map(net => (
           <Touchable

@@ -57,7 +57,7 @@ export function MergeCategoryForm(props: CategoryFormProps) {
                 <ListRow
                   key={name}
                   title={name}
-                  leading={<IconTile isRound {...getCategoryAppearance(name, t)} />}
+                  leading={<IconTile isRound {...getCategoryAppearance(name)} />}
                   disabled={mutation.isPending}
                   onPress={() => submitName(name)}
                 />

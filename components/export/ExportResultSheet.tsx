@@ -16,7 +16,6 @@ import type { ExportedFile } from "@/lib/export/exportTypes"
 import { saveVerifiedFile } from "@/lib/files/outputFile"
 import { getFileName } from "@/lib/files/uris"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 import { useJob } from "@/lib/jobs/useJob"
 import type { PickedDirectory } from "@/lib/services/backupServices"
 import { useServices } from "@/lib/services/servicesContext"
@@ -36,7 +35,7 @@ interface ExportResultSheetProps {
 
 export function ExportResultSheet({ result, onClose }: ExportResultSheetProps) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const { directoryPicker, shareSheet } = useServices()
   const showToast = useShowToast()
 
@@ -63,7 +62,7 @@ export function ExportResultSheet({ result, onClose }: ExportResultSheetProps) {
             <ListGroup>
               <ListRow
                 title={getFileName(result.file.uri)}
-                subtitle={formatByteCount(result.byteCount, locale)}
+                subtitle={formatByteCount(result.byteCount)}
                 leading={<IconTile {...EXPORT_FORMATS[result.format].appearance} />}
               />
             </ListGroup>

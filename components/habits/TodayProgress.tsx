@@ -46,7 +46,7 @@ function ProgressRing({ fraction }: { fraction: number }) {
 
 export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDateHeading } = useFormatter()
   const today = useCurrentDate()
   const { doneCount, totalCount } = calculateProgress(habits)
 
@@ -62,7 +62,7 @@ export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
       <View className="flex-1">
         <Text variant="heading">{describeProgress()}</Text>
         <Text variant="label" color="secondary">
-          {formatDate(today, "weekdayMonthDay")}
+          {formatDateHeading(today, "weekdayMonthDay")}
         </Text>
       </View>
     </Card>

@@ -26,7 +26,7 @@ export function PreviewRow({ memo }: { memo: ImportedMemo }) {
   return (
     <ItemRow
       {...(entry?.category
-        ? getCategoryAppearance(entry.category, t)
+        ? getCategoryAppearance(entry.category)
         : FORMAT_APPEARANCES[memo.format])}
       title={getDisplayTitle(titleSource, t)}
       subtitle={[dateText, entry?.category].filter(Boolean).join(" · ")}

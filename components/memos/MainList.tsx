@@ -38,7 +38,7 @@ function SelectableMemoRow({ memo, query }: { memo: MemoSummary; query: string }
 
 export function MainList() {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDateHeading } = useFormatter()
   const filter = useAtomValue(memoFilterAtom)
 
   return (
@@ -46,7 +46,7 @@ export function MainList() {
       filter={filter}
       getGroupId={getListGroupId}
       getGroupTitle={memo =>
-        isMemoPinned(memo) ? t("memos.pinned") : formatDate(memo.eventDate, "monthYear")
+        isMemoPinned(memo) ? t("memos.pinned") : formatDateHeading(memo.eventDate, "monthYear")
       }
       renderRow={memo => <SelectableMemoRow memo={memo} query={filter.query} />}
     />

@@ -59,7 +59,7 @@ export function CategoryChips({
             <Chip
               key={suggestion}
               role="radio"
-              icon={getCategoryAppearance(suggestion, t).icon}
+              icon={getCategoryAppearance(suggestion).icon}
               label={suggestion}
               isSelected={isSelected}
               onPress={() => onChange(isSelected ? "" : suggestion)}

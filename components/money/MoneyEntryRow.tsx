@@ -29,7 +29,7 @@ export function MoneyEntryRow({ entry, title, subtitle, onPress }: MoneyEntryRow
       onPress={() => onPress()}
       className="min-h-14 flex-row items-center gap-3 px-3.5 py-1.5"
     >
-      <IconTile isRound {...getCategoryAppearance(entry.category, t)} />
+      <IconTile isRound {...getCategoryAppearance(entry.category)} />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={1}>
           {titleText}

@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next"
 import Banknote from "lucide-react-native/icons/banknote"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import Gift from "lucide-react-native/icons/gift"
@@ -35,8 +34,8 @@ const STARTER_APPEARANCES: Record<StarterCategoryId, IconAppearance> = {
   refund: { icon: Undo2, hue: "teal" },
 }
 
-export function getCategoryAppearance(category: string, t: TFunction): IconAppearance {
-  const starterId = findStarterCategoryId(category, t)
+export function getCategoryAppearance(category: string): IconAppearance {
+  const starterId = findStarterCategoryId(category)
   if (starterId) return STARTER_APPEARANCES[starterId]
   const checksum = Array.from(normalizeName(category)).reduce(
     (sum, character) => sum + character.charCodeAt(0),

@@ -7,6 +7,7 @@ import { Sheet, useSheet } from "@/components/ui/Sheet"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { addPeriods, type PeriodUnit } from "@/lib/dates/period"
 import { useFormatter } from "@/lib/i18n/formatterContext"
+import { capitalizeFirstLetter } from "@/lib/text/capitalization"
 
 import { PeriodPicker } from "./PeriodPicker"
 import { Stepper } from "./Stepper"
@@ -48,7 +49,7 @@ export function PeriodNavigator<Unit extends PeriodUnit>({
       {/* The stepper takes the spare width; the unit control grows only on a line of its own. */}
       <View className={unitControl ? "-ml-2 grow-[100] basis-46" : "flex-1"}>
         <Stepper
-          title={isAbbreviated ? formatDate(date, "monthYearShort") : label}
+          title={capitalizeFirstLetter(isAbbreviated ? formatDate(date, "monthYearShort") : label)}
           previousLabel={translateUnit("previous", unit)}
           nextLabel={translateUnit("next", unit)}
           titleAction={{

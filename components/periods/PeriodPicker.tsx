@@ -38,7 +38,7 @@ function PeriodGrid({
   onSelect,
 }: PeriodPickerProps & { dates: IsoDate[] }) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDateHeading } = useFormatter()
   const getPeriod = unit === "year" ? getYearPeriod : getMonthPeriod
   return (
     <View
@@ -66,7 +66,7 @@ function PeriodGrid({
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {formatDate(date, unit)}
+                {formatDateHeading(date, unit)}
               </Text>
             </Touchable>
           </View>
@@ -79,12 +79,12 @@ function PeriodGrid({
 /** The body of the sheet that jumps to any month or year. */
 export function PeriodPicker({ unit, selectedDate, onSelect }: PeriodPickerProps) {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDateHeading } = useFormatter()
   const today = useCurrentDate()
   const [gridUnit, setGridUnit] = useState(unit)
   const [pageDate, setPageDate] = useState(selectedDate)
   const yearDates = YEAR_OFFSETS.map(offset => addPeriods(pageDate, "year", offset))
-  const yearLabels = yearDates.map(date => formatDate(date, "year"))
+  const yearLabels = yearDates.map(date => formatDateHeading(date, "year"))
 
   function showMonths(date: IsoDate): void {
     setPageDate(date)
@@ -126,7 +126,7 @@ export function PeriodPicker({ unit, selectedDate, onSelect }: PeriodPickerProps
       ) : (
         <>
           <Stepper
-            title={formatDate(pageDate, "year")}
+            title={formatDateHeading(pageDate, "year")}
             previousLabel={t("calendar.periods.previous.year")}
             nextLabel={t("calendar.periods.next.year")}
             titleAction={{

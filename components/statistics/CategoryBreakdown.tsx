@@ -42,7 +42,7 @@ function CategoryRow({ category, money, ratio, onPress }: CategoryRowProps) {
   return (
     <MeterRow
       label={[name, shareText, amountText].join(", ")}
-      appearance={getCategoryAppearance(category, t)}
+      appearance={getCategoryAppearance(category)}
       ratio={ratio}
       onPress={onPress}
     >

@@ -8,7 +8,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Text } from "@/components/ui/Text"
 import type { DateRange } from "@/lib/filter/memoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatCurrencyLabel } from "@/lib/money/currencyNames"
+import { getCurrencyName } from "@/lib/money/currencyNames"
 import { getMeasure, type Totals } from "@/lib/statistics/totals"
 
 interface CurrencyTotalsSectionProps {
@@ -23,7 +23,7 @@ function CurrencyRow({ totals, dateRange }: { totals: Totals; dateRange: DateRan
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const { formatMoney, formatSignedMoney, language } = useFormatter()
-  const title = formatCurrencyLabel(totals.currency, language)
+  const title = getCurrencyName(totals.currency, language)
   const net = getMeasure(totals, "net")
   // With one direction only, the net already is that direction's total.
   const subtitle =

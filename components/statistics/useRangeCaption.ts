@@ -9,13 +9,13 @@ import { useFormatter } from "@/lib/i18n/formatterContext"
 export function useRangeCaption(dateRange: DateRange): string {
   const { startDate, endDate } = dateRange
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatDateHeading } = useFormatter()
   const datesLabel = useDateRangeLabel(dateRange)
   const equalsRange = (period: Period): boolean =>
     period.startDate === startDate && period.endDate === endDate
 
   if (startDate === null) return endDate === null ? t("statistics.allTime") : datesLabel
-  if (equalsRange(getMonthPeriod(startDate))) return formatDate(startDate, "monthYear")
-  if (equalsRange(getYearPeriod(startDate))) return formatDate(startDate, "year")
+  if (equalsRange(getMonthPeriod(startDate))) return formatDateHeading(startDate, "monthYear")
+  if (equalsRange(getYearPeriod(startDate))) return formatDateHeading(startDate, "year")
   return datesLabel
 }

@@ -12,7 +12,6 @@ import { ScreenScrollView } from "@/components/ui/Screen"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 import { useFreeByteCount } from "@/lib/storage/storageQueries"
 import type { StorageUsage } from "@/lib/storage/storageRepository"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
@@ -43,7 +42,7 @@ function UsageBar({ usage }: { usage: StorageUsage }) {
 
 export function StorageBreakdown({ usage }: { usage: StorageUsage }) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   const freeByteCount = useFreeByteCount()
   return (
     <ScreenScrollView>
@@ -52,12 +51,12 @@ export function StorageBreakdown({ usage }: { usage: StorageUsage }) {
           {t("storage.total")}
         </Text>
         <Text isTabular variant="display">
-          {formatByteCount(usage.totalByteCount, locale)}
+          {formatByteCount(usage.totalByteCount)}
         </Text>
         <UsageBar usage={usage} />
         {freeByteCount !== null && (
           <Text variant="label" color="secondary">
-            {t("storage.free", { size: formatByteCount(freeByteCount, locale) })}
+            {t("storage.free", { size: formatByteCount(freeByteCount) })}
           </Text>
         )}
       </Card>
@@ -68,7 +67,7 @@ export function StorageBreakdown({ usage }: { usage: StorageUsage }) {
             key={kind}
             title={t(`storage.kinds.${kind}`)}
             subtitle={fileCount > 0 ? t("storage.fileCount", { count: fileCount }) : undefined}
-            value={fileCount > 0 ? formatByteCount(byteCount, locale) : t("storage.none")}
+            value={fileCount > 0 ? formatByteCount(byteCount) : t("storage.none")}
             leading={<IconTile {...ATTACHMENT_APPEARANCES[kind]} />}
           />
         ))}
@@ -76,7 +75,7 @@ export function StorageBreakdown({ usage }: { usage: StorageUsage }) {
       <ListGroup className="mt-4">
         <ListRow
           title={t("storage.database")}
-          value={formatByteCount(usage.databaseByteCount, locale)}
+          value={formatByteCount(usage.databaseByteCount)}
           leading={
             <View className="size-9 items-center justify-center rounded-control bg-muted">
               <Icon icon={Type} size={18} color="secondary" />

@@ -23,7 +23,7 @@ defineScene("money year and filter", {}, async (page, captureScreenshot) => {
   await pressControl(page, /^Travel/, "checkbox")
   await pressControl(page, /^Show \d+ memos/)
   await captureScreenshot("money-filtered")
-  await pressControl(getControl(page, "Total for this filter", "group"), /^JPY/)
+  await pressControl(getControl(page, "Total for this filter", "group"), /^Japanese yen/)
   await captureScreenshot("money-currency")
 })
 

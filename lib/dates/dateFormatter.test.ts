@@ -9,3 +9,10 @@ it("uses the Gregorian calendar in a region that defaults to another", () => {
 it("follows the phone's clock format over the region's", () => {
   expect(createDateFormatter("en-US", true).formatTime(20 * 60 + 5)).toBe("20:05")
 })
+
+it("capitalizes a month in a heading only", () => {
+  const { formatDate, formatDateHeading } = createDateFormatter("fr-FR", true)
+
+  expect(formatDate("2027-04-01", "monthYear")).toBe("avril 2027")
+  expect(formatDateHeading("2027-04-01", "monthYear")).toBe("Avril 2027")
+})

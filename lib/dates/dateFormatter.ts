@@ -1,3 +1,5 @@
+import { capitalizeFirstLetter } from "@/lib/text/capitalization"
+
 import type { IsoDate } from "./isoDate"
 
 const DATE_STYLES = {
@@ -26,6 +28,8 @@ type DateStyle = keyof typeof DATE_STYLES
 
 export interface DateFormatter {
   formatDate: (date: IsoDate, style: DateStyle) => string
+  /** Capitalizes the date: Spanish and French write months and weekdays in lower case. */
+  formatDateHeading: (date: IsoDate, style: DateStyle) => string
   formatTime: (minuteOfDay: number) => string
   /** Weekday 0 is Sunday. */
   formatWeekday: (weekday: number, style?: "weekday" | "weekdayShort" | "weekdayNarrow") => string
@@ -53,6 +57,7 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean): D
 
   return {
     formatDate,
+    formatDateHeading: (date, style) => capitalizeFirstLetter(formatDate(date, style)),
     formatTime: minuteOfDay =>
       getFormat("time", timeOptions).format(Date.UTC(2000, 0, 1, 0, minuteOfDay)),
     // 2023-01-01 was a Sunday.

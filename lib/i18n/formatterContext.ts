@@ -4,9 +4,11 @@ import type { MoneyFormatter } from "@/lib/money/moneyFormatter"
 import { createRequiredContext } from "@/lib/react/createRequiredContext"
 
 import type { AppLocale } from "./appLocale"
+import type { NumberFormatter } from "./numberFormatter"
 
 /** Formats values in the app's language with the conventions of the phone's region. */
-export interface Formatter extends AppLocale, DateFormatter, MoneyFormatter {
+export interface Formatter extends AppLocale, DateFormatter, MoneyFormatter, NumberFormatter {
+  formatByteCount: (byteCount: number) => string
   formatRelativeDate: (date: IsoDate) => string
 }
 

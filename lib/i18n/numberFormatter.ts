@@ -4,7 +4,7 @@ const MAX_FRACTION_DIGITS = 3
 
 export type NumberSeparators = Pick<DeviceLocale, "decimalSeparator" | "groupingSeparator">
 
-interface NumberFormatter {
+export interface NumberFormatter {
   formatNumber: (value: number) => string
   /** Groups decimal text with a point, and keeps its fraction as written ("18." or "18.50"). */
   localizeDecimalText: (decimalText: string) => string

@@ -1,16 +1,17 @@
 import { expect, it } from "vitest"
 
+import { createI18n } from "./i18n"
 import { formatByteCount, formatDuration } from "./units"
 
 it.each([
   [0, "en", "0 KB"],
   [1, "en", "1 KB"],
   [1_240_000, "en", "1.2 MB"],
-  [1_240_000, "de", "1,2 MB"],
+  [1_240_000, "fr", "1,2 Mo"],
   [148_300_000, "en", "148 MB"],
   [999_900_000, "en", "1 GB"],
-])("formats %i bytes in locale %s as %s", (byteCount, locale, expected) => {
-  expect(formatByteCount(byteCount, locale)).toBe(expected)
+])("formats %i bytes in language %s as %s", (byteCount, language, expected) => {
+  expect(formatByteCount(byteCount, createI18n().getFixedT(language))).toBe(expected)
 })
 
 it.each([

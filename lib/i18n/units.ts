@@ -1,16 +1,20 @@
-const BYTE_UNITS = ["KB", "MB", "GB"]
+import type { TFunction } from "i18next"
+
 const BYTES_PER_UNIT_STEP = 1000
 
+function roundSize(size: number): number {
+  return Number(size.toFixed(size < 10 ? 1 : 0))
+}
+
 /** Formats a size in decimal units, such as "1.2 MB" or "148 MB". */
-export function formatByteCount(byteCount: number, locale: string): string {
-  let value = Math.ceil(byteCount / BYTES_PER_UNIT_STEP)
-  let unitIndex = 0
-  while (Math.round(value) >= BYTES_PER_UNIT_STEP && unitIndex < BYTE_UNITS.length - 1) {
-    value /= BYTES_PER_UNIT_STEP
-    unitIndex += 1
+export function formatByteCount(byteCount: number, t: TFunction): string {
+  let size = Math.ceil(byteCount / BYTES_PER_UNIT_STEP)
+  for (const unit of ["kilobytes", "megabytes"] as const) {
+    const value = roundSize(size)
+    if (value < BYTES_PER_UNIT_STEP) return t(`units.${unit}`, { value })
+    size /= BYTES_PER_UNIT_STEP
   }
-  const maximumFractionDigits = value < 10 ? 1 : 0
-  return `${value.toLocaleString(locale, { maximumFractionDigits })} ${BYTE_UNITS[unitIndex]}`
+  return t("units.gigabytes", { value: roundSize(size) })
 }
 
 /** Formats a playing time, such as "0:42" or "1:05:09". */

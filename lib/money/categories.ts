@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next"
 
 import type { Direction } from "@/lib/database/schema"
+import { CATALOGS } from "@/lib/i18n/catalogs"
 import { normalizeName } from "@/lib/text/names"
 
 const STARTER_CATEGORY_IDS = {
@@ -20,26 +21,34 @@ const STARTER_CATEGORY_IDS = {
 
 export type StarterCategoryId = (typeof STARTER_CATEGORY_IDS)[Direction][number]
 
-export function findStarterCategoryId(
-  category: string,
-  t: TFunction,
-): StarterCategoryId | undefined {
-  const normalizedCategory = normalizeName(category)
-  return [...STARTER_CATEGORY_IDS.expense, ...STARTER_CATEGORY_IDS.income].find(
-    id => normalizeName(t(`money.categories.${id}`)) === normalizedCategory,
-  )
+/** Entries store a category's name, so it may be in any language that the app was ever set to. */
+const STARTER_IDS_BY_NAME = new Map(
+  Object.values(CATALOGS).flatMap(catalog =>
+    Object.values(STARTER_CATEGORY_IDS)
+      .flat()
+      .map(id => [normalizeName(catalog.money.categories[id]), id] as const),
+  ),
+)
+
+export function findStarterCategoryId(category: string): StarterCategoryId | undefined {
+  return STARTER_IDS_BY_NAME.get(normalizeName(category))
 }
 
-/** Returns `usedCategories`, then the starter categories, each in its first spelling only. */
+/** Returns `usedCategories`, each in its first spelling only, then the unused starter categories. */
 export function listCategorySuggestions(
   usedCategories: string[],
   direction: Direction,
   t: TFunction,
 ): string[] {
-  const starterCategories = STARTER_CATEGORY_IDS[direction].map(id => t(`money.categories.${id}`))
-  const categories = [...usedCategories, ...starterCategories].filter(category => category !== "")
-  const normalizedNames = categories.map(normalizeName)
-  return categories.filter(
-    (category, index) => normalizedNames.indexOf(normalizeName(category)) === index,
+  const normalizedNames = usedCategories.map(normalizeName)
+  const uniqueCategories = usedCategories.filter(
+    (category, index) =>
+      category !== "" && normalizedNames.indexOf(normalizeName(category)) === index,
   )
+  // The translation of a category that is in use would split its totals.
+  const usedStarterIds = new Set(usedCategories.map(findStarterCategoryId))
+  const starterCategories = STARTER_CATEGORY_IDS[direction]
+    .filter(id => !usedStarterIds.has(id))
+    .map(id => t(`money.categories.${id}`))
+  return [...uniqueCategories, ...starterCategories]
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next"
 
 import type { DateFormatter } from "@/lib/dates/dateFormatter"
+import { capitalizeFirstLetter } from "@/lib/text/capitalization"
 
 import type { BlockMemo, PdfBlock } from "./pdfBlocks"
 
@@ -16,7 +17,7 @@ export function getHeadingDetails(memo: BlockMemo, formatDate: FormatDate): stri
   const date = formatDate(memo.eventDate, "long")
   const isDateHeading = getHeadingText(memo, formatDate) === date
   const day = isDateHeading ? formatDate(memo.eventDate, "weekday") : date
-  return [day, memo.placeLabel].filter(Boolean).join(" · ")
+  return [capitalizeFirstLetter(day), memo.placeLabel].filter(Boolean).join(" · ")
 }
 
 /** Returns the title of a document that the user has not named. It reveals no removed heading. */
@@ -28,5 +29,5 @@ export function getDefaultTitle(blocks: PdfBlock[], formatDate: FormatDate, t: T
   const dates = [...new Set(blocks.map(block => block.memo.eventDate))].sort()
   const [start, end] = [dates[0], dates.at(-1)].map(date => date && formatDate(date, "monthYear"))
   if (!start || !end) return t("pdf.untitled")
-  return start === end ? start : t("pdf.monthRange", { start, end })
+  return capitalizeFirstLetter(start === end ? start : t("pdf.monthRange", { start, end }))
 }

@@ -100,7 +100,7 @@ it("opens the memo of an entry", async () => {
 it("opens the entries of another currency", async () => {
   await openMoney()
 
-  await pressControl(/^JPY.*−¥1,200$/)
+  await pressControl(/^Japanese yen.*−¥1,200$/)
 
   expect(await findControl("Ramen, Snacks, −¥1,200")).toBeOnTheScreen()
 })

@@ -6,7 +6,6 @@ import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { formatByteCount } from "@/lib/i18n/units"
 
 import { ATTACHMENT_APPEARANCES } from "../attachmentAppearance"
 
@@ -16,7 +15,7 @@ export function FileSummary({
   children,
 }: PropsWithChildren<{ attachment: Attachment }>) {
   const { t } = useTranslation()
-  const { locale } = useFormatter()
+  const { formatByteCount } = useFormatter()
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -29,7 +28,7 @@ export function FileSummary({
             {attachment.fileName ?? t(`attachments.kinds.${attachment.kind}`)}
           </Text>
           <Text variant="label" color="secondary">
-            {formatByteCount(attachment.bytes, locale)}
+            {formatByteCount(attachment.bytes)}
           </Text>
         </View>
         {children ? <View className="w-full max-w-80 gap-3">{children}</View> : null}

@@ -25,8 +25,6 @@ export const calendar = {
   todayLabel: "Today, {{date}}",
 }
 
-export const calendarErrors = {}
-
 export const calendarTips = {
   calendar: [
     {

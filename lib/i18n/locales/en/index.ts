@@ -1,5 +1,5 @@
 import { attachments, attachmentErrors, attachmentTips } from "./attachments"
-import { calendar, calendarErrors, calendarTips } from "./calendar"
+import { calendar, calendarTips } from "./calendar"
 import { drawing, recorder, recognition, captureErrors, captureTips } from "./capture"
 import { backup, storage, backupErrors, backupTips } from "./backup"
 import { common, commonErrors, failures } from "./common"
@@ -18,6 +18,7 @@ import { receipts, receiptTips } from "./receipts"
 import { reminders, habits, reminderErrors, reminderTips } from "./reminders"
 import { statistics, statisticsErrors, statisticsTips } from "./statistics"
 import { tagErrors, tags, tagTips } from "./tags"
+import { units } from "./units"
 
 export const en = {
   about,
@@ -50,13 +51,13 @@ export const en = {
   exporting,
   importing,
   receipts,
+  units,
   /** Keyed by the code of a `ValidationError`. */
   errors: {
     ...commonErrors,
     ...moneyErrors,
     ...attachmentErrors,
     ...captureErrors,
-    ...calendarErrors,
     ...statisticsErrors,
     ...locationErrors,
     ...lockErrors,
