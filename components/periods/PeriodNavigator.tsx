@@ -47,7 +47,7 @@ export function PeriodNavigator<Unit extends PeriodUnit>({
   return (
     <View className="flex-row flex-wrap items-center gap-y-1">
       {/* The stepper takes the spare width; the unit control grows only on a line of its own. */}
-      <View className={unitControl ? "-ml-2 grow-[100] basis-46" : "flex-1"}>
+      <View className={unitControl ? "-ml-2 grow-[100] basis-48" : "flex-1"}>
         <Stepper
           title={capitalizeFirstLetter(isAbbreviated ? formatDate(date, "monthYearShort") : label)}
           previousLabel={translateUnit("previous", unit)}

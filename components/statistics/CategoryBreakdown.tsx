@@ -79,7 +79,7 @@ export function CategoryBreakdown({
     <View className="px-4">
       <SectionHeader
         title={t("statistics.byCategory")}
-        detail={t(`money.directions.${direction}`)}
+        detail={t(`statistics.directions.${direction}`)}
       />
       <ListGroup hasIconRows>
         {visibleRows.map(({ category, amountMinor }) => (

@@ -30,7 +30,7 @@ function DirectionAmount({ totals, direction }: { totals: Totals; direction: Dir
       <IconTile isRound size={32} {...DIRECTION_APPEARANCES[direction]} />
       <View className="shrink">
         <Text variant="caption" color="secondary">
-          {t(`money.directions.${direction}`)}
+          {t(`statistics.directions.${direction}`)}
         </Text>
         <Text isTabular weight="semibold">
           {formatMoney(getMeasure(totals, direction))}

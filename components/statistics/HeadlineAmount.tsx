@@ -15,7 +15,7 @@ export function HeadlineAmount({ totals, measure, caption }: HeadlineAmountProps
   const { t } = useTranslation()
   const { formatMoney, formatSignedMoney } = useFormatter()
   const money = getMeasure(totals, measure)
-  const title = measure === "net" ? t("statistics.net") : t(`money.directions.${measure}`)
+  const title = measure === "net" ? t("statistics.net") : t(`statistics.directions.${measure}`)
   const amountText = measure === "net" ? formatSignedMoney(money) : formatMoney(money)
 
   return (

@@ -7,7 +7,7 @@ it.each([
   [0, "en", "0 KB"],
   [1, "en", "1 KB"],
   [1_240_000, "en", "1.2 MB"],
-  [1_240_000, "fr", "1,2 Mo"],
+  [1_240_000, "fr", "1,2\u00a0Mo"],
   [148_300_000, "en", "148 MB"],
   [999_900_000, "en", "1 GB"],
 ])("formats %i bytes in language %s as %s", (byteCount, language, expected) => {

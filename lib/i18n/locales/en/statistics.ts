@@ -67,6 +67,8 @@ export const statistics = {
     },
     value: "{{date}} · {{amount}}",
   },
+  /** These name totals, which other languages put in the plural. */
+  directions: { expense: "Expense", income: "Income" },
   emptyMessage: "Add income or an expense to any memo, and it adds up here.",
   emptyPeriodMessage: "The latest amount is dated {{date}}.",
   emptyPeriodTitle: "No amounts in {{period}}",
