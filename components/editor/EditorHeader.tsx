@@ -22,6 +22,9 @@ import { SaveStatus } from "./SaveStatus"
 
 /** The narrowest header, at 100% text size, that has room for the template's name. */
 const MIN_WIDTH_FOR_TEMPLATE_NAME = 370
+/** How many characters of the name and the save status fit in that width. */
+const MAX_CHARACTER_COUNT = 12
+const CHARACTER_WIDTH = 8
 
 function TemplatePill({ template }: { template: Template }) {
   const { t } = useTranslation()
@@ -30,8 +33,10 @@ function TemplatePill({ template }: { template: Template }) {
   const { width } = useSafeAreaFrame()
   const { fontScale } = useWindowDimensions()
   const name = t(`memos.templates.${template}.shortName`)
+  const characterCount = name.length + t("editor.saveStatuses.saved").length
+  const extraWidth = Math.max(0, characterCount - MAX_CHARACTER_COUNT) * CHARACTER_WIDTH
 
-  if (width / fontScale < MIN_WIDTH_FOR_TEMPLATE_NAME) {
+  if (width / fontScale < MIN_WIDTH_FOR_TEMPLATE_NAME + extraWidth) {
     return (
       <View accessible role="img" aria-label={name}>
         <IconTile isRound icon={icon} hue={hue} size={34} />

@@ -14,8 +14,8 @@ import {
   pressControl,
   setAppState,
 } from "../interactions"
-import { relaunchApp, renderApp } from "../renderApp"
 import { insertHabit } from "../reminderBuilders"
+import { relaunchApp, renderApp } from "../renderApp"
 
 const GERMAN_PHONE_LOCALE = { ...GERMANY_LOCALE, languageCodes: ["de"] }
 

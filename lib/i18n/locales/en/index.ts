@@ -1,7 +1,7 @@
 import { attachments, attachmentErrors, attachmentTips } from "./attachments"
 import { calendar, calendarTips } from "./calendar"
-import { drawing, recorder, recognition, captureErrors, captureTips } from "./capture"
 import { backup, storage, backupErrors, backupTips } from "./backup"
+import { drawing, recorder, recognition, captureErrors, captureTips } from "./capture"
 import { common, commonErrors, failures } from "./common"
 import { compare, revisions, compareErrors, compareTips } from "./compare"
 import { editor, editorTips } from "./editor"
