@@ -39,7 +39,7 @@ const DERIVED_COLUMNS: Partial<Record<string, string[]>> = {
 
 /** These mean nothing on another phone. */
 const DEVICE_COLUMNS: Partial<Record<string, string[]>> = {
-  attachments: ["status", "sourceUri", "originalUri"],
+  attachments: ["status", "sourceUri", "originalUri", "recognitionAttemptCount"],
   memos: ["isProvisional"],
   pending_file_deletions: ["path"],
   schedules: ["notificationIds"],
