@@ -1,10 +1,11 @@
-import Bell from "lucide-react-native/icons/bell"
 import Banknote from "lucide-react-native/icons/banknote"
+import Bell from "lucide-react-native/icons/bell"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Pressable, View, type TextInputInstance } from "react-native"
+import { View, type TextInputInstance } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+
 import { AttachmentStrip } from "@/components/attachments/AttachmentStrip"
 import { CameraButton } from "@/components/attachments/CameraButton"
 import { FileButton } from "@/components/attachments/FileButton"
@@ -17,6 +18,7 @@ import { ReceiptCapture } from "@/components/receipts/ReceiptCapture"
 import { RecorderButton } from "@/components/recorder/RecorderButton"
 import { SchedulesSection } from "@/components/schedules/SchedulesSection"
 import { IconButton } from "@/components/ui/IconButton"
+import { Touchable } from "@/components/ui/Touchable"
 import type { Template } from "@/lib/database/schema"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
 import type { Memo } from "@/lib/memos/memoRepository"
@@ -92,7 +94,13 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
           onChangeAdding={setIsAddingSchedule}
         />
         {/* The blank rest of the page acts as part of Content. */}
-        <Pressable accessible={false} focusable={false} className="grow" onPress={focusContent} />
+        <Touchable
+          role="none"
+          accessible={false}
+          focusable={false}
+          className="grow"
+          onPress={focusContent}
+        />
       </KeyboardAwareScrollView>
       <EditorToolbar>
         <LibraryButton memoKey={memo.key} />
