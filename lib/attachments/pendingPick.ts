@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm"
 import { z } from "zod"
 
 import type { Database } from "@/lib/database/database"
-import { ATTACHMENT_KINDS, attachments } from "@/lib/database/schema"
+import { ATTACHMENT_KINDS, attachments, type AttachmentKind } from "@/lib/database/schema"
 import { createMemo, findMemo } from "@/lib/memos/memoRepository"
 import type { FlagStore } from "@/lib/services/attachmentServices"
 
@@ -11,15 +11,20 @@ import { appendAttachments } from "./attachmentRepository"
 
 const PENDING_PICK_KEY = "pendingPick"
 
-const pendingPickSchema = z.object({
-  memoKey: z.number(),
-  /** The failed row that stands for the pick until its files have rows of their own. */
-  attachmentId: z.string(),
-  kind: z.enum(ATTACHMENT_KINDS),
-})
-
 /** Marks the time in which the picker copies files, before any `writing` row can exist. */
-export type PendingPick = z.infer<typeof pendingPickSchema>
+export interface PendingPick {
+  memoKey: number
+  /** The failed row that stands for the pick until its files have rows of their own. */
+  attachmentId: string
+  kind: AttachmentKind
+}
+
+/** A schema at module level would load zod at every launch. */
+function parsePendingPick(json: string): PendingPick {
+  return z
+    .object({ memoKey: z.number(), attachmentId: z.string(), kind: z.enum(ATTACHMENT_KINDS) })
+    .parse(JSON.parse(json))
+}
 
 export function storePendingPick(flagStore: FlagStore, pick: PendingPick): Promise<void> {
   return flagStore.setItem(PENDING_PICK_KEY, JSON.stringify(pick))
@@ -31,7 +36,7 @@ export function clearPendingPick(flagStore: FlagStore): Promise<void> {
 
 export async function findPendingPick(flagStore: FlagStore): Promise<PendingPick | null> {
   const json = await flagStore.getItem(PENDING_PICK_KEY)
-  return json === null ? null : pendingPickSchema.parse(JSON.parse(json))
+  return json === null ? null : parsePendingPick(json)
 }
 
 /** At launch, gives a pick that the previous run never finished its failed attachment. */
