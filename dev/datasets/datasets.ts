@@ -30,10 +30,10 @@ async function seedOnce(
 }
 
 /** Returns `services` with a connection whose database holds the dataset. */
-export function addDatasetSeeding(services: Services, datasetName: DatasetName): Services {
+export async function seedDataset(services: Services, datasetName: DatasetName): Promise<Services> {
   if (datasetName === "empty") return services
 
-  async function openSqlConnection(): Promise<SqlConnection> {
+  async function openSeededConnection(): Promise<SqlConnection> {
     const connection = await services.openSqlConnection()
     const database = await openDatabase({
       ...services,
@@ -43,5 +43,8 @@ export function addDatasetSeeding(services: Services, datasetName: DatasetName):
     return connection
   }
 
-  return { ...services, openSqlConnection }
+  // Seeding can outlast the app's timeout for opening, so it ends first. The app shows a failure.
+  const seededConnection = openSeededConnection()
+  await Promise.allSettled([seededConnection])
+  return { ...services, openSqlConnection: () => seededConnection }
 }
