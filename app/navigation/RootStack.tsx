@@ -1,4 +1,3 @@
-import { ViewerScreen } from "../screens/ViewerScreen"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
 import type { RootStackParams } from "@/components/navigation/routes"
@@ -22,6 +21,7 @@ import { SearchScreen } from "../screens/SearchScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
 import { StorageScreen } from "../screens/StorageScreen"
 import { TagsScreen } from "../screens/TagsScreen"
+import { ViewerScreen } from "../screens/ViewerScreen"
 
 const Stack = createNativeStackNavigator<RootStackParams>()
 
