@@ -1,4 +1,5 @@
 import { useAtomValue } from "jotai"
+import { useDeferredValue } from "react"
 
 import { CalendarView } from "@/components/calendar/CalendarView"
 import { MemoMap } from "@/components/map/MemoMap"
@@ -12,7 +13,8 @@ import { memoViewAtom } from "@/lib/memos/viewState"
 
 export function MemosScreen() {
   const isSelectionMode = useAtomValue(isSelectionModeAtom)
-  const view = useAtomValue(memoViewAtom)
+  // The view control responds first, and the view follows.
+  const view = useDeferredValue(useAtomValue(memoViewAtom))
   return (
     <Screen isWide={view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
       {isSelectionMode ? <SelectionHeader /> : <MemosHeader />}

@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from "jotai"
 import { useTranslation } from "react-i18next"
 
 import { useRootNavigation } from "@/components/navigation/routes"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getListGroupId, isMemoPinned } from "@/lib/memos/memoGroups"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
@@ -39,7 +39,7 @@ function SelectableMemoRow({ memo, query }: { memo: MemoSummary; query: string }
 export function MainList() {
   const { t } = useTranslation()
   const { formatDateHeading } = useFormatter()
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
 
   return (
     <PagedMemoList

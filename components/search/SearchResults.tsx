@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -7,13 +6,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { MemoRow } from "@/components/memos/MemoRow"
 import { PagedMemoList } from "@/components/memos/PagedMemoList"
 import { useRootNavigation } from "@/components/navigation/routes"
-import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 
 export function SearchResults() {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
 

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native"
 import { expect, it, vi } from "vitest"
 
 import { Text } from "@/components/ui/Text"
@@ -34,6 +35,17 @@ it("renders only the save status on a keystroke", async () => {
   await fillField("Content", "a")
 
   expect(vi.mocked(Text).mock.calls.map(([props]) => props.children)).toEqual(["Saving…"])
+})
+
+it("does not render the covered list while a search is typed", async () => {
+  await renderApp({ memos: [{ title: "Trip" }] })
+  await findControl(/^Trip/)
+  await pressControl("Search")
+
+  await fillField("Search", "tri")
+  await expectText("Tri")
+
+  expect(screen.getAllByText("Tri", { includeHiddenElements: true })).toHaveLength(1)
 })
 
 it("refetches no hidden screen after an autosave", async () => {
