@@ -155,6 +155,14 @@ describe("a correction", () => {
     expect(describeRows({ table, mapping: correctedMapping })).toEqual(["2027-04-14 Inn -8050 EUR"])
   })
 
+  it.each(["utf8", "latin1"] as const)("detects %s from the last row of a long file", encoding => {
+    const text = `${HEADER}${PLAIN_ROWS.repeat(2000)}2027-04-15,Café,-3.00\n`
+
+    const rows = describeRows(parseCsvFile(Buffer.from(text, encoding), "USD"))
+
+    expect(rows.at(-1)).toBe("2027-04-15 Café -300 USD")
+  })
+
   it("decodes with the chosen encoding", () => {
     const bytes = Buffer.from("2027/04/14,\x93\x8c\x8b\x9e,-500", "latin1")
 

@@ -5,6 +5,9 @@ import { proposeMapping, type CsvMapping } from "./csvMapping"
 import { parseCsvTable, type CsvTable } from "./csvTable"
 import type { TextEncoding } from "../textEncodings"
 
+/** Without a JIT, detecting the encoding takes about ten seconds a megabyte. */
+const ENCODING_SAMPLE_BYTE_COUNT = 64_000
+
 export interface ParsedCsv {
   table: CsvTable
   mapping: CsvMapping
@@ -15,13 +18,22 @@ export interface ProposedCsv extends ParsedCsv {
   proposal: CsvMapping
 }
 
+/** Includes the first byte outside ASCII, which is where encodings start to differ. */
+function takeEncodingSample(bytes: Uint8Array): Uint8Array {
+  const endIndex = bytes.findIndex(byte => byte > 0x7f) + ENCODING_SAMPLE_BYTE_COUNT
+  return bytes.subarray(0, endIndex).subarray(-ENCODING_SAMPLE_BYTE_COUNT)
+}
+
 /** Reads the table in `bytes` and proposes its mapping. Without `encoding`, it is detected. */
 export function parseCsvFile(
   bytes: Uint8Array,
   currency: string,
   encoding?: TextEncoding,
 ): ProposedCsv {
-  const text = legacyHookDecode(bytes, encoding ?? detectEncoding(bytes) ?? "utf-8")
+  const text = legacyHookDecode(
+    bytes,
+    encoding ?? detectEncoding(takeEncodingSample(bytes)) ?? "utf-8",
+  )
   const table = parseCsvTable(text)
   const proposal = proposeMapping(table, currency)
   return { table, proposal, mapping: proposal }
