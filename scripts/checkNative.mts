@@ -38,8 +38,12 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE",
 ].map(name => `android.permission.${name}`)
 
-const { iosUsageDescriptions, iosCapabilities, androidPermissions } = readPrebuiltPermissions()
+const { iosUsageDescriptions, iosTranslatedKeys, iosCapabilities, androidPermissions } =
+  readPrebuiltPermissions()
 assert.deepEqual(Object.keys(iosUsageDescriptions).sort(), EXPECTED_IOS_PERMISSIONS)
+assert.deepEqual(Object.keys(iosTranslatedKeys).sort(), ["de", "en", "es", "fr", "ja"])
+for (const keys of Object.values(iosTranslatedKeys))
+  assert.deepEqual(keys.sort(), EXPECTED_IOS_PERMISSIONS)
 assert.deepEqual(iosCapabilities, [])
 assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS)
 for (const [key, description] of Object.entries(iosUsageDescriptions)) {
