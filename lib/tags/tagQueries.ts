@@ -4,7 +4,6 @@ import { useDatabase } from "@/lib/database/databaseContext"
 import { createDatabaseQueryKey } from "@/lib/database/queryKeys"
 import { useDatabaseMutation, type Mutation } from "@/lib/database/useDatabaseMutation"
 import { useDatabaseQuery } from "@/lib/database/useDatabaseQuery"
-import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
 
 import {
   countMemosPerTag,
@@ -35,13 +34,13 @@ function selectTagTree(tags: Tag[]): TagTree {
   return tree
 }
 
+/** Stays subscribed on a covered screen: a change of focus would otherwise render every row. */
 export function useTagTree(): UseQueryResult<TagTree> {
   const database = useDatabase()
   return useQuery({
     queryKey: createDatabaseQueryKey(["tags"]),
     queryFn: () => listTags(database),
     select: selectTagTree,
-    subscribed: useIsScreenFocused(),
   })
 }
 
