@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises"
 import { expect, test, type Locator, type Page } from "@playwright/test"
 
 import { createImageFile, createVideoFile, pickFiles, suspendFileWrites } from "./attachmentFiles"
-import { getControl, openPreview, pressButtons, pressControl } from "./preview"
+import { dragItem, getControl, openPreview, pressButtons, pressControl } from "./preview"
 
 async function openNewMemo(page: Page) {
   await openPreview(page, "empty")
@@ -65,12 +65,13 @@ test("shows a video as failed after a reload during its write", async ({ page })
 test("reorders the strip by drag, and keeps the order", async ({ page }) => {
   await openPreview(page)
   await pressControl(page, /^Fushimi Inari/)
-  const start = await getCenter(getControl(page, /^Audio, 3 of 4/))
+  const firstTile = getControl(page, "Photo, 1 of 4")
 
-  await page.mouse.down()
-  await page.waitForTimeout(1000)
-  await page.mouse.move(30, start.y, { steps: 30 })
-  await page.mouse.up()
+  await dragItem(
+    getControl(page, /^Audio, 3 of 4/),
+    { x: 30 },
+    async () => (await firstTile.boundingBox())!.x > 60,
+  )
 
   await expect(getControl(page, /^Audio, 1 of 4/)).toBeVisible()
   await page.reload()

@@ -4,7 +4,7 @@ import { expect, test } from "@playwright/test"
 
 import { PAGE_DIMENSIONS } from "@/lib/pdf/pageSizes"
 
-import { getControl, openPreview, pressButtons, pressControl } from "./preview"
+import { dragItem, getControl, openPreview, pressButtons, pressControl } from "./preview"
 import { printHtml } from "./printedPdf"
 
 test("prints the blocks in the order to which they were dragged", async ({ page, context }) => {
@@ -13,13 +13,12 @@ test("prints the blocks in the order to which they were dragged", async ({ page,
   const handles = page.getByTestId("drag-handle")
   const getTop = async (text: RegExp) => (await page.getByText(text).last().boundingBox())!.y
 
-  await handles.nth(3).hover()
   const target = (await handles.nth(1).boundingBox())!
-  await page.mouse.down()
-  await page.waitForTimeout(500)
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 3, { steps: 20 })
-  await expect.poll(async () => (await getTop(/^Soak the/)) > target.y + target.height).toBe(true)
-  await page.mouse.up()
+  await dragItem(
+    handles.nth(3),
+    { y: target.y + target.height / 3 },
+    async () => (await getTop(/^Soak the/)) > target.y + target.height,
+  )
   const download = page.waitForEvent("download")
   await pressControl(page, "Create and share")
 

@@ -65,7 +65,12 @@ test("clusters lead to a pin, and its callout to the memo", async ({ page }) => 
   await openPreview(page)
   await pressControl(page, "Map", "radio")
 
-  await pressButtons(page, "6 memos here", "3 memos here", /^Pin: Fushimi/, /^Fushimi Inari/)
+  await pressControl(page, "6 memos here")
+  const clusters = getControl(page, "3 memos here")
+  await expect(clusters).toHaveCount(2)
+  const isFirstInWest = (await getPinTip(clusters.first())).x < (await getPinTip(clusters.last())).x
+  await clusters.nth(isFirstInWest ? 0 : 1).click()
+  await pressButtons(page, /^Pin: Fushimi/, /^Fushimi Inari/)
 
   await expect(getControl(page, "Place, Fushimi, Kyoto")).toBeVisible()
 })

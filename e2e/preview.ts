@@ -3,6 +3,7 @@ import { expect, type Locator, type Page } from "@playwright/test"
 type Role = Parameters<Page["getByRole"]>[0]
 export type Dataset = "sample" | "empty" | "large"
 
+const LONG_PRESS_MS = 900
 const STARTUP_TIMEOUT_MS = 90_000
 
 export async function openPreview(page: Page, dataset: Dataset = "sample") {
@@ -27,11 +28,33 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
 }
 
 export async function longPressControl(page: Page, name: string | RegExp) {
-  await getControl(page, name).click({ delay: 900 })
+  await getControl(page, name).click({ delay: LONG_PRESS_MS })
 }
 
 export async function fillField(page: Page, name: string, text: string) {
   await getControl(page, name, "textbox")
     .or(getControl(page, name, "searchbox"))
     .fill(text)
+}
+
+/** Holds `item` of a sortable list, moves it to `target`, and drops it once `hasMoved` is true. */
+export async function dragItem(
+  item: Locator,
+  target: { x?: number; y?: number },
+  hasMoved: () => Promise<boolean>,
+) {
+  const page = item.page()
+  // The list ignores a touch that starts before it has measured its items.
+  await expect(async () => {
+    await item.hover()
+    const { x, y, width, height } = (await item.boundingBox())!
+    await page.mouse.down()
+    try {
+      await page.waitForTimeout(LONG_PRESS_MS)
+      await page.mouse.move(target.x ?? x + width / 2, target.y ?? y + height / 2, { steps: 20 })
+      await expect.poll(hasMoved, { timeout: 8000 }).toBe(true)
+    } finally {
+      await page.mouse.up()
+    }
+  }).toPass()
 }

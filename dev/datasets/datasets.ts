@@ -5,9 +5,9 @@ import type { Services } from "@/lib/services/services"
 import type { SqlConnection } from "@/lib/services/sqlConnection"
 import { initializeSettings } from "@/lib/settings/settingsRepository"
 
-import { setSplashMessage } from "../services/core/splashScreen"
 import { seedLargeLibrary } from "./largeLibrary"
 import { seedSampleLibrary } from "./sampleLibrary"
+import { setSplashMessage } from "../services/core/splashScreen"
 
 type DatasetName = "sample" | "empty" | "large"
 

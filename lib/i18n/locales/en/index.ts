@@ -1,6 +1,6 @@
 import { attachments, attachmentErrors, attachmentTips } from "./attachments"
-import { calendar, calendarTips } from "./calendar"
 import { backup, storage, backupErrors, backupTips } from "./backup"
+import { calendar, calendarTips } from "./calendar"
 import { drawing, recorder, recognition, captureErrors, captureTips } from "./capture"
 import { common, commonErrors, failures } from "./common"
 import { compare, revisions, compareErrors, compareTips } from "./compare"
