@@ -97,7 +97,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     // The import rules would otherwise parse every imported package.
-    settings: { "import/ignore": ["node_modules"] },
+    settings: { "import/ignore": ["node_modules"], "import/internal-regex": "^@/" },
     rules: {
       "import/order": [
         "error",
@@ -110,7 +110,7 @@ module.exports = defineConfig([
     },
   },
   // Node runs these files, so no bundler has to inline their environment variables.
-  { files: ["**/*.mts"], rules: { "expo/no-env-var-destructuring": "off" } },
+  { files: ["**/*.mts", "test/**"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["dev/public/**"],

@@ -48,7 +48,7 @@ export async function catchRefusal<Result>(parseInput: () => Result | Promise<Re
   }
 }
 
-export const tokenText = fc.string({ unit: fc.constantFrom(...SPECIAL_TOKENS), maxLength: 3 })
+const tokenText = fc.string({ unit: fc.constantFrom(...SPECIAL_TOKENS), maxLength: 3 })
 
 /** Edits valid samples, because random text would rarely get past a parser's first check. */
 export function mutateText(...samples: string[]) {

@@ -2,7 +2,6 @@ import type { PdfPagesProps } from "@/lib/services/mediaPlayback"
 import { useEffect, useEffectEvent, useState } from "react"
 import type * as PdfJs from "unpdf/pdfjs"
 
-
 const PDF_JS_URL = "/vendor/pdfjs.mjs"
 const RENDER_SCALE = 2
 

@@ -1,4 +1,3 @@
-
 import type { AttachmentServices } from "@/lib/services/attachmentServices"
 import type { FileServices } from "@/lib/services/fileServices"
 import { createAudioPlayer, getAudioDurationMs } from "@/platform/attachments/audioPlayer"
