@@ -1,7 +1,8 @@
+import { Asset } from "expo-asset"
+
 import { storeRecognizedLines } from "@/lib/attachments/attachmentRepository"
 import type { AttachmentSource } from "@/lib/attachments/attachmentSource"
 import { importAttachments } from "@/lib/attachments/importAttachments"
-import { Asset } from "expo-asset"
 
 import coastSvg from "./images/coast.svg"
 import mountainSvg from "./images/mountain.svg"

@@ -1,6 +1,7 @@
+import { z } from "zod"
+
 import { TEMPLATES } from "@/lib/database/schema"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
-import { z } from "zod"
 
 import sampleData from "./sampleMemos.json"
 

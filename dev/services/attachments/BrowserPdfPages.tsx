@@ -1,6 +1,7 @@
-import type { PdfPagesProps } from "@/lib/services/mediaPlayback"
 import { useEffect, useEffectEvent, useState } from "react"
 import type * as PdfJs from "unpdf/pdfjs"
+
+import type { PdfPagesProps } from "@/lib/services/mediaPlayback"
 
 const PDF_JS_URL = "/vendor/pdfjs.mjs"
 const RENDER_SCALE = 2

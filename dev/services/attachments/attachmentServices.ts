@@ -1,10 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
 import type { AttachmentServices } from "@/lib/services/attachmentServices"
 import type { FileServices } from "@/lib/services/fileServices"
 import { createAudioPlayer, getAudioDurationMs } from "@/platform/attachments/audioPlayer"
 import { createImageProcessor } from "@/platform/attachments/imageProcessor"
 import { mediaPicker } from "@/platform/attachments/mediaPicker"
 import { VideoPlayer } from "@/platform/attachments/VideoPlayer"
-import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { flattenToJpeg, inspectVideo } from "./browserMedia"
 import { BrowserPdfPages } from "./BrowserPdfPages"

@@ -1,6 +1,7 @@
-import type { InlineDatePickerProps } from "@/lib/services/datePicker"
 import { lightFormat } from "date-fns/lightFormat"
 import { parse } from "date-fns/parse"
+
+import type { InlineDatePickerProps } from "@/lib/services/datePicker"
 
 const INPUTS_BY_MODE = {
   date: { type: "date", pattern: "yyyy-MM-dd" },

@@ -1,6 +1,7 @@
+import { useQuery } from "@tanstack/react-query"
+
 import { PAGE_DIMENSIONS, PAGE_MARGIN } from "@/lib/pdf/pageSizes"
 import type { PdfPagesProps } from "@/lib/services/mediaPlayback"
-import { useQuery } from "@tanstack/react-query"
 
 import { readPrintedHtml } from "./printedHtml"
 import { BrowserPdfPages } from "../attachments/BrowserPdfPages"
