@@ -20,7 +20,6 @@ const styles = StyleSheet.create({
     height: ANCHOR_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    pointerEvents: "box-none",
   },
 })
 
@@ -36,5 +35,9 @@ export function MapAnchor({ coordinates, liveCamera, size, children }: MapAnchor
     const { x, y } = toScreenPoint(point, liveCamera.get(), size)
     return { transform: [{ translateX: x }, { translateY: y }] }
   })
-  return <Animated.View style={[styles.anchor, positionStyle]}>{children}</Animated.View>
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.anchor, positionStyle]}>
+      {children}
+    </Animated.View>
+  )
 }
