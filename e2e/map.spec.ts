@@ -66,11 +66,9 @@ test("clusters lead to a pin, and its callout to the memo", async ({ page }) => 
   await pressControl(page, "Map", "radio")
 
   await pressControl(page, "6 memos here")
-  const clusters = getControl(page, "3 memos here")
-  await expect(clusters).toHaveCount(2)
-  const isFirstInWest = (await getPinTip(clusters.first())).x < (await getPinTip(clusters.last())).x
-  await clusters.nth(isFirstInWest ? 0 : 1).click()
-  await pressButtons(page, /^Pin: Fushimi/, /^Fushimi Inari/)
+  // Until the zoom ends, this pin is part of a second cluster of three.
+  await expect(getControl(page, "Pin: Lake Kawaguchi")).toBeVisible()
+  await pressButtons(page, "3 memos here", /^Pin: Fushimi/, /^Fushimi Inari/)
 
   await expect(getControl(page, "Place, Fushimi, Kyoto")).toBeVisible()
 })
