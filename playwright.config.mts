@@ -6,10 +6,12 @@ import { findChromium } from "./scripts/chromium.mts"
 const { PREVIEW_URL, PREVIEW_PORT = "4173" }: Partial<Record<string, string>> = process.env
 const baseURL = PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`
 
+const PHONE_VIEWPORT = { width: 390, height: 844 }
 const EXTRA_VIEWPORTS = {
   small: { width: 320, height: 568 },
   landscape: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
+  "large-text": PHONE_VIEWPORT,
 }
 
 export default defineConfig({
@@ -21,7 +23,7 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     hasTouch: true,
     locale: "en-US",
     timezoneId: "America/Los_Angeles",

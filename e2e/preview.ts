@@ -6,9 +6,20 @@ export type Dataset = "sample" | "empty" | "large"
 const LONG_PRESS_MS = 900
 const STARTUP_TIMEOUT_MS = 90_000
 
-export async function openPreview(page: Page, dataset: Dataset = "sample") {
-  await page.goto(`/?dataset=${dataset}`)
+export async function openPreview(page: Page, dataset: Dataset = "sample", fontScale?: number) {
+  await page.goto(`/?dataset=${dataset}${fontScale ? `&fontScale=${fontScale}` : ""}`)
   await expect(getControl(page, "New memo")).toBeVisible({ timeout: STARTUP_TIMEOUT_MS })
+}
+
+/** Makes a stand-in of the preview simulate a state that docs/testing.md lists. Null resets it. */
+export async function setStandInState(page: Page, key: string, value: string | null) {
+  await page.evaluate(
+    item =>
+      item.value === null
+        ? localStorage.removeItem(item.key)
+        : localStorage.setItem(item.key, item.value),
+    { key, value },
+  )
 }
 
 export function getControl(scope: Page | Locator, name: string | RegExp, role: Role = "button") {

@@ -1,17 +1,13 @@
 import { expect, type Page } from "@playwright/test"
 
 import { drawStroke } from "../drawing"
-import { fillField, pressButtons, pressControl } from "../preview"
+import { fillField, pressButtons, pressControl, setStandInState } from "../preview"
 import { defineScene } from "./scene"
 
 async function openNewMemo(page: Page) {
   await pressButtons(page, "New memo", /^General/)
   await fillField(page, "Title", "Kyoto to do")
   await fillField(page, "Content", "Two days left, and the bamboo path is still on the list.")
-}
-
-async function setStandInState(page: Page, key: string, value: string) {
-  await page.evaluate(item => localStorage.setItem(item.key, item.value), { key, value })
 }
 
 async function visitBackground(page: Page) {

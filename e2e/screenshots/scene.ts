@@ -9,7 +9,7 @@ const ANIMATION_SETTLE_MS = 500
 
 interface SceneOptions {
   dataset?: Dataset
-  /** Also captures the scene on a small phone, in landscape and on a tablet. */
+  /** Also captures the scene on a small phone, in landscape, on a tablet and at 200% text. */
   isMain?: boolean
 }
 
@@ -27,7 +27,7 @@ async function expectNoSeriousAxeViolation(page: Page, name: string) {
   expect.soft(findings, name).toEqual([])
 }
 
-/** Defines a path through the app. Each capture writes a light and a dark image, and runs axe. */
+/** Defines a path through the app. On the phone, a capture adds a dark image and an axe check. */
 export function defineScene(
   title: string,
   { dataset, isMain }: SceneOptions,
@@ -35,17 +35,22 @@ export function defineScene(
 ) {
   test(title, { tag: isMain ? "@main" : [] }, async ({ page }, { project }) => {
     const deviceName = project.name.replace("screenshots-", "")
+    const isPhone = deviceName === "phone"
     test.slow()
     await page.emulateMedia({ reducedMotion: "reduce" })
     await page.clock.setSystemTime(SCENE_TIME)
-    await openPreview(page, dataset)
+    await openPreview(page, dataset, deviceName === "large-text" ? 2 : undefined)
+
+    async function writeImage(name: string, colorScheme: "dark" | "light") {
+      await page.emulateMedia({ colorScheme })
+      await page.waitForTimeout(ANIMATION_SETTLE_MS)
+      await page.screenshot({ path: `screenshots/${deviceName}/${name}-${colorScheme}.png` })
+    }
+
     await runSteps(page, async name => {
-      for (const colorScheme of ["dark", "light"] as const) {
-        await page.emulateMedia({ colorScheme })
-        await page.waitForTimeout(ANIMATION_SETTLE_MS)
-        await page.screenshot({ path: `screenshots/${deviceName}/${name}-${colorScheme}.png` })
-      }
-      if (deviceName === "phone") await expectNoSeriousAxeViolation(page, name)
+      if (isPhone) await writeImage(name, "dark")
+      await writeImage(name, "light")
+      if (isPhone) await expectNoSeriousAxeViolation(page, name)
     })
   })
 }

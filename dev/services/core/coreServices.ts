@@ -3,6 +3,7 @@ import { version } from "@/package.json"
 import { getDeviceLocale } from "@/platform/core/deviceLocale"
 
 import { BrowserDatePicker } from "./BrowserDatePicker"
+import { applyDatabaseFaults } from "./databaseFaults"
 import { PhoneSafeAreaProvider } from "./PhoneSafeAreaProvider"
 import { hideSplashScreen } from "./splashScreen"
 import { openWorkerConnection } from "./sqlConnection"
@@ -17,7 +18,7 @@ export function createCoreServices(storageName: string): CoreServices {
     datePicker: { presentation: "inline", View: BrowserDatePicker },
     getDeviceLocale,
     haptics: { playSelection: ignoreCall, playImpact: ignoreCall, playSuccess: ignoreCall },
-    openSqlConnection: () => openWorkerConnection(storageName),
+    openSqlConnection: () => openWorkerConnection(storageName).then(applyDatabaseFaults),
     SafeAreaProvider: PhoneSafeAreaProvider,
     systemUi: {
       setBackgroundColor: ignoreCall,
