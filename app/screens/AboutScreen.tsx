@@ -9,6 +9,7 @@ import { View } from "react-native"
 import { AppIcon } from "@/components/about/AppIcon"
 import type { RootScreenProps } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { Footnote } from "@/components/ui/Footnote"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
@@ -52,10 +53,8 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">) {
             />
           ))}
         </ListGroup>
-        <Text variant="caption" color="secondary" className="px-3.5 pt-2 pb-4">
-          {t("about.privacySummary")}
-        </Text>
-        <ListGroup>
+        <Footnote>{t("about.privacySummary")}</Footnote>
+        <ListGroup className="mt-4">
           <ListRow
             hasChevron
             title={t("about.licenses")}
@@ -63,9 +62,7 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">) {
             onPress={() => navigation.navigate("Licenses")}
           />
         </ListGroup>
-        <Text variant="caption" color="secondary" className="px-3.5 pt-2">
-          {t("about.mapCredit")}
-        </Text>
+        <Footnote>{t("about.mapCredit")}</Footnote>
       </ScreenScrollView>
     </Screen>
   )

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next"
 import { ExportOptions } from "@/components/export/ExportOptions"
 import { ExportScope } from "@/components/export/ExportScope"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
+import { Footnote } from "@/components/ui/Footnote"
 import { Screen, ScreenScrollView } from "@/components/ui/Screen"
-import { Text } from "@/components/ui/Text"
 
 export function ExportScreen() {
   const { t } = useTranslation()
@@ -14,9 +14,7 @@ export function ExportScreen() {
       <ScreenScrollView>
         <ExportScope />
         <ExportOptions />
-        <Text variant="caption" color="secondary" className="px-3.5 pt-3">
-          {t("exporting.hint")}
-        </Text>
+        <Footnote>{t("exporting.hint")}</Footnote>
       </ScreenScrollView>
     </Screen>
   )

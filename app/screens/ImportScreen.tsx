@@ -15,10 +15,10 @@ import { getErrorMessage } from "@/lib/errors/errorMessage"
 
 function CurrentStep({ flow }: { flow: ImportFlow }) {
   const { source, plan, report } = flow
-  if (report) return <ResultStep report={report} onChooseFiles={flow.chooseFiles} />
+  if (report) return <ResultStep report={report} onPickFiles={flow.pickFiles} />
   if (source && plan) return <PlanStep flow={flow} source={source} plan={plan} />
   if (source?.type === "csv") return <CsvStep flow={flow} source={source} />
-  return <SourceStep onChooseFiles={flow.chooseFiles} />
+  return <SourceStep onPickFiles={flow.pickFiles} />
 }
 
 export function ImportScreen() {

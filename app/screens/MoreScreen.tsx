@@ -6,7 +6,7 @@ import Tags from "lucide-react-native/icons/tags"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DataSection } from "@/components/backup/DataSection"
+import { DataSection } from "@/components/more/DataSection"
 import { LibraryFooter } from "@/components/more/LibraryFooter"
 import { ToolTile } from "@/components/more/ToolTile"
 import { useRootNavigation } from "@/components/navigation/routes"

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text"
 
 export function LicenseList() {
   const insets = useSafeAreaInsets()
-  const [openLicense, setOpenLicense] = useState<(typeof licenses)[number] | null>(null)
+  const [selectedLicense, setSelectedLicense] = useState<(typeof licenses)[number] | null>(null)
 
   return (
     <>
@@ -29,16 +29,16 @@ export function LicenseList() {
               hasChevron
               title={item.name}
               subtitle={item.license}
-              onPress={() => setOpenLicense(item)}
+              onPress={() => setSelectedLicense(item)}
             />
           </GroupedListItem>
         )}
       />
-      <Sheet isOpen={openLicense !== null} onClose={() => setOpenLicense(null)}>
-        {openLicense && (
-          <SheetBody title={openLicense.name}>
+      <Sheet isOpen={selectedLicense !== null} onClose={() => setSelectedLicense(null)}>
+        {selectedLicense && (
+          <SheetBody title={selectedLicense.name}>
             <Text selectable variant="label" color="secondary">
-              {openLicense.notice}
+              {selectedLicense.notice}
             </Text>
           </SheetBody>
         )}

@@ -2,6 +2,9 @@ import { useMutation } from "@tanstack/react-query"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { JobFailureDialog } from "@/components/jobs/JobFailureDialog"
+import { OutcomeDialog } from "@/components/jobs/OutcomeDialog"
+import { StagedProgressDialog } from "@/components/jobs/StagedProgressDialog"
 import { Button } from "@/components/ui/Button"
 import { Sheet, useSheet } from "@/components/ui/Sheet"
 import { useDatabase } from "@/lib/database/databaseContext"
@@ -16,8 +19,6 @@ import {
 } from "@/lib/workflows/createBackup"
 
 import { BackupForm } from "./BackupForm"
-import { JobFailureDialog, OutcomeDialog } from "./OutcomeDialog"
-import { StagedProgressDialog } from "./StagedProgressDialog"
 
 export function BackupButton() {
   const { t } = useTranslation()
@@ -35,7 +36,7 @@ export function BackupButton() {
     { onSuccess: setResult, hasInlineError: true },
   )
 
-  const submission = useMutation({
+  const pickDirectoryMutation = useMutation({
     mutationFn: async (password: string | undefined) => {
       const directory = await services.directoryPicker.pickDirectory()
       if (!directory) return
@@ -50,7 +51,10 @@ export function BackupButton() {
     <>
       <Button label={t("backup.backUpNow")} onPress={openSheet} />
       <Sheet {...sheet}>
-        <BackupForm isSubmitting={submission.isPending} onSubmit={submission.mutate} />
+        <BackupForm
+          isSubmitting={pickDirectoryMutation.isPending}
+          onSubmit={pickDirectoryMutation.mutate}
+        />
       </Sheet>
       <StagedProgressDialog title={t("backup.create.progress")} job={job} />
       <JobFailureDialog title={t("backup.create.failed")} job={job} />

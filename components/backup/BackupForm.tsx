@@ -22,17 +22,17 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
   const { t } = useTranslation()
   const confirmationRef = useRef<TextInputInstance>(null)
   const [fields, setFields] = useState<{ password: string; confirmation: string } | null>(null)
-  const [showsProblem, setShowsProblem] = useState(false)
+  const [isErrorVisible, setIsErrorVisible] = useState(false)
   const problem = fields && findPasswordProblem(fields.password, fields.confirmation)
-  const errorMessage = showsProblem && problem ? t(`backup.password.${problem}`) : null
+  const errorMessage = isErrorVisible && problem ? t(`backup.password.${problem}`) : null
 
   function changeFields(nextFields: typeof fields): void {
     setFields(nextFields)
-    setShowsProblem(false)
+    setIsErrorVisible(false)
   }
 
   function submitForm(): void {
-    if (problem) setShowsProblem(true)
+    if (problem) setIsErrorVisible(true)
     else if (!isSubmitting) onSubmit(fields?.password)
   }
 

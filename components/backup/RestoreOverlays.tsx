@@ -1,13 +1,14 @@
 import type { TFunction } from "i18next"
 import { useTranslation } from "react-i18next"
 
+import { JobFailureDialog } from "@/components/jobs/JobFailureDialog"
+import { OutcomeDialog } from "@/components/jobs/OutcomeDialog"
+import { StagedProgressDialog } from "@/components/jobs/StagedProgressDialog"
 import { ProgressDialog } from "@/components/ui/ProgressDialog"
 import { Sheet } from "@/components/ui/Sheet"
 import type { MergeCounts } from "@/lib/backup/mergeMemos"
 
-import { JobFailureDialog, OutcomeDialog } from "./OutcomeDialog"
 import { RestorePreview } from "./RestorePreview"
-import { StagedProgressDialog } from "./StagedProgressDialog"
 import { UnlockForm } from "./UnlockForm"
 import type { RestoreFlow } from "./useRestoreFlow"
 

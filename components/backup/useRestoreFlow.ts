@@ -1,6 +1,7 @@
-import { useMutation } from "@tanstack/react-query"
-import { useEffect, useState } from "react"
+import { useState } from "react"
 
+import { useDirectoryCleanup } from "@/components/jobs/useDirectoryCleanup"
+import { usePickDocuments } from "@/components/jobs/usePickDocuments"
 import { withAbortSignal } from "@/lib/async/timeout"
 import {
   openBackupArchive,
@@ -11,7 +12,6 @@ import {
 import type { MergeCounts } from "@/lib/backup/mergeMemos"
 import { useDatabase } from "@/lib/database/databaseContext"
 import { useDraftRegistry } from "@/lib/drafts/useMemoDraft"
-import { logError } from "@/lib/errors/logError"
 import { ensureLocalFile } from "@/lib/files/localFile"
 import { createTemporaryDirectoryUri } from "@/lib/files/temporaryDirectory"
 import { useJob, type Job } from "@/lib/jobs/useJob"
@@ -34,7 +34,7 @@ export interface RestoreFlow {
   closeStep: () => void
 }
 
-/** Leads from the file picker through the password and the preview to the restore. */
+/** The state of a restore: file picker, password, preview, job and outcome. */
 export function useRestoreFlow(): RestoreFlow {
   const database = useDatabase()
   const services = useServices()
@@ -43,11 +43,8 @@ export function useRestoreFlow(): RestoreFlow {
   const [step, setStep] = useState<RestoreStep | null>(null)
   const [directoryUri, setDirectoryUri] = useState<string | null>(null)
 
-  // The local copy of the picked file may take gigabytes, so it goes as soon as the flow ends.
-  useEffect(() => {
-    if (directoryUri === null) return
-    return () => void services.fileStore.deleteEntry(directoryUri).catch(logError)
-  }, [directoryUri, services])
+  // The local copy of the picked file may take gigabytes, so it is deleted when the flow ends.
+  useDirectoryCleanup(directoryUri)
 
   async function openBackup(pickedDocument: PickedDocument): Promise<RestoreStep> {
     const nextDirectoryUri = createTemporaryDirectoryUri(services)
@@ -84,18 +81,16 @@ export function useRestoreFlow(): RestoreFlow {
     },
   )
 
-  const picking = useMutation({
-    mutationFn: () => services.documentPicker.pickDocuments({ allowsMultiple: false }),
-    onSuccess: ([pickedDocument]) => pickedDocument && openJob.startJob(pickedDocument),
+  const pickBackup = usePickDocuments({
+    allowsMultiple: false,
+    onPick: ([pickedDocument]) => openJob.startJob(pickedDocument),
   })
 
   return {
     step,
     openJob,
     restoreJob,
-    pickBackup: () => {
-      if (!picking.isPending) picking.mutate()
-    },
+    pickBackup,
     showPreview: backup => setStep(current => current && { name: "preview", backup }),
     closeStep: () => {
       setStep(null)

@@ -1,18 +1,13 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert"
-import Wallet from "lucide-react-native/icons/wallet"
 import { useTranslation } from "react-i18next"
 
-import { getCategoryAppearance } from "@/components/money/categoryAppearance"
 import { MeterRow } from "@/components/statistics/MeterRow"
-import type { IconAppearance } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import { calculateBudgetBalance, type BudgetUsage } from "@/lib/budgets/budget"
 import type { Period } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
-export const OVERALL_BUDGET_APPEARANCE: IconAppearance = { icon: Wallet, hue: "teal" }
-const EXCEEDED_APPEARANCE: IconAppearance = { icon: TriangleAlert, hue: "red" }
+import { getBudgetAppearance } from "./budgetAppearance"
 
 interface BudgetRowProps {
   budget: BudgetUsage
@@ -28,7 +23,6 @@ export function BudgetRow({ budget, month, onPress }: BudgetRowProps) {
   const formatAmount = (amountMinor: number): string => formatMoney({ currency, amountMinor })
 
   const isExceeded = remainingMinor < 0
-  const appearance = category ? getCategoryAppearance(category) : OVERALL_BUDGET_APPEARANCE
   const name = category ?? t("statistics.budgets.allSpending")
   const balanceText = t(`statistics.budgets.${isExceeded ? "exceeded" : "remaining"}`, {
     amount: formatAmount(Math.abs(remainingMinor)),
@@ -44,7 +38,7 @@ export function BudgetRow({ budget, month, onPress }: BudgetRowProps) {
   return (
     <MeterRow
       label={[name, balanceText, ...details].join(", ")}
-      appearance={isExceeded ? EXCEEDED_APPEARANCE : appearance}
+      appearance={getBudgetAppearance(budget)}
       ratio={spentMinor / limitMinor}
       onPress={onPress}
       footer={details.map(text => (

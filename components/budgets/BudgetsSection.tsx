@@ -13,7 +13,8 @@ import type { Period } from "@/lib/dates/period"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 
-import { BudgetRow, OVERALL_BUDGET_APPEARANCE } from "./BudgetRow"
+import { OVERALL_BUDGET_APPEARANCE } from "./budgetAppearance"
+import { BudgetRow } from "./BudgetRow"
 
 /** The budgets on the Money tab. Each row opens the Budgets screen. */
 export function BudgetsSection({ month }: { month: Period }) {

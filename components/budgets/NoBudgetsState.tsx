@@ -5,7 +5,7 @@ import { getCategoryAppearance } from "@/components/money/categoryAppearance"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 
-import { OVERALL_BUDGET_APPEARANCE } from "./BudgetRow"
+import { OVERALL_BUDGET_APPEARANCE } from "./budgetAppearance"
 
 export function NoBudgetsState({ onAddBudget }: { onAddBudget: () => void }) {
   const { t } = useTranslation()

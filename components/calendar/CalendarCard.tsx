@@ -2,10 +2,10 @@ import { useAtomValue } from "jotai"
 import { View } from "react-native"
 
 import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
+import { WeekdayHeader } from "@/components/periods/WeekdayHeader"
 import { Card } from "@/components/ui/Card"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
-import { Text } from "@/components/ui/Text"
 import { useIsTablet } from "@/components/ui/useIsTablet"
 import {
   CALENDAR_UNITS,
@@ -22,9 +22,8 @@ import { isInPeriod } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
-import { useFormatter } from "@/lib/i18n/formatterContext"
 
-import { DayCell, MAX_GRID_TEXT_SCALE } from "./DayCell"
+import { DayCell } from "./DayCell"
 import { NoMatchesBanner } from "./NoMatchesBanner"
 import { SwipeArea } from "./SwipeArea"
 
@@ -32,25 +31,6 @@ interface CalendarCardProps {
   page: CalendarPage
   onSelectDate: (date: IsoDate) => void
   onChangeUnit: (unit: CalendarUnit) => void
-}
-
-function WeekdayRow({ dates }: { dates: IsoDate[] }) {
-  const { formatDate } = useFormatter()
-  return (
-    <View aria-hidden className="flex-row py-1.5">
-      {dates.map(date => (
-        <Text
-          key={date}
-          variant="caption"
-          color="secondary"
-          maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
-          className="flex-1 text-center"
-        >
-          {formatDate(date, "weekdayNarrow")}
-        </Text>
-      ))}
-    </View>
-  )
 }
 
 export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardProps) {
@@ -78,7 +58,7 @@ export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardP
           onStep={changePage}
           onChangeDate={onSelectDate}
         />
-        <WeekdayRow dates={rows[0] ?? []} />
+        <WeekdayHeader firstWeekday={page.weekStart} />
         <SwipeArea onSwipe={changePage}>
           {rows.map(dates => (
             <View

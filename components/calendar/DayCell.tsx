@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MAX_GRID_TEXT_SCALE } from "@/components/periods/WeekdayHeader"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { useIsTablet } from "@/components/ui/useIsTablet"
 import type { DayMarker } from "@/lib/calendar/calendarRepository"
+import { getDayOfMonth, parseEpochDay } from "@/lib/dates/epochDay"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { ColorToken } from "@/lib/theme/colors"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
-
-/** Seven columns must fit side by side. */
-export const MAX_GRID_TEXT_SCALE = 1.4
 
 interface DayState {
   isSelected: boolean
@@ -67,7 +66,7 @@ export function DayCell({ date, marker, onSelect, ...state }: DayCellProps) {
           color={getNumberColor(state)}
           maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
         >
-          {Number(date.slice(8))}
+          {getDayOfMonth(parseEpochDay(date))}
         </Text>
       </View>
       <View className="flex-row gap-0.5">

@@ -13,7 +13,7 @@ interface NoMatchesBannerProps {
   onSelectDate: (date: IsoDate) => void
 }
 
-/** Leads from a period without matches to the latest match, or clears a filter that has none. */
+/** Offers the date of the latest match, or to clear a filter that matches no memo. */
 export function NoMatchesBanner({ unit, onSelectDate }: NoMatchesBannerProps) {
   const { t } = useTranslation()
   const resetFilter = useSetAtom(resetMemoFilterAtom)

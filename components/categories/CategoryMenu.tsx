@@ -10,13 +10,14 @@ import { MenuRow } from "@/components/ui/MenuRow"
 import { Sheet } from "@/components/ui/Sheet"
 import { SheetBody } from "@/components/ui/SheetBody"
 
-import { MergeCategoryForm, RenameCategoryForm } from "./CategoryForms"
+import { MergeCategoryForm } from "./MergeCategoryForm"
+import { RenameCategoryForm } from "./RenameCategoryForm"
 import type { CategoryFormProps } from "./useCategoryRename"
 
 export function CategoryMenu({ category, onRenamed }: CategoryFormProps) {
   const { t } = useTranslation()
-  const [openSheet, setOpenSheet] = useState<"menu" | "rename" | "merge" | null>(null)
-  const closeSheet = (): void => setOpenSheet(null)
+  const [activeSheet, setActiveSheet] = useState<"menu" | "rename" | "merge" | null>(null)
+  const closeSheet = (): void => setActiveSheet(null)
 
   function handleRenamed(storedName: string): void {
     closeSheet()
@@ -28,28 +29,28 @@ export function CategoryMenu({ category, onRenamed }: CategoryFormProps) {
       <IconButton
         icon={Ellipsis}
         label={t("statistics.categories.options")}
-        onPress={() => setOpenSheet("menu")}
+        onPress={() => setActiveSheet("menu")}
       />
-      <Sheet isOpen={openSheet === "menu"} onClose={closeSheet}>
+      <Sheet isOpen={activeSheet === "menu"} onClose={closeSheet}>
         <SheetBody title={category}>
           <ListGroup>
             <MenuRow
               icon={Pencil}
               title={t("statistics.categories.rename")}
-              onPress={() => setOpenSheet("rename")}
+              onPress={() => setActiveSheet("rename")}
             />
             <MenuRow
               icon={Merge}
               title={t("statistics.categories.mergeInto")}
-              onPress={() => setOpenSheet("merge")}
+              onPress={() => setActiveSheet("merge")}
             />
           </ListGroup>
         </SheetBody>
       </Sheet>
-      <Sheet isOpen={openSheet === "rename"} onClose={closeSheet}>
+      <Sheet isOpen={activeSheet === "rename"} onClose={closeSheet}>
         <RenameCategoryForm category={category} onRenamed={handleRenamed} />
       </Sheet>
-      <Sheet isOpen={openSheet === "merge"} onClose={closeSheet}>
+      <Sheet isOpen={activeSheet === "merge"} onClose={closeSheet}>
         <MergeCategoryForm category={category} onRenamed={handleRenamed} />
       </Sheet>
     </>

@@ -3,7 +3,7 @@ import FolderOpen from "lucide-react-native/icons/folder-open"
 import Share from "lucide-react-native/icons/share"
 import { useTranslation } from "react-i18next"
 
-import { JobFailureDialog } from "@/components/backup/OutcomeDialog"
+import { JobFailureDialog } from "@/components/jobs/JobFailureDialog"
 import { Button } from "@/components/ui/Button"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
@@ -39,12 +39,14 @@ export function ExportResultSheet({ result, onClose }: ExportResultSheetProps) {
   const { directoryPicker, shareSheet } = useServices()
   const showToast = useShowToast()
 
-  const sharing = useMutation({ mutationFn: (file: ExportedFile) => shareSheet.shareFile(file) })
+  const shareMutation = useMutation({
+    mutationFn: (file: ExportedFile) => shareSheet.shareFile(file),
+  })
   const saveJob = useJob<{ directory: PickedDirectory; uri: string }, void>(
     ({ directory, uri }, { signal }) => saveVerifiedFile(directory, uri, signal),
     { onSuccess: () => showToast({ message: t("exporting.saved") }), hasInlineError: true },
   )
-  const picking = useMutation({
+  const pickDirectoryMutation = useMutation({
     mutationFn: async ({ uri }: ExportedFile) => {
       const directory = await directoryPicker.pickDirectory()
       if (!directory) return
@@ -52,7 +54,7 @@ export function ExportResultSheet({ result, onClose }: ExportResultSheetProps) {
       saveJob.startJob({ directory, uri })
     },
   })
-  const isBusy = sharing.isPending || picking.isPending
+  const isBusy = shareMutation.isPending || pickDirectoryMutation.isPending
 
   return (
     <>
@@ -70,14 +72,14 @@ export function ExportResultSheet({ result, onClose }: ExportResultSheetProps) {
               icon={Share}
               label={t("common.share")}
               disabled={isBusy}
-              onPress={() => sharing.mutate(result.file)}
+              onPress={() => shareMutation.mutate(result.file)}
             />
             <Button
               variant="secondary"
               icon={FolderOpen}
               label={t("exporting.save")}
               disabled={isBusy}
-              onPress={() => picking.mutate(result.file)}
+              onPress={() => pickDirectoryMutation.mutate(result.file)}
             />
           </SheetBody>
         )}

@@ -1,8 +1,10 @@
+import Check from "lucide-react-native/icons/check"
 import type { PropsWithChildren } from "react"
 import { StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 
 import { mergeClassNames } from "@/components/ui/classNames"
+import { Icon } from "@/components/ui/Icon"
 import type { DayStatus } from "@/lib/habits/habitHistory"
 import { SPRING_CONFIG } from "@/lib/theme/motion"
 
@@ -13,7 +15,12 @@ const CLASS_NAMES_BY_STATUS: Record<DayStatus, string> = {
   unscheduled: "",
 }
 
-/** The circle of one day in a habit's history. */
+function StatusSymbol({ status }: { status: DayStatus }) {
+  if (status === "done") return <Icon icon={Check} size={16} strokeWidth={3} color="card" />
+  return status === "unscheduled" ? <View className="size-1 rounded-full bg-secondary" /> : null
+}
+
+/** The circle of one day in a habit's history. `children` replace the symbol of `status`. */
 export function DayMark({ status, children }: PropsWithChildren<{ status: DayStatus }>) {
   const isDone = status === "done"
   const fillStyle = useAnimatedStyle(() => ({
@@ -27,7 +34,7 @@ export function DayMark({ status, children }: PropsWithChildren<{ status: DaySta
       <Animated.View style={[StyleSheet.absoluteFill, fillStyle]}>
         {isDone && <View className="flex-1 rounded-full bg-violet-solid" />}
       </Animated.View>
-      <View>{children}</View>
+      <View>{children ?? <StatusSymbol status={status} />}</View>
     </View>
   )
 }

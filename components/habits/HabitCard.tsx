@@ -5,7 +5,6 @@ import { View } from "react-native"
 
 import { useRootNavigation } from "@/components/navigation/routes"
 import { SchedulingProblem } from "@/components/schedules/SchedulingProblem"
-import { useScheduleFormatter } from "@/components/schedules/useScheduleFormatter"
 import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
 import { Chip } from "@/components/ui/Chip"
@@ -13,33 +12,14 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { useCurrentMinute } from "@/lib/dates/useCurrentMinute"
 import { getStreakUnit } from "@/lib/habits/habitHistory"
 import { getTodayStatus } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
 import { getDisplayTitle } from "@/lib/memos/memoTitle"
-import { findNextFireTime } from "@/lib/schedules/schedule"
 
 import { RecentDays } from "./RecentDays"
 import { useMarkHabit } from "./useMarkHabit"
-
-/** Returns the habit's schedule in words, or its next time when it is not due today. */
-function useScheduleLabel(habit: HabitSummary): string {
-  const { t } = useTranslation()
-  const { formatSchedule, formatFireTime } = useScheduleFormatter()
-  const now = useCurrentMinute()
-  const { schedules } = habit
-  if (!schedules[0]) return t("habits.noSchedule")
-
-  const nextTimes = schedules.flatMap(schedule => findNextFireTime(schedule, now) ?? [])
-  if (getTodayStatus(habit) === "unscheduled" && nextTimes.length > 0) {
-    return t("reminders.next", { time: formatFireTime(Math.min(...nextTimes)) })
-  }
-  const schedule = formatSchedule(schedules[0])
-  return schedules.length > 1
-    ? t("habits.moreSchedules", { schedule, count: schedules.length - 1 })
-    : schedule
-}
+import { useScheduleLabel } from "./useScheduleLabel"
 
 export function HabitCard({ habit }: { habit: HabitSummary }) {
   const { t } = useTranslation()

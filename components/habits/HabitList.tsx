@@ -1,7 +1,4 @@
 import { FlashList } from "@shopify/flash-list"
-import Bell from "lucide-react-native/icons/bell"
-import Flame from "lucide-react-native/icons/flame"
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -9,9 +6,6 @@ import { NotificationPermissionBanner } from "@/components/schedules/Notificatio
 import { ReminderRow } from "@/components/schedules/ReminderRow"
 import { SchedulingProblem } from "@/components/schedules/SchedulingProblem"
 import { useScheduleFormatter } from "@/components/schedules/useScheduleFormatter"
-import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
-import { Button } from "@/components/ui/Button"
-import { EmptyState } from "@/components/ui/EmptyState"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { createHabitListItems, type HabitListItem } from "@/lib/habits/habitList"
@@ -19,24 +13,8 @@ import type { HabitSummary } from "@/lib/habits/habitRepository"
 import type { ReminderAgenda } from "@/lib/schedules/reminderRepository"
 
 import { HabitCard } from "./HabitCard"
+import { NoHabitsState } from "./NoHabitsState"
 import { TodayProgress } from "./TodayProgress"
-
-function NoHabitsState({ onCreateHabit }: { onCreateHabit: () => void }) {
-  const { t } = useTranslation()
-  return (
-    <EmptyState
-      illustration={{
-        left: { icon: Bell, hue: "blue" },
-        center: TEMPLATE_APPEARANCES.cycle,
-        right: { icon: Flame, hue: "orange" },
-      }}
-      title={t("habits.emptyTitle")}
-      message={t("habits.emptyMessage")}
-    >
-      <Button icon={Plus} label={t("habits.createHabit")} onPress={onCreateHabit} />
-    </EmptyState>
-  )
-}
 
 function HabitListRow({ item }: { item: HabitListItem }) {
   const { t } = useTranslation()

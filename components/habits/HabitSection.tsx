@@ -1,12 +1,10 @@
-import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Icon } from "@/components/ui/Icon"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { Text } from "@/components/ui/Text"
+import { Statistic } from "@/components/ui/Statistic"
 import { parseEpochDay } from "@/lib/dates/epochDay"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { calculateStatistics, getStreakUnit, type HabitHistory } from "@/lib/habits/habitHistory"
@@ -14,19 +12,6 @@ import type { Memo } from "@/lib/memos/memoRepository"
 
 import { DayMark } from "./DayMark"
 import { useMarkHabit } from "./useMarkHabit"
-
-function Statistic({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible className="grow">
-      <Text isTabular variant="heading">
-        {value}
-      </Text>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
-    </View>
-  )
-}
 
 function StatisticsRow({ history }: { history: HabitHistory }) {
   const { t } = useTranslation()
@@ -37,9 +22,18 @@ function StatisticsRow({ history }: { history: HabitHistory }) {
   const percent = Math.floor((100 * doneCount) / dueCount)
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2 p-3.5">
-      <Statistic label={t("habits.currentStreak")} value={t(streakKey, { count: currentStreak })} />
-      <Statistic label={t("habits.bestStreak")} value={t(streakKey, { count: bestStreak })} />
       <Statistic
+        className="grow"
+        label={t("habits.currentStreak")}
+        value={t(streakKey, { count: currentStreak })}
+      />
+      <Statistic
+        className="grow"
+        label={t("habits.bestStreak")}
+        value={t(streakKey, { count: bestStreak })}
+      />
+      <Statistic
+        className="grow"
         label={t("habits.completionRate")}
         value={dueCount === 0 ? "–" : t("habits.percentage", { percent })}
       />
@@ -68,9 +62,7 @@ export function HabitSection({ memo, history, isDoneToday }: HabitSectionProps) 
           title={t("habits.doneForToday")}
           leading={
             <View className="px-0.5 py-1.5">
-              <DayMark status={isDoneToday ? "done" : "due"}>
-                {isDoneToday && <Icon icon={Check} size={16} strokeWidth={3} color="card" />}
-              </DayMark>
+              <DayMark status={isDoneToday ? "done" : "due"} />
             </View>
           }
           onPress={() => markHabit({ memo, date: today, isDone: !isDoneToday })}

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MAX_GRID_TEXT_SCALE, WeekdayHeader } from "@/components/periods/WeekdayHeader"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { listGridRows } from "@/lib/calendar/calendarGrid"
-import { formatEpochDay, getDayOfMonth, listWeekdays, parseEpochDay } from "@/lib/dates/epochDay"
+import { formatEpochDay, getDayOfMonth, parseEpochDay } from "@/lib/dates/epochDay"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { getMonthPeriod, isInPeriod } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
@@ -21,7 +22,6 @@ import type { ColorToken } from "@/lib/theme/colors"
 import { DayMark } from "./DayMark"
 
 const CELL_CLASS_NAME = "flex-1 items-center py-1.5"
-const MAX_DAY_NUMBER_SCALE = 1.4
 const TEXT_COLORS_BY_STATUS: Record<DayStatus, ColorToken> = {
   done: "card",
   due: "foreground",
@@ -29,12 +29,12 @@ const TEXT_COLORS_BY_STATUS: Record<DayStatus, ColorToken> = {
   unscheduled: "secondary",
 }
 
-interface DayCellProps extends HabitDay {
+interface HistoryCellProps extends HabitDay {
   isFuture: boolean
   onPress: () => void
 }
 
-function DayCell({ day, status, isFuture, onPress }: DayCellProps) {
+function HistoryCell({ day, status, isFuture, onPress }: HistoryCellProps) {
   const { t } = useTranslation()
   const date = useFormatter().formatDate(formatEpochDay(day), "weekdayMonthDay")
   return (
@@ -52,7 +52,7 @@ function DayCell({ day, status, isFuture, onPress }: DayCellProps) {
           variant="label"
           weight={status === "unscheduled" ? "normal" : "semibold"}
           color={TEXT_COLORS_BY_STATUS[status]}
-          maxFontSizeMultiplier={MAX_DAY_NUMBER_SCALE}
+          maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
         >
           {getDayOfMonth(day)}
         </Text>
@@ -69,27 +69,18 @@ interface HistoryGridProps {
 }
 
 export function HistoryGrid({ history, date, onToggleDay }: HistoryGridProps) {
-  const { formatWeekday } = useFormatter()
   const { weekStart } = useSettings()
   const today = parseEpochDay(useCurrentDate())
   const month = getMonthPeriod(date)
 
   return (
     <View>
-      <View aria-hidden className="flex-row">
-        {listWeekdays(weekStart).map(weekday => (
-          <View key={weekday} className={CELL_CLASS_NAME}>
-            <Text variant="caption" color="secondary">
-              {formatWeekday(weekday, "weekdayNarrow")}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <WeekdayHeader firstWeekday={weekStart} />
       {listGridRows({ date, unit: "month", weekStart }).map(rowDates => (
         <View key={rowDates[0]} className="flex-row">
           {listHabitDays(history, rowDates.map(parseEpochDay), today).map(habitDay =>
             isInPeriod(formatEpochDay(habitDay.day), month) ? (
-              <DayCell
+              <HistoryCell
                 key={habitDay.day}
                 {...habitDay}
                 // After a flight west, a day that is done can lie ahead, and must stay correctable.

@@ -1,9 +1,7 @@
-import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Icon } from "@/components/ui/Icon"
-import { Text } from "@/components/ui/Text"
+import { WeekdayHeader } from "@/components/periods/WeekdayHeader"
 import { Touchable } from "@/components/ui/Touchable"
 import { getWeekday } from "@/lib/dates/epochDay"
 import type { HabitDay } from "@/lib/habits/habitHistory"
@@ -23,19 +21,16 @@ export function RecentDays({ days, onPress }: { days: HabitDay[]; onPress: () =>
       role="img"
       aria-label={dayLabels.join(t("common.listSeparator"))}
       onPress={() => onPress()}
-      className="flex-row px-2.5 pt-2.5 pb-4"
+      className="px-2.5 pt-1 pb-4"
     >
-      {days.map(({ day, status }) => (
-        <View key={day} className="flex-1 items-center gap-1">
-          <Text variant="caption" color="secondary">
-            {formatWeekday(getWeekday(day), "weekdayNarrow")}
-          </Text>
-          <DayMark status={status}>
-            {status === "done" && <Icon icon={Check} size={16} strokeWidth={3} color="card" />}
-            {status === "unscheduled" && <View className="size-1 rounded-full bg-secondary" />}
-          </DayMark>
-        </View>
-      ))}
+      <WeekdayHeader firstWeekday={getWeekday(days[0]?.day ?? 0)} />
+      <View className="flex-row">
+        {days.map(({ day, status }) => (
+          <View key={day} className="flex-1 items-center">
+            <DayMark status={status} />
+          </View>
+        ))}
+      </View>
     </Touchable>
   )
 }

@@ -6,7 +6,7 @@ import type { CsvColumn } from "@/lib/importing/csv/csvColumns"
 import { assignColumn } from "@/lib/importing/csv/csvMapping"
 import { takeCharacters } from "@/lib/text/characters"
 
-import type { CsvMappingProps } from "./CsvQuestions"
+import type { CsvMappingProps } from "./csvOptions"
 
 const EDITABLE_ROLES = [
   "date",

@@ -9,7 +9,7 @@ import { useSheet } from "@/components/ui/Sheet"
 import { DIRECTIONS } from "@/lib/database/schema"
 import { DATE_ORDERS } from "@/lib/dates/writtenDate"
 
-import { listSeparatorOptions, type CsvMappingProps } from "./CsvQuestions"
+import { listSeparatorOptions, type CsvMappingProps } from "./csvOptions"
 
 export function CsvFormatGroup({
   mapping,

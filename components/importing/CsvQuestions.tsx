@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next"
 import { useTranslation } from "react-i18next"
 
 import { ListGroup } from "@/components/ui/ListGroup"
@@ -6,22 +5,10 @@ import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { DATE_ORDERS, parseWrittenDate } from "@/lib/dates/writtenDate"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import type { DecimalSeparator } from "@/lib/importing/csv/amountCell"
 import { listAllCells } from "@/lib/importing/csv/csvColumns"
-import type { CsvMapping } from "@/lib/importing/csv/csvMapping"
-import type { ParsedCsv } from "@/lib/importing/csv/csvSource"
 import { findAmbiguousCell } from "@/lib/importing/csv/dateCell"
 
-export interface CsvMappingProps extends ParsedCsv {
-  onChange: (mapping: CsvMapping) => void
-}
-
-export function listSeparatorOptions(t: TFunction): { value: DecimalSeparator; label: string }[] {
-  return [
-    { value: ".", label: t("importing.csv.decimalPoint") },
-    { value: ",", label: t("importing.csv.decimalComma") },
-  ]
-}
+import { listSeparatorOptions, type CsvMappingProps } from "./csvOptions"
 
 export function DateOrderQuestion({ table, mapping, onChange }: CsvMappingProps) {
   const { t } = useTranslation()

@@ -7,8 +7,9 @@ import type { CsvSource } from "@/lib/workflows/importDocuments"
 
 import { CsvColumnGroup } from "./CsvColumnGroup"
 import { CsvFormatGroup } from "./CsvFormatGroup"
+import type { CsvMappingProps } from "./csvOptions"
 import { CsvPreview } from "./CsvPreview"
-import { DateOrderQuestion, DecimalSeparatorQuestion, type CsvMappingProps } from "./CsvQuestions"
+import { DateOrderQuestion, DecimalSeparatorQuestion } from "./CsvQuestions"
 import { EncodingRow } from "./EncodingRow"
 import { StepLayout } from "./StepLayout"
 import type { ImportFlow } from "./useImportFlow"
@@ -48,7 +49,7 @@ export function CsvStep({ flow, source }: { flow: ImportFlow; source: CsvSource 
         variant="plain"
         label={t("importing.chooseOtherFiles")}
         className="mt-2"
-        onPress={flow.chooseFiles}
+        onPress={flow.pickFiles}
       />
     </StepLayout>
   )

@@ -1,53 +1,23 @@
-import FileX from "lucide-react-native/icons/file-x"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
-import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { ImportPlan } from "@/lib/importing/importPlan"
 import type { ImportSource } from "@/lib/workflows/importDocuments"
 
 import { EncodingRow } from "./EncodingRow"
-import { FORMAT_APPEARANCES } from "./formatAppearance"
 import { PlanCounts } from "./PlanCounts"
+import { PlanHeading } from "./PlanHeading"
 import { PreviewRow } from "./PreviewRow"
-import { StepHeading } from "./StepHeading"
 import { StepLayout } from "./StepLayout"
 import type { ImportFlow } from "./useImportFlow"
-
-const UNKNOWN_FORMAT_APPEARANCE: IconAppearance = { icon: FileX, hue: "orange" }
 
 interface PlanStepProps {
   flow: ImportFlow
   source: ImportSource
   plan: ImportPlan
-}
-
-function PlanHeading({ plan }: { plan: ImportPlan }) {
-  const { t } = useTranslation()
-  const { formatDate } = useFormatter()
-  const formats = [...plan.formats]
-  const dates = [...plan.dates].sort()
-  const [start, end] = [dates[0], dates.at(-1)].map(date => date && formatDate(date, "medium"))
-  const lines = [
-    formats.map(format => t(`importing.formats.${format}.name`)).join(t("common.listSeparator")),
-    start === end ? start : t("importing.summary.dateRange", { start, end }),
-  ]
-  const emptyStatus = plan.duplicates.length > 0 ? "nothingNew" : "nothingFound"
-  return (
-    <StepHeading
-      title={t(`importing.summary.${plan.memoCount > 0 ? "ready" : emptyStatus}`)}
-      message={lines.filter(Boolean).join("\n")}
-    >
-      <IconTile
-        size={60}
-        {...(formats[0] ? FORMAT_APPEARANCES[formats[0]] : UNKNOWN_FORMAT_APPEARANCE)}
-      />
-    </StepHeading>
-  )
 }
 
 export function PlanStep({ flow, source, plan }: PlanStepProps) {
@@ -68,7 +38,7 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
             onPress={() => flow.writingJob.startJob(plan)}
           />
         ) : (
-          <Button label={t("importing.chooseOtherFiles")} onPress={flow.chooseFiles} />
+          <Button label={t("importing.chooseOtherFiles")} onPress={flow.pickFiles} />
         )
       }
     >
@@ -94,7 +64,7 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
           />
         )}
         {hasMemos && (
-          <ListRow hasChevron title={t("importing.chooseOtherFiles")} onPress={flow.chooseFiles} />
+          <ListRow hasChevron title={t("importing.chooseOtherFiles")} onPress={flow.pickFiles} />
         )}
       </ListGroup>
     </StepLayout>

@@ -11,13 +11,12 @@ import type { ImportReport } from "@/lib/importing/importWriter"
 import { StepHeading } from "./StepHeading"
 import { StepLayout } from "./StepLayout"
 
-export function ResultStep({
-  report,
-  onChooseFiles,
-}: {
+interface ResultStepProps {
   report: ImportReport
-  onChooseFiles: () => void
-}) {
+  onPickFiles: () => void
+}
+
+export function ResultStep({ report, onPickFiles }: ResultStepProps) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const { attachmentCount, isCancelled } = report
@@ -49,7 +48,7 @@ export function ResultStep({
         variant="secondary"
         label={t("importing.result.importMore")}
         className="self-center"
-        onPress={onChooseFiles}
+        onPress={onPickFiles}
       />
     </StepLayout>
   )

@@ -13,12 +13,12 @@ import { FORMAT_APPEARANCES } from "./formatAppearance"
 import { StepHeading } from "./StepHeading"
 import { StepLayout } from "./StepLayout"
 
-export function SourceStep({ onChooseFiles }: { onChooseFiles: () => void }) {
+export function SourceStep({ onPickFiles }: { onPickFiles: () => void }) {
   const { t } = useTranslation()
   return (
     <StepLayout
       mainAction={
-        <Button icon={FolderOpen} label={t("importing.chooseFiles")} onPress={onChooseFiles} />
+        <Button icon={FolderOpen} label={t("importing.chooseFiles")} onPress={onPickFiles} />
       }
     >
       <StepHeading title={t("importing.introTitle")} message={t("importing.introMessage")}>

@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query"
-import { useEffect, useState } from "react"
+import { useState } from "react"
 
+import { useDirectoryCleanup } from "@/components/jobs/useDirectoryCleanup"
+import { usePickDocuments } from "@/components/jobs/usePickDocuments"
 import { useDatabase } from "@/lib/database/databaseContext"
-import { logError } from "@/lib/errors/logError"
 import type { ImportPlan } from "@/lib/importing/importPlan"
 import { writeImportPlan, type ImportReport } from "@/lib/importing/importWriter"
 import type { TextEncoding } from "@/lib/importing/textEncodings"
@@ -27,18 +27,18 @@ type ReadingStep = (job: JobContext) => Promise<ImportState>
 export interface ImportFlow extends ImportState {
   readingJob: Job<ReadingStep>
   writingJob: Job<ImportPlan>
-  chooseFiles: () => void
+  pickFiles: () => void
   /** Returns to the step before the plan, with `source` in place of the current one. */
   editSource: (source: ImportSource) => void
   createPlan: (source: ImportSource) => void
   setEncoding: (source: ImportSource, encoding: TextEncoding | undefined) => void
 }
 
-/** Leads from picked files through a CSV's columns and the plan to the result. */
+/** The state of an import: file picker, CSV mapping, plan, job and report. */
 export function useImportFlow(): ImportFlow {
   const database = useDatabase()
   const services = useServices()
-  const { documentPicker, fileStore, haptics } = services
+  const { fileStore, haptics } = services
   const [state, setState] = useState<ImportState>({})
 
   const readingJob = useJob((runStep: ReadingStep, job: JobContext) => runStep(job), {
@@ -56,10 +56,7 @@ export function useImportFlow(): ImportFlow {
     },
   )
 
-  const directoryUri = state.source?.directoryUri
-  useEffect(() => {
-    if (directoryUri) return () => void fileStore.deleteEntry(directoryUri).catch(logError)
-  }, [directoryUri, fileStore])
+  useDirectoryCleanup(state.source?.directoryUri)
 
   function startReading(step: ReadingStep): void {
     writingJob.clearError()
@@ -70,26 +67,22 @@ export function useImportFlow(): ImportFlow {
     return { source, plan: await planImport(database, fileStore, source, job) }
   }
 
-  const picking = useMutation({
-    mutationFn: () => documentPicker.pickDocuments({ allowsMultiple: true }),
-    onSuccess: documents => {
-      if (documents.length === 0) return
+  const pickFiles = usePickDocuments({
+    allowsMultiple: true,
+    onPick: documents =>
       startReading(async job => {
         const source = await openImportSource(database, services, documents, job)
         // Stored at once, so that its files are deleted even if planning fails.
         setState({ source })
         return source.type === "csv" ? { source } : readPlan(source, job)
-      })
-    },
+      }),
   })
 
   return {
     ...state,
     readingJob,
     writingJob,
-    chooseFiles: () => {
-      if (!picking.isPending) picking.mutate()
-    },
+    pickFiles,
     editSource: source => setState({ source }),
     createPlan: source => startReading(job => readPlan(source, job)),
     setEncoding: (source, encoding) =>

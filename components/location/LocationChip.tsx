@@ -17,11 +17,11 @@ export function LocationChip({ memo }: { memo: Memo }) {
   const { t } = useTranslation()
   const formatCoordinates = useFormatCoordinates()
   const setLocation = useSetMemoLocation()
-  const [openSheet, setOpenSheet] = useState<"menu" | "name" | null>(null)
+  const [activeSheet, setActiveSheet] = useState<"menu" | "name" | null>(null)
   const location = getMemoLocation(memo)
   const label =
     location.placeLabel ?? (location.coordinates && formatCoordinates(location.coordinates, 2))
-  const closeSheet = (): void => setOpenSheet(null)
+  const closeSheet = (): void => setActiveSheet(null)
 
   return (
     <>
@@ -30,17 +30,17 @@ export function LocationChip({ memo }: { memo: Memo }) {
         icon={label ? MapPin : Plus}
         label={label ?? t("location.title")}
         aria-label={label ? t("location.chipLabel", { place: label }) : t("location.add")}
-        onPress={() => setOpenSheet("menu")}
+        onPress={() => setActiveSheet("menu")}
       />
-      <Sheet isOpen={openSheet === "menu"} onClose={closeSheet}>
+      <Sheet isOpen={activeSheet === "menu"} onClose={closeSheet}>
         <LocationMenu
           memoKey={memo.key}
           location={location}
-          onRename={() => setOpenSheet("name")}
+          onRename={() => setActiveSheet("name")}
           onDone={closeSheet}
         />
       </Sheet>
-      <Sheet isOpen={openSheet === "name"} onClose={closeSheet}>
+      <Sheet isOpen={activeSheet === "name"} onClose={closeSheet}>
         <NameForm
           title={t(location.placeLabel ? "location.rename" : "location.addName")}
           label={t("location.name")}

@@ -61,8 +61,8 @@ export function LocationMenu({ memoKey, location, onRename, onDone }: LocationMe
     saveLocation({ coordinates: null, placeLabel: null }, t("location.removed"))
   }
 
-  /** A fix that arrives late must not override what the user chose meanwhile. */
-  function runWithoutPosition(action: () => void): void {
+  /** A position that arrives late must not override what the user chose meanwhile. */
+  function cancelRequestAndRun(action: () => void): void {
     positionRequest.reset()
     action()
   }
@@ -87,19 +87,19 @@ export function LocationMenu({ memoKey, location, onRename, onDone }: LocationMe
         <MenuRow
           icon={MapIcon}
           title={t("location.pickOnMap")}
-          onPress={() => runWithoutPosition(openPicker)}
+          onPress={() => cancelRequestAndRun(openPicker)}
         />
         <MenuRow
           icon={Pencil}
           title={t(placeLabel ? "location.rename" : "location.addName")}
-          onPress={() => runWithoutPosition(onRename)}
+          onPress={() => cancelRequestAndRun(onRename)}
         />
         {(coordinates !== null || placeLabel !== null) && (
           <MenuRow
             isDestructive
             icon={MapPinOff}
             title={t("location.remove")}
-            onPress={() => runWithoutPosition(removeLocation)}
+            onPress={() => cancelRequestAndRun(removeLocation)}
           />
         )}
       </ListGroup>

@@ -45,7 +45,7 @@ export function PickerMap({ initialCenter, coordinates, pinColor, onChange }: Pi
   }
 
   function dropPin(pinCoordinates: Coordinates): void {
-    // A fix that arrives later must not move a pin that the user has set.
+    // A position that arrives later must not move a pin that the user has set.
     positionRequest.reset()
     haptics.playSelection()
     onChange(pinCoordinates)

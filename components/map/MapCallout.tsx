@@ -12,6 +12,7 @@ import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { Text } from "@/components/ui/Text"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { useMemoCountInBounds, useMemosInBounds } from "@/lib/map/mapQueries"
 import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
@@ -57,9 +58,7 @@ export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
           keyExtractor={memo => String(memo.key)}
           alwaysBounceVertical={false}
           ItemSeparatorComponent={RowDivider}
-          onEndReached={() => {
-            if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false })
-          }}
+          onEndReached={query.hasNextPage ? () => void loadNextPage(query) : undefined}
           renderItem={({ item: memo }) => (
             <MemoRow
               memo={memo}

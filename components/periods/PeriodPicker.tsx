@@ -1,79 +1,23 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
-import { mergeClassNames } from "@/components/ui/classNames"
 import { SheetBody } from "@/components/ui/SheetBody"
-import { Text } from "@/components/ui/Text"
-import { Touchable } from "@/components/ui/Touchable"
 import type { IsoDate } from "@/lib/dates/isoDate"
-import {
-  addPeriods,
-  getMonthPeriod,
-  getYearPeriod,
-  isInPeriod,
-  listMonthStartDates,
-} from "@/lib/dates/period"
+import { addPeriods, getMonthPeriod, isInPeriod, listMonthStartDates } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
+import { PeriodGrid } from "./PeriodGrid"
 import { Stepper } from "./Stepper"
 
 /** A page of years reaches further back than ahead, as memos do. */
 const YEAR_OFFSETS = [-10, -9, -8, -7, -6, -5, -4, -3, -2, -1, 0, 1]
 
-type PickerUnit = "month" | "year"
-
 interface PeriodPickerProps {
-  unit: PickerUnit
+  unit: "month" | "year"
   selectedDate: IsoDate
   onSelect: (date: IsoDate) => void
-}
-
-function PeriodGrid({
-  unit,
-  dates,
-  selectedDate,
-  onSelect,
-}: PeriodPickerProps & { dates: IsoDate[] }) {
-  const { t } = useTranslation()
-  const { formatDateHeading } = useFormatter()
-  const getPeriod = unit === "year" ? getYearPeriod : getMonthPeriod
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t(`calendar.periods.units.${unit}`)}
-      className="-m-1 flex-row flex-wrap"
-    >
-      {dates.map(date => {
-        const isSelected = isInPeriod(selectedDate, getPeriod(date))
-        return (
-          <View key={date} className="w-[33.3%] p-1">
-            <Touchable
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(date)}
-              className={mergeClassNames(
-                "min-h-12 items-center justify-center rounded-control px-1",
-                isSelected ? "bg-foreground" : "bg-field",
-              )}
-            >
-              <Text
-                variant="label"
-                weight="semibold"
-                color={isSelected ? "card" : "foreground"}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {formatDateHeading(date, unit)}
-              </Text>
-            </Touchable>
-          </View>
-        )
-      })}
-    </View>
-  )
 }
 
 /** The body of the sheet that jumps to any month or year. */

@@ -1,9 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { Chip } from "@/components/ui/Chip"
-import { usePickDate } from "@/components/ui/DatePickerHost"
 import { ListGroup } from "@/components/ui/ListGroup"
-import { ListRow } from "@/components/ui/ListRow"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Text } from "@/components/ui/Text"
 import { REPEATS } from "@/lib/database/schema"
@@ -11,41 +8,10 @@ import { getMinuteOfDay, toIsoDate, toLocalDate } from "@/lib/dates/isoDate"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { createDayRule, isClampedInShortMonths } from "@/lib/schedules/recurrence"
 import { changeRepeat, toWallClockFields, type ScheduleFields } from "@/lib/schedules/schedule"
-import type { DatePickerOptions } from "@/lib/services/datePicker"
 
+import { DatePickerRow } from "./DatePickerRow"
 import { useScheduleFormatter } from "./useScheduleFormatter"
 import { WeekdayPicker } from "./WeekdayPicker"
-
-interface PickerRowProps extends Pick<DatePickerOptions, "mode" | "value"> {
-  title: string
-  label: string
-  hasError?: boolean
-  onPick: (date: Date) => void
-}
-
-function PickerRow({ title, label, mode, value, hasError, onPick }: PickerRowProps) {
-  const pickDate = usePickDate()
-
-  async function openPicker(): Promise<void> {
-    const date = await pickDate({ title, mode, value })
-    if (date) onPick(date)
-  }
-
-  return (
-    <ListRow
-      title={title}
-      trailing={
-        <Chip
-          label={label}
-          aria-label={`${title}, ${label}`}
-          hue={hasError ? "red" : undefined}
-          className={hasError ? "border border-red-solid" : undefined}
-          onPress={() => void openPicker()}
-        />
-      }
-    />
-  )
-}
 
 interface ScheduleFieldGroupProps {
   fields: ScheduleFields
@@ -76,7 +42,7 @@ export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: Schedule
       )}
       {fields.repeat === "none" ? (
         <ListGroup>
-          <PickerRow
+          <DatePickerRow
             title={t("reminders.fields.when")}
             label={formatFireTime(start.getTime())}
             mode="datetime"
@@ -87,14 +53,14 @@ export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: Schedule
         </ListGroup>
       ) : (
         <ListGroup>
-          <PickerRow
+          <DatePickerRow
             title={t("reminders.fields.time")}
             label={formatTime(fields.minuteOfDay)}
             mode="time"
             value={start}
             onPick={date => onChange({ ...fields, minuteOfDay: getMinuteOfDay(date) })}
           />
-          <PickerRow
+          <DatePickerRow
             title={t("reminders.fields.startDate")}
             label={formatRelativeDate(fields.startDate)}
             mode="date"

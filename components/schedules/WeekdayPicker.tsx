@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MAX_GRID_TEXT_SCALE } from "@/components/periods/WeekdayHeader"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
@@ -45,7 +46,12 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
                 isChecked ? "bg-foreground" : "bg-field",
               )}
             >
-              <Text variant="label" weight="semibold" color={isChecked ? "card" : "foreground"}>
+              <Text
+                variant="label"
+                weight="semibold"
+                color={isChecked ? "card" : "foreground"}
+                maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}
+              >
                 {formatWeekday(weekday, "weekdayNarrow")}
               </Text>
             </View>

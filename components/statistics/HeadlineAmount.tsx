@@ -5,6 +5,8 @@ import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getMeasure, type Measure, type Totals } from "@/lib/statistics/totals"
 
+const MAX_AMOUNT_TEXT_SCALE = 1.3
+
 interface HeadlineAmountProps {
   totals: Totals
   measure: Measure
@@ -32,7 +34,7 @@ export function HeadlineAmount({ totals, measure, caption }: HeadlineAmountProps
         variant="display"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_AMOUNT_TEXT_SCALE}
       >
         {amountText}
       </Text>

@@ -1,9 +1,7 @@
 import { useAtomValue } from "jotai"
 import { useState } from "react"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { BudgetsSection } from "@/components/budgets/BudgetsSection"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
@@ -15,51 +13,15 @@ import { useSelectedDate } from "@/lib/dates/useSelectedDate"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 import { useSettings } from "@/lib/settings/settingsQueries"
-import {
-  STATISTICS_UNITS,
-  type PeriodStatistics,
-  type StatisticsUnit,
-} from "@/lib/statistics/periodStatistics"
+import { STATISTICS_UNITS, type StatisticsUnit } from "@/lib/statistics/periodStatistics"
 import { usePeriodStatistics } from "@/lib/statistics/statisticsQueries"
 import { statisticsDateAtom } from "@/lib/statistics/statisticsState"
 
-import { CategoryBreakdown } from "./CategoryBreakdown"
-import { CurrencyTotalsSection } from "./CurrencyTotalsSection"
 import { EmptyPeriodState } from "./EmptyPeriodState"
 import { EntryList } from "./EntryList"
 import { FilterTotals } from "./FilterTotals"
+import { PeriodSections } from "./PeriodSections"
 import { SummaryCard } from "./SummaryCard"
-
-interface PeriodSectionsProps {
-  statistics: PeriodStatistics
-  direction: Direction
-}
-
-function PeriodSections({ statistics, direction }: PeriodSectionsProps) {
-  const { t } = useTranslation()
-  const navigation = useRootNavigation()
-  const { currency } = statistics.totals
-  const dateRange = statistics.period
-  return (
-    <>
-      <CategoryBreakdown
-        categories={statistics.categories}
-        direction={direction}
-        currency={currency}
-        onOpenCategory={category =>
-          navigation.navigate("MoneyEntries", { currency, dateRange, direction, category })
-        }
-      />
-      <CurrencyTotalsSection
-        title={t("statistics.otherCurrencies")}
-        detail={t("statistics.notConverted")}
-        currencyTotals={statistics.otherCurrencies}
-        dateRange={dateRange}
-      />
-      {statistics.unit === "month" && <BudgetsSection month={dateRange} />}
-    </>
-  )
-}
 
 export function StatisticsView() {
   const navigation = useRootNavigation()

@@ -22,7 +22,7 @@ const MAX_DRAWING_SCALE = 2.5
 export interface MapCamera {
   /** Follows gestures and animations frame by frame, on the UI thread. */
   liveCamera: DerivedValue<Camera>
-  /** What the basemap is drawn for. It catches up when the live camera rests or drifts far. */
+  /** What the basemap is drawn for. It updates when `liveCamera` is idle or far from it. */
   drawnCamera: Camera
   getCamera: () => Camera
   setCamera: (camera: Camera) => void
@@ -87,6 +87,7 @@ export function useMapCamera(targetBounds: GeoBounds, size: Size): MapCamera {
     animateCamera({ ...camera, x: camera.x - Math.round(camera.x - x.get()) })
   })
   useEffect(() => showBounds(targetBounds), [targetBounds])
+  useEffect(() => () => clearTimeout(idleTimerRef.current), [])
 
   return { liveCamera, drawnCamera, getCamera, setCamera, animateCamera }
 }

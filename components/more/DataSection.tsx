@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { DATA_APPEARANCES } from "@/components/backup/dataAppearance"
+import { useLastBackupAge } from "@/components/backup/useBackupTime"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Banner } from "@/components/ui/Banner"
 import { IconTile } from "@/components/ui/IconTile"
@@ -10,9 +12,6 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useIsBackupDue } from "@/lib/backup/backupQueries"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { useStorageUsage } from "@/lib/storage/storageQueries"
-
-import { DATA_APPEARANCES } from "./dataAppearance"
-import { useLastBackupAge } from "./useBackupTime"
 
 export function DataSection() {
   const { t } = useTranslation()

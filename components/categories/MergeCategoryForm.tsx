@@ -5,32 +5,14 @@ import { FieldError } from "@/components/ui/FieldError"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
-import { NameForm } from "@/components/ui/NameForm"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
 import { useCategoryNames } from "@/lib/categories/categoryQueries"
-import { MAX_CATEGORY_LENGTH } from "@/lib/database/schema"
 import { getErrorMessage } from "@/lib/errors/errorMessage"
 import { normalizeName } from "@/lib/text/names"
 
 import { useCategoryRename, type CategoryFormProps } from "./useCategoryRename"
-
-export function RenameCategoryForm(props: CategoryFormProps) {
-  const { t } = useTranslation()
-  const { mutation, submitName } = useCategoryRename(props)
-  return (
-    <NameForm
-      title={t("statistics.categories.rename")}
-      label={t("money.categoryName")}
-      submitLabel={t("common.save")}
-      characterLimit={MAX_CATEGORY_LENGTH}
-      initialName={props.category}
-      mutation={mutation}
-      onSubmit={submitName}
-    />
-  )
-}
 
 export function MergeCategoryForm(props: CategoryFormProps) {
   const { t } = useTranslation()

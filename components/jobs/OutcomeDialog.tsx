@@ -8,7 +8,6 @@ import { Dialog } from "@/components/ui/Dialog"
 import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
-import { getErrorMessage } from "@/lib/errors/errorMessage"
 
 interface OutcomeDialogProps {
   title: string
@@ -46,16 +45,4 @@ export function OutcomeDialog({ title, messages, isFailure, onClose }: OutcomeDi
       />
     </Dialog>
   )
-}
-
-interface JobFailureDialogProps {
-  title: string
-  job: { error: Error | null; clearError: () => void }
-}
-
-export function JobFailureDialog({ title, job }: JobFailureDialogProps) {
-  const { t } = useTranslation()
-  if (!job.error) return null
-  const messages = [getErrorMessage(job.error, t)]
-  return <OutcomeDialog isFailure title={title} messages={messages} onClose={job.clearError} />
 }
