@@ -18,7 +18,7 @@ import { Screen } from "@/components/ui/Screen"
 import { DEFAULT_BRUSH, getStrokeStyle } from "@/lib/drawing/brush"
 import { addStroke, EMPTY_DRAWING, redoStroke, undoStroke } from "@/lib/drawing/drawing"
 
-/** Below this width, the controls need the room of the title and of the margins. */
+/** Below this width, the controls fit only without the title and with narrow margins. */
 const NARROW_WIDTH = 350
 
 export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">) {

@@ -17,7 +17,7 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
   const { t } = useTranslation()
   const { fileStore } = useServices()
   const insets = useSafeAreaInsets()
-  const sharing = useSharePdf()
+  const sharePdf = useSharePdf()
   const isSharedRef = useRef(false)
   const { uri } = route.params
 
@@ -32,7 +32,7 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
 
   function shareFile(): void {
     isSharedRef.current = true
-    sharing.mutate(uri)
+    sharePdf.mutate(uri)
   }
 
   return (
@@ -42,7 +42,7 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
           isCompact
           icon={Share}
           label={t("common.share")}
-          disabled={sharing.isPending}
+          disabled={sharePdf.isPending}
           onPress={shareFile}
         />
       </ScreenHeader>

@@ -17,7 +17,7 @@ function TileScroller({ memoKey, attachments }: { memoKey: number; attachments: 
   const tileCount = failedAttachments.length + readyAttachments.length
   const previousTileCountRef = useRef(tileCount)
 
-  function revealNewTile(): void {
+  function scrollToNewTile(): void {
     const hasNewTile = tileCount > previousTileCountRef.current
     previousTileCountRef.current = tileCount
     if (!hasNewTile) return
@@ -33,9 +33,9 @@ function TileScroller({ memoKey, attachments }: { memoKey: number; attachments: 
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0 }}
       contentContainerStyle={CONTENT_STYLE}
-      onContentSizeChange={revealNewTile}
+      onContentSizeChange={scrollToNewTile}
     >
-      {/* These come first, so that none is out of sight behind the saved ones. */}
+      {/* Failed attachments come first, so that they are visible without scrolling. */}
       {failedAttachments.map(attachment => (
         <FailedAttachmentTile key={attachment.id} attachment={attachment} />
       ))}

@@ -43,7 +43,7 @@ function TileDetail({ attachment, detail, color }: TileContentProps & { color: C
   )
 }
 
-function PictureContent({ path, ...props }: TileContentProps & { path: string }) {
+function ThumbnailContent({ path, ...props }: TileContentProps & { path: string }) {
   const aspectRatio = getAspectRatio(props.attachment)
   const width = TILE_SIZE * Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio))
   return (
@@ -107,7 +107,7 @@ export function AttachmentTile({ attachment, name, ...props }: AttachmentTilePro
   return (
     <Touchable {...props} aria-label={label}>
       {thumbnailPath ? (
-        <PictureContent attachment={attachment} detail={detail} path={thumbnailPath} />
+        <ThumbnailContent attachment={attachment} detail={detail} path={thumbnailPath} />
       ) : (
         <FileContent attachment={attachment} detail={detail} />
       )}

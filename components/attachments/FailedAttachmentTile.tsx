@@ -39,8 +39,8 @@ export function FailedAttachmentTile({ attachment }: { attachment: Attachment })
   const { t } = useTranslation()
   const { fileStore } = useServices()
   const requestConfirmation = useRequestConfirmation()
-  const deletion = useDeleteAttachment()
-  const retry = useMutation({ mutationFn: useRetryAttachment() })
+  const deleteAttachment = useDeleteAttachment()
+  const retryAttachment = useMutation({ mutationFn: useRetryAttachment() })
   // The kind of an interrupted pick, which has no source, is only a guess.
   const kind = attachment.sourceUri === null ? "unknown" : attachment.kind
 
@@ -54,7 +54,7 @@ export function FailedAttachmentTile({ attachment }: { attachment: Attachment })
         confirmLabel: t("common.remove"),
         isDestructive: true,
       }))
-    if (isConfirmed) deletion.mutate(attachment.id)
+    if (isConfirmed) deleteAttachment.mutate(attachment.id)
   }
 
   return (
@@ -74,8 +74,8 @@ export function FailedAttachmentTile({ attachment }: { attachment: Attachment })
         <TileAction
           icon={RotateCw}
           label={t("common.retry")}
-          disabled={retry.isPending}
-          onPress={() => retry.mutate(attachment)}
+          disabled={retryAttachment.isPending}
+          onPress={() => retryAttachment.mutate(attachment)}
         />
         <TileAction icon={X} label={t("common.remove")} onPress={() => void removeAttachment()} />
       </View>

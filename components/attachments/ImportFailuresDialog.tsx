@@ -15,7 +15,7 @@ function FailureDetails({ failure }: { failure: ImportFailure }) {
   const { t } = useTranslation()
   const { shareSheet } = useServices()
   const { fileName, error, retainedUri } = failure
-  const sharing = useMutation({
+  const shareFile = useMutation({
     mutationFn: (uri: string) => shareSheet.shareFile({ uri, mime: "video/*" }),
   })
 
@@ -35,8 +35,8 @@ function FailureDetails({ failure }: { failure: ImportFailure }) {
           variant="inverse"
           icon={Share}
           label={t("attachments.saveElsewhere")}
-          disabled={sharing.isPending}
-          onPress={() => sharing.mutate(retainedUri)}
+          disabled={shareFile.isPending}
+          onPress={() => shareFile.mutate(retainedUri)}
           className="mt-2"
         />
       )}

@@ -9,7 +9,7 @@ import { Thumbnail } from "./Thumbnail"
 
 const THUMBNAIL_SIZE = 60
 
-/** A row's first picture, or a warning that leads the user to an attachment that was not saved. */
+/** A row's first thumbnail, or a warning that leads the user to an attachment that was not saved. */
 export function MemoThumbnail({ memo }: { memo: MemoSummary }) {
   const { t } = useTranslation()
   if (memo.hasFailedAttachment) {

@@ -1,14 +1,14 @@
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View } from "react-native"
+import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Dialog } from "@/components/ui/Dialog"
+import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import type { ActiveImport } from "@/lib/attachments/importState"
 import { useFormatter } from "@/lib/i18n/formatterContext"
-import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 const PICKER_PRESENTATION_MS = 1200
 
@@ -19,7 +19,6 @@ const PICKER_PRESENTATION_MS = 1200
 export function SavingDialog({ progress, onCancel }: ActiveImport) {
   const { t } = useTranslation()
   const { formatByteCount } = useFormatter()
-  const { foreground } = useThemeColors()
   const [isPickerPresented, setIsPickerPresented] = useState(false)
   useAnnouncement(progress && t("attachments.saving"))
 
@@ -32,7 +31,7 @@ export function SavingDialog({ progress, onCancel }: ActiveImport) {
   return (
     <Dialog label={t("attachments.saving")} onDismiss={() => undefined}>
       <View className="items-center gap-1 py-1">
-        <ActivityIndicator aria-hidden size="large" color={foreground} />
+        <Spinner size="large" color="foreground" />
         <Text weight="semibold" className="pt-2 text-center">
           {t("attachments.saving")}
         </Text>

@@ -22,14 +22,16 @@ export function SortableTiles({ memoKey, attachments, ...props }: SortableTilesP
   const { t } = useTranslation()
   const { haptics } = useServices()
   const navigation = useRootNavigation()
-  const reordering = useReorderAttachments()
+  const reorderAttachments = useReorderAttachments()
   const total = attachments.length
 
   function moveAttachment(fromIndex: number, toIndex: number): void {
     const attachment = attachments[fromIndex]
     if (!attachment || fromIndex === toIndex) return
-    const reordered = attachments.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, attachment)
-    reordering.mutate({ memoKey, attachmentIds: reordered.map(({ id }) => id) })
+    const reorderedAttachments = attachments
+      .toSpliced(fromIndex, 1)
+      .toSpliced(toIndex, 0, attachment)
+    reorderAttachments.mutate({ memoKey, attachmentIds: reorderedAttachments.map(({ id }) => id) })
     AccessibilityInfo.announceForAccessibility(getAttachmentName(attachment, toIndex, total, t))
   }
 

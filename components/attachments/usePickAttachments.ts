@@ -20,12 +20,12 @@ export function usePickAttachments(): (request: PickRequest) => Promise<Attachme
 
   async function requestCameraAccess(): Promise<boolean> {
     if (await services.mediaPicker.requestCameraPermission().catch(logError)) return true
-    const opensSettings = await requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t("attachments.cameraDeniedTitle"),
       message: t("attachments.cameraDeniedMessage"),
       confirmLabel: t("common.openSettings"),
     })
-    if (opensSettings) await services.systemUi.openAppSettings().catch(logError)
+    if (isConfirmed) await services.systemUi.openAppSettings().catch(logError)
     return false
   }
 

@@ -36,12 +36,12 @@ export function useRetryAttachment(): (attachment: Attachment) => Promise<void> 
       })
       return
     }
-    const picksAgain = await requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t("attachments.sourceMissingTitle"),
       message: t("errors.attachmentSourceMissing"),
       confirmLabel: t("attachments.chooseAgain"),
     })
     const { memoKey, id: replacedAttachmentId } = attachment
-    if (picksAgain) await pickAttachments({ memoKey, origin, replacedAttachmentId })
+    if (isConfirmed) await pickAttachments({ memoKey, origin, replacedAttachmentId })
   }
 }

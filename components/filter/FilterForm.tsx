@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { ButtonRow } from "@/components/ui/ButtonRow"
 import { Chip } from "@/components/ui/Chip"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
@@ -36,8 +37,13 @@ export function FilterForm({ onDone }: { onDone: () => void }) {
       title={t("filter.title")}
       titleAction={<TipsButton screenId="filter" />}
       footer={
-        <View className="flex-row gap-2">
-          <Button variant="secondary" label={t("filter.reset")} onPress={resetFilter} />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t("filter.reset")}
+            onPress={resetFilter}
+            className="grow"
+          />
           <Button
             label={
               memoCount === undefined
@@ -45,9 +51,9 @@ export function FilterForm({ onDone }: { onDone: () => void }) {
                 : t("filter.showMemos", { count: memoCount })
             }
             onPress={onDone}
-            className="flex-1"
+            className="grow-100"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <TagFilterTree tagIds={filter.tagIds} onChange={tagIds => updateFilter({ tagIds })} />

@@ -5,7 +5,6 @@ import ListChecks from "lucide-react-native/icons/list-checks"
 import MapIcon from "lucide-react-native/icons/map"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { FilterButton } from "@/components/filter/FilterButton"
 import { FilterPills } from "@/components/filter/FilterPills"
@@ -14,19 +13,18 @@ import { SearchButton } from "@/components/search/SearchButton"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { memoSelectionAtom } from "@/lib/memos/selectionState"
 import { MEMO_VIEWS, memoViewAtom } from "@/lib/memos/viewState"
 import { useServices } from "@/lib/services/servicesContext"
 
-/** A phone in landscape needs the height for the calendar and the map. */
-const MIN_HEIGHT_FOR_TWO_ROWS = 500
 const VIEW_ICONS = { list: List, calendar: CalendarDays, map: MapIcon }
 
 export function MemosHeader() {
   const { t } = useTranslation()
   const { haptics } = useServices()
   const [view, setView] = useAtom(memoViewAtom)
-  const isSingleRow = useSafeAreaFrame().height < MIN_HEIGHT_FOR_TWO_ROWS
+  const isSingleRow = useIsShortWindow()
   const setSelection = useSetAtom(memoSelectionAtom)
 
   function startSelection(): void {

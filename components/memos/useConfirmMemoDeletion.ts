@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next"
 import { useTranslation } from "react-i18next"
 
-import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
 import { useShowToast } from "@/components/ui/Toast"
+import { useConfirmDeletion } from "@/components/ui/useConfirmDeletion"
 import type { DependentCounts } from "@/lib/workflows/deleteMemos"
 import { useCountDependents, useDeleteMemos } from "@/lib/workflows/memoWorkflowQueries"
 
@@ -20,7 +20,7 @@ function describeDeletion(counts: DependentCounts, t: TFunction): string {
 /** Returns a function that deletes memos after a dialog that says what goes with them. */
 export function useConfirmMemoDeletion(): (memoKeys: number[], onDeleted: () => void) => void {
   const { t } = useTranslation()
-  const requestConfirmation = useRequestConfirmation()
+  const confirmDeletion = useConfirmDeletion()
   const showToast = useShowToast()
   const countDependents = useCountDependents()
   const deleteMemos = useDeleteMemos()
@@ -28,22 +28,18 @@ export function useConfirmMemoDeletion(): (memoKeys: number[], onDeleted: () => 
   return (memoKeys, onDeleted) => {
     const count = memoKeys.length
 
-    async function confirmDeletion(counts: DependentCounts): Promise<void> {
-      const isConfirmed = await requestConfirmation({
-        title: t("memos.deleteTitle", { count }),
-        message: describeDeletion(counts, t),
-        confirmLabel: t("common.delete"),
-        isDestructive: true,
-      })
-      if (!isConfirmed) return
-      deleteMemos.mutate(memoKeys, {
-        onSuccess: () => {
-          showToast({ message: t("memos.deleted", { count }) })
-          onDeleted()
-        },
-      })
+    function handleDeleted(): void {
+      showToast({ message: t("memos.deleted", { count }) })
+      onDeleted()
     }
 
-    countDependents.mutate(memoKeys, { onSuccess: counts => void confirmDeletion(counts) })
+    function requestDeletion(counts: DependentCounts): void {
+      confirmDeletion(
+        { title: t("memos.deleteTitle", { count }), message: describeDeletion(counts, t) },
+        () => deleteMemos.mutate(memoKeys, { onSuccess: handleDeleted }),
+      )
+    }
+
+    countDependents.mutate(memoKeys, { onSuccess: requestDeletion })
   }
 }

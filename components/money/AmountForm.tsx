@@ -1,4 +1,3 @@
-import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -7,17 +6,18 @@ import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { DeleteButton } from "@/components/ui/DeleteButton"
 import { FieldError } from "@/components/ui/FieldError"
-import { IconButton } from "@/components/ui/IconButton"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { TextField } from "@/components/ui/TextField"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
 import type { Memo } from "@/lib/memos/memoRepository"
 import { toDecimalText, type Money } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
-import { useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
+import { useDeleteMoneyEntry, useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
 
 import { AmountDisplay } from "./AmountDisplay"
 import { AmountSuggestions } from "./AmountSuggestions"
@@ -25,11 +25,8 @@ import { CategoryChips } from "./CategoryChips"
 import { EntryDateChip } from "./EntryDateChip"
 import { Keypad } from "./Keypad"
 import { useAmountForm } from "./useAmountForm"
-import { useConfirmEntryDeletion } from "./useConfirmEntryDeletion"
 
-/** On a lower screen, a phone in landscape, the keypad stands beside the fields. */
-const MIN_STACKED_HEIGHT = 480
-/** On a lower screen, the form fits without scrolling only with narrow gaps. */
+/** In a shorter window, the form fits without scrolling only with narrow gaps. */
 const MIN_HEIGHT_FOR_WIDE_GAPS = 600
 
 interface AmountFormProps {
@@ -56,11 +53,11 @@ export function AmountForm({
   const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } =
     useAmountForm(initialFields)
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
-  const { width, height } = useSafeAreaFrame()
-  const isSideBySide = height < MIN_STACKED_HEIGHT && width > MIN_STACKED_HEIGHT
+  const { height } = useSafeAreaFrame()
+  const isSideBySide = useIsShortWindow()
   const gapStyle = { rowGap: height < MIN_HEIGHT_FOR_WIDE_GAPS ? 8 : 12 }
   const saveMoneyEntry = useSaveMoneyEntry()
-  const confirmDeletion = useConfirmEntryDeletion()
+  const deleteMoneyEntry = useDeleteMoneyEntry()
 
   async function saveFields(fields: MoneyEntryFields): Promise<void> {
     await saveMoneyEntry.mutateAsync({ memoKey: memo.key, entryId, fields })
@@ -73,11 +70,10 @@ export function AmountForm({
       titleAction={
         <>
           {entryId !== undefined && (
-            <IconButton
-              icon={Trash}
-              color="red-text"
+            <DeleteButton
               label={t("money.deleteAmount")}
-              onPress={() => void confirmDeletion(entryId, onDone)}
+              confirmation={{ title: t("money.deleteTitle"), message: t("money.deleteMessage") }}
+              onConfirm={() => deleteMoneyEntry.mutate(entryId, { onSuccess: onDone })}
             />
           )}
           <TipsButton screenId="amount" />

@@ -31,12 +31,12 @@ export function useAmountForm(initialFields: MoneyEntryFields): AmountFormState 
   const [failure, setFailure] = useState<{ error: unknown; values: AmountFormValues } | null>(null)
 
   function pressKey(key: KeypadKey): void {
-    // A prefilled amount has no room for another digit, so the first one replaces it.
-    const startsOver = !hasTyped && key !== "backspace"
+    // A prefilled amount already has all its decimals, so the first digit replaces it.
+    const replacesAmount = !hasTyped && key !== "backspace"
     setHasTyped(true)
     setValues(current => ({
       ...current,
-      decimalText: applyKeypadKey(startsOver ? "" : current.decimalText, key, current.currency),
+      decimalText: applyKeypadKey(replacesAmount ? "" : current.decimalText, key, current.currency),
     }))
   }
 

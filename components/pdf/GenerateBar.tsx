@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
+import { ButtonRow } from "@/components/ui/ButtonRow"
 import { ProgressDialog } from "@/components/ui/ProgressDialog"
 import { getErrorMessage } from "@/lib/errors/errorMessage"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -30,7 +31,7 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
   const navigation = useRootNavigation()
   const insets = useSafeAreaInsets()
   const hasIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_ICONS
-  const sharing = useSharePdf()
+  const sharePdf = useSharePdf()
 
   async function exportDocument(
     destination: "preview" | "share",
@@ -38,7 +39,7 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
   ): Promise<void> {
     const uri = await generatePdf(services, pdfDocument, { ...context, locale, formatDate })
     if (destination === "preview") navigation.navigate("PdfPreview", { uri })
-    else sharing.mutate(uri)
+    else sharePdf.mutate(uri)
   }
 
   const job = useJob(exportDocument, { hasInlineError: true })
@@ -53,7 +54,7 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
     >
       <View className="w-full max-w-readable gap-2 px-4">
         {error && <Banner isError icon={TriangleAlert} message={getErrorMessage(error, t)} />}
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button
             variant="secondary"
             icon={hasIcons ? Eye : undefined}
@@ -69,7 +70,7 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
             onPress={() => job.startJob("share")}
             className="grow"
           />
-        </View>
+        </ButtonRow>
       </View>
       <ProgressDialog job={job} title={t("pdf.creating")} fraction={job.progress} />
     </View>

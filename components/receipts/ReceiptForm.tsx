@@ -1,19 +1,19 @@
 import ScanLine from "lucide-react-native/icons/scan-line"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View } from "react-native"
+import { View } from "react-native"
 
 import { AmountForm } from "@/components/money/AmountForm"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
 import { SheetBody } from "@/components/ui/SheetBody"
+import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import { getErrorMessage } from "@/lib/errors/errorMessage"
 import type { Memo } from "@/lib/memos/memoRepository"
 import { createEmptyExpense, type MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useScannedReceipt, type ScannedReceipt } from "@/lib/receipts/receiptQueries"
 import { useSettings } from "@/lib/settings/settingsQueries"
-import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 interface ReceiptFormProps {
   memo: Memo
@@ -36,14 +36,13 @@ function createExpense(receipt: ScannedReceipt, memo: Memo, note: string): Money
 
 function ScanProgress({ onCancel }: { onCancel: () => void }) {
   const { t } = useTranslation()
-  const colors = useThemeColors()
   return (
     <SheetBody
       title={t("receipts.title")}
       footer={<Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />}
     >
       <View className="items-center gap-3 py-8">
-        <ActivityIndicator aria-hidden size="large" color={colors.foreground} />
+        <Spinner size="large" color="foreground" />
         <Text color="secondary">{t("receipts.scanning")}</Text>
       </View>
     </SheetBody>

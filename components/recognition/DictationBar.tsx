@@ -9,9 +9,9 @@ import { Keyboard, View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
+import { InlineAction } from "@/components/ui/InlineAction"
 import { hasOpenOverlayAtom } from "@/components/ui/Overlay"
 import { Text } from "@/components/ui/Text"
-import { Touchable } from "@/components/ui/Touchable"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
 import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
 import { useTranscription } from "@/lib/recognition/useTranscription"
@@ -39,20 +39,11 @@ function PartialText({ text }: { text: string }) {
 /** Less prominent than a banner, because it shows in every memo on a phone that cannot dictate. */
 function DictationHint({ message, action }: SpeechHint) {
   return (
-    <View className="flex-row items-center gap-3 px-1">
-      <Text variant="caption" color="secondary" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 px-1">
+      <Text variant="caption" color="secondary" className="grow basis-1/2">
         {message}
       </Text>
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          className="min-h-11 max-w-[45%] min-w-11 items-end justify-center"
-        >
-          <Text variant="label" weight="semibold" className="underline">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <InlineAction {...action} />}
     </View>
   )
 }

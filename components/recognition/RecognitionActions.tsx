@@ -55,10 +55,8 @@ function TranscribeItem({ attachment }: RecognitionActionsProps) {
 
 /** The viewer's bottom bar item that turns `attachment` into text, if its kind has one. */
 export function RecognitionActions({ attachment }: RecognitionActionsProps) {
-  const { id, kind, status } = attachment
-  if (status !== "ready") return null
-  if (kind === "audio") return <TranscribeItem key={id} attachment={attachment} />
-  if (kind === "image" || kind === "drawing")
-    return <ExtractTextItem key={id} attachment={attachment} />
+  const { kind } = attachment
+  if (kind === "audio") return <TranscribeItem attachment={attachment} />
+  if (kind === "image" || kind === "drawing") return <ExtractTextItem attachment={attachment} />
   return null
 }

@@ -3,7 +3,7 @@ import MicOff from "lucide-react-native/icons/mic-off"
 import Square from "lucide-react-native/icons/square"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View } from "react-native"
+import { View } from "react-native"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Banner } from "@/components/ui/Banner"
@@ -11,11 +11,11 @@ import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
 import { SheetBody } from "@/components/ui/SheetBody"
+import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
 import { useTranscription, type TranscriptionStatus } from "@/lib/recognition/useTranscription"
-import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 import { TranscriptionFailure } from "./TranscriptionFailure"
 import { useSpeechHint } from "./useSpeechHint"
@@ -31,12 +31,11 @@ function getProgressId(status: TranscriptionStatus, hasText: boolean): ProgressI
 
 function ProgressLabel({ progressId }: { progressId: ProgressId }) {
   const { t } = useTranslation()
-  const colors = useThemeColors()
   const label = t(`recognition.progress.${progressId}`)
   useAnnouncement(label)
   return (
     <View className="flex-row items-center gap-2 px-1 pb-1">
-      {progressId === "running" && <ActivityIndicator aria-hidden color={colors["violet-solid"]} />}
+      {progressId === "running" && <Spinner color="violet-solid" />}
       {progressId === "added" && <Icon icon={Check} size={20} color="green-text" />}
       <Text variant="label" weight="semibold" color="secondary" className="flex-1">
         {label}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import type { LabeledAction } from "@/components/ui/labeledAction"
 import { logError } from "@/lib/errors/logError"
 import {
   useDownloadSpeechModel,
@@ -11,7 +12,7 @@ import { useServices } from "@/lib/services/servicesContext"
 
 export interface SpeechHint {
   message: string
-  action?: { label: string; onPress: () => void }
+  action?: LabeledAction
 }
 
 /** `hint` says why speech recognition cannot start, and what the user can do about it. */
@@ -19,11 +20,11 @@ export function useSpeechHint(): { isAvailable: boolean; hint: SpeechHint | null
   const { t } = useTranslation()
   const { systemUi } = useServices()
   const refreshSpeechStatus = useRefreshSpeechStatus()
-  const download = useDownloadSpeechModel()
-  const isDownloading = download.isPending || download.isSuccess
+  const downloadModel = useDownloadSpeechModel()
+  const isDownloading = downloadModel.isPending || downloadModel.isSuccess
   const status = useSpeechStatus(isDownloading)
 
-  const actionsByStatus: Partial<Record<SpeechStatus, SpeechHint["action"]>> = {
+  const actionsByStatus: Partial<Record<SpeechStatus, LabeledAction>> = {
     checkFailed: { label: t("common.retry"), onPress: () => void refreshSpeechStatus() },
     permissionDenied: {
       label: t("common.openSettings"),
@@ -32,7 +33,7 @@ export function useSpeechHint(): { isAvailable: boolean; hint: SpeechHint | null
     // The user can dismiss the system's download dialog, so the action stays.
     modelMissing: {
       label: t(isDownloading ? "common.retry" : "recognition.download"),
-      onPress: () => download.mutate(),
+      onPress: () => downloadModel.mutate(),
     },
   }
 

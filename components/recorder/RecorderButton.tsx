@@ -10,13 +10,12 @@ import { useRecorder } from "@/lib/recorder/useRecorder"
 import { RecorderNoticePanel } from "./RecorderNoticePanel"
 import { RecordingPanel } from "./RecordingPanel"
 
-export function RecorderButton({
-  memoKey,
-  startsOnMount,
-}: {
+interface RecorderButtonProps {
   memoKey: number
   startsOnMount: boolean
-}) {
+}
+
+export function RecorderButton({ memoKey, startsOnMount }: RecorderButtonProps) {
   const { t } = useTranslation()
   const requestConfirmation = useRequestConfirmation()
   const [{ status, recording }, session] = useRecorder(memoKey)

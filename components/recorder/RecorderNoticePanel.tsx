@@ -2,12 +2,13 @@ import Check from "lucide-react-native/icons/check"
 import MicOff from "lucide-react-native/icons/mic-off"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { ButtonRow } from "@/components/ui/ButtonRow"
 import { Card } from "@/components/ui/Card"
 import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
+import type { LabeledAction } from "@/components/ui/labeledAction"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
@@ -22,10 +23,7 @@ const NOTICE_APPEARANCES: Record<RecorderNotice, IconAppearance> = {
   saveFailed: { icon: TriangleAlert, hue: "red" },
 }
 
-interface NoticeAction {
-  label: string
-  onPress: () => void
-}
+type NoticeActions = [secondary: LabeledAction, primary: LabeledAction]
 
 interface RecorderNoticePanelProps {
   notice: RecorderNotice
@@ -48,19 +46,18 @@ export function RecorderNoticePanel({ notice, session, onDiscard }: RecorderNoti
   }
 
   const cancelAction = { label: t("common.cancel"), onPress: saveAndClose }
-  const actionsByNotice: Record<RecorderNotice, [secondary: NoticeAction, primary: NoticeAction]> =
-    {
-      failed: [cancelAction, { label: t("common.retry"), onPress: startRecording }],
-      interrupted: [
-        { label: t("common.done"), onPress: saveAndClose },
-        { label: t("recorder.recordMore"), onPress: startRecording },
-      ],
-      permissionDenied: [cancelAction, { label: t("common.openSettings"), onPress: openSettings }],
-      saveFailed: [
-        { label: t("common.discard"), onPress: onDiscard },
-        { label: t("common.retry"), onPress: saveAndClose },
-      ],
-    }
+  const actionsByNotice: Record<RecorderNotice, NoticeActions> = {
+    failed: [cancelAction, { label: t("common.retry"), onPress: startRecording }],
+    interrupted: [
+      { label: t("common.done"), onPress: saveAndClose },
+      { label: t("recorder.recordMore"), onPress: startRecording },
+    ],
+    permissionDenied: [cancelAction, { label: t("common.openSettings"), onPress: openSettings }],
+    saveFailed: [
+      { label: t("common.discard"), onPress: onDiscard },
+      { label: t("common.retry"), onPress: saveAndClose },
+    ],
+  }
   const [secondaryAction, primaryAction] = actionsByNotice[notice]
 
   return (
@@ -68,10 +65,10 @@ export function RecorderNoticePanel({ notice, session, onDiscard }: RecorderNoti
       title={t("recorder.title")}
       titleAction={<TipsButton screenId="recorder" />}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button {...secondaryAction} variant="secondary" className="grow" />
           <Button {...primaryAction} className="grow" />
-        </View>
+        </ButtonRow>
       }
     >
       <Card className="items-center gap-3 p-6">

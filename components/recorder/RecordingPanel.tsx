@@ -7,6 +7,7 @@ import { View } from "react-native"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { ButtonRow } from "@/components/ui/ButtonRow"
 import { IconButton } from "@/components/ui/IconButton"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
@@ -60,23 +61,23 @@ export function RecordingPanel({ recording, session, onDiscard }: RecordingPanel
         </>
       }
       footer={
-        <View className="flex-row gap-2">
+        <ButtonRow>
           <Button
             variant="secondary"
             icon={isPaused ? Mic : Pause}
             label={t(isPaused ? "recorder.resume" : "recorder.pause")}
             disabled={!recording}
             onPress={togglePause}
-            className="flex-1"
+            className="grow"
           />
           <Button
             icon={Check}
             label={t("common.save")}
             disabled={!recording}
             onPress={() => void session.saveRecording()}
-            className="flex-[1.4]"
+            className="grow-2"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <View className="items-center gap-1 rounded-card bg-violet-tint p-4">

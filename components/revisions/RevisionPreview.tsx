@@ -1,9 +1,9 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { ButtonRow } from "@/components/ui/ButtonRow"
 import { Card } from "@/components/ui/Card"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
@@ -31,7 +31,7 @@ export function RevisionPreview({ revision, onBack, onRestore }: RevisionPreview
       title={label}
       titleAction={<TipsButton screenId="revisions" />}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t("revisions.showAll")}
@@ -44,7 +44,7 @@ export function RevisionPreview({ revision, onBack, onRestore }: RevisionPreview
             onPress={onRestore}
             className="grow-3"
           />
-        </View>
+        </ButtonRow>
       }
     >
       <Card className="p-4">

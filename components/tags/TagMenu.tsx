@@ -7,10 +7,10 @@ import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 
 import { useRootNavigation } from "@/components/navigation/routes"
-import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { MenuRow } from "@/components/ui/MenuRow"
 import { SheetBody } from "@/components/ui/SheetBody"
+import { useConfirmDeletion } from "@/components/ui/useConfirmDeletion"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { EMPTY_FILTER } from "@/lib/filter/memoFilter"
 import { useDeleteTag } from "@/lib/tags/tagQueries"
@@ -27,7 +27,7 @@ interface TagMenuProps {
 export function TagMenu({ node, onChangeAction }: TagMenuProps) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const requestConfirmation = useRequestConfirmation()
+  const confirmDeletion = useConfirmDeletion()
   const setFilter = useSetAtom(memoFilterAtom)
   const deleteTag = useDeleteTag()
 
@@ -37,17 +37,12 @@ export function TagMenu({ node, onChangeAction }: TagMenuProps) {
     navigation.navigate("Tabs", { screen: "Memos" }, { pop: true })
   }
 
-  async function confirmDeletion(): Promise<void> {
+  function requestDeletion(): void {
     onChangeAction(null)
-    const isConfirmed = await requestConfirmation({
-      title: t("tags.deleteTitle", { name: node.name }),
-      message: t(
-        node.children.length > 0 ? "tags.deleteMessageWithChildren" : "tags.deleteMessage",
-      ),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    })
-    if (isConfirmed) deleteTag.mutate(node.id)
+    const title = t("tags.deleteTitle", { name: node.name })
+    const hasChildren = node.children.length > 0
+    const message = t(hasChildren ? "tags.deleteMessageWithChildren" : "tags.deleteMessage")
+    confirmDeletion({ title, message }, () => deleteTag.mutate(node.id))
   }
 
   return (
@@ -69,12 +64,9 @@ export function TagMenu({ node, onChangeAction }: TagMenuProps) {
           title={t("tags.move")}
           onPress={() => onChangeAction({ type: "move", node })}
         />
-        <MenuRow
-          isDestructive
-          icon={Trash}
-          title={t("common.delete")}
-          onPress={() => void confirmDeletion()}
-        />
+      </ListGroup>
+      <ListGroup>
+        <MenuRow isDestructive icon={Trash} title={t("common.delete")} onPress={requestDeletion} />
       </ListGroup>
     </SheetBody>
   )

@@ -42,7 +42,7 @@ function getCheckState(linkCount: number, memoCount: number): CheckState {
 export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
   const { t } = useTranslation()
   const [query, setQuery] = useState("")
-  const [createdCount, setCreatedCount] = useState(0)
+  const [resetCount, setResetCount] = useState(0)
   const treeQuery = useTagTree()
   const linkCounts = useTagLinkCounts(memoKeys).data
   const setTagLinks = useSetTagLinks()
@@ -60,7 +60,7 @@ export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
     ensureTagPath.mutate(typedPath, {
       onSuccess: tag => {
         setQuery("")
-        setCreatedCount(createdCount + 1)
+        setResetCount(resetCount + 1)
         linkTag(tag, true)
       },
     })
@@ -82,7 +82,7 @@ export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
       titleAction={<TipsButton screenId="tagPicker" />}
       header={
         <SearchField
-          key={createdCount}
+          key={resetCount}
           label={t("tags.findOrCreate")}
           onChangeText={text => {
             setQuery(text)

@@ -3,15 +3,16 @@ import { View } from "react-native"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 import { Icon, type IconComponent } from "./Icon"
+import { InlineAction } from "./InlineAction"
+import type { LabeledAction } from "./labeledAction"
 import { Text } from "./Text"
-import { Touchable } from "./Touchable"
 import { useAnnouncement } from "./useAnnouncement"
 
 interface BannerProps {
   icon: IconComponent
   message: string
   isError?: boolean
-  action?: { label: string; onPress: () => void }
+  action?: LabeledAction
 }
 
 export function Banner({ icon, message, isError, action }: BannerProps) {
@@ -25,19 +26,17 @@ export function Banner({ icon, message, isError, action }: BannerProps) {
       style={{ backgroundColor }}
     >
       <Icon icon={icon} size={20} color={`${hue}-text`} />
-      <Text variant="label" weight="semibold" color={`${hue}-text`} className="flex-1 py-2.5">
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          className="min-h-11 max-w-[45%] min-w-11 items-end justify-center"
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Text
+          variant="label"
+          weight="semibold"
+          color={`${hue}-text`}
+          className="grow basis-1/2 py-2.5"
         >
-          <Text variant="label" weight="semibold" color={`${hue}-text`} className="underline">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+          {message}
+        </Text>
+        {action && <InlineAction {...action} color={`${hue}-text`} />}
+      </View>
     </View>
   )
 }

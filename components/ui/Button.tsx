@@ -37,7 +37,7 @@ export function Button({
   const { fillClassName, color } = VARIANTS[variant]
   const touchableProps = { "aria-label": label, ...props, onPress: () => onPress() }
   const faceClassName = mergeClassNames(
-    "min-w-11 flex-row items-center justify-center gap-2 rounded-control py-2",
+    "max-w-full min-w-11 flex-row items-center justify-center gap-2 rounded-control py-2",
     isCompact ? "px-3.5" : "px-5",
     fillClassName,
   )
@@ -58,7 +58,7 @@ export function Button({
   return variant === "primary" ? (
     <RaisedTouchable
       {...touchableProps}
-      className={className}
+      className={mergeClassNames("max-w-full", className)}
       faceClassName={mergeClassNames(faceClassName, isCompact ? "min-h-10" : "min-h-12")}
     >
       {content}

@@ -1,8 +1,8 @@
 import { atom, useAtom, useStore } from "jotai"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Button } from "./Button"
+import { ButtonRow } from "./ButtonRow"
 import { Dialog } from "./Dialog"
 import { Text } from "./Text"
 import { useAnnouncement } from "./useAnnouncement"
@@ -46,7 +46,7 @@ export function ConfirmDialogHost() {
         {confirmation.title}
       </Text>
       <Text color="secondary">{confirmation.message}</Text>
-      <View className="flex-row flex-wrap gap-2 pt-3">
+      <ButtonRow className="pt-3">
         <Button
           variant="secondary"
           label={confirmation.cancelLabel ?? t("common.cancel")}
@@ -59,7 +59,7 @@ export function ConfirmDialogHost() {
           onPress={() => submitAnswer(true)}
           className="grow"
         />
-      </View>
+      </ButtonRow>
     </Dialog>
   )
 }

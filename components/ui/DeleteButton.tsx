@@ -1,30 +1,22 @@
 import Trash from "lucide-react-native/icons/trash"
-import { useTranslation } from "react-i18next"
 
-import { useRequestConfirmation } from "./ConfirmDialog"
 import { IconButton } from "./IconButton"
+import { useConfirmDeletion, type DeletionQuestion } from "./useConfirmDeletion"
 
 interface DeleteButtonProps {
   label: string
-  confirmation: { title: string; message: string }
+  confirmation: DeletionQuestion
   onConfirm: () => void
 }
 
 export function DeleteButton({ label, confirmation, onConfirm }: DeleteButtonProps) {
-  const { t } = useTranslation()
-  const requestConfirmation = useRequestConfirmation()
-
-  async function confirmDeletion(): Promise<void> {
-    const request = { ...confirmation, confirmLabel: t("common.delete"), isDestructive: true }
-    if (await requestConfirmation(request)) onConfirm()
-  }
-
+  const confirmDeletion = useConfirmDeletion()
   return (
     <IconButton
       icon={Trash}
       color="red-text"
       label={label}
-      onPress={() => void confirmDeletion()}
+      onPress={() => confirmDeletion(confirmation, onConfirm)}
     />
   )
 }

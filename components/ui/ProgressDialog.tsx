@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, View } from "react-native"
-
-import { useThemeColors } from "@/lib/theme/useThemeColors"
+import { View } from "react-native"
 
 import { Button } from "./Button"
 import { Dialog } from "./Dialog"
+import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 import { useAnnouncement } from "./useAnnouncement"
 
@@ -19,7 +18,6 @@ interface ProgressDialogProps {
 /** Blocks the screen while `job` runs. */
 export function ProgressDialog({ job, title, message, fraction }: ProgressDialogProps) {
   const { t } = useTranslation()
-  const colors = useThemeColors()
   useAnnouncement(job.isRunning ? title : undefined)
   if (!job.isRunning) return null
   const percentage = Math.round(Math.min(fraction ?? 0, 1) * 100)
@@ -30,7 +28,7 @@ export function ProgressDialog({ job, title, message, fraction }: ProgressDialog
         <Text role="heading" variant="heading" className="flex-1">
           {title}
         </Text>
-        <ActivityIndicator aria-hidden color={colors.secondary} />
+        <Spinner />
       </View>
       {message !== undefined && (
         <Text color="secondary" isTabular>

@@ -7,7 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { SheetContext } from "./sheetContext"
 import { Text } from "./Text"
 
-/** With less room above the keyboard, a pinned footer would cover the focused field. */
+/** With less height above the keyboard, a pinned footer would cover the focused field. */
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 400
 const MIN_BOTTOM_INSET = 16
 

@@ -5,6 +5,9 @@ import { useKeyboardState } from "react-native-keyboard-controller"
 import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { SPRING_CONFIG } from "@/lib/theme/motion"
+
+import type { LabeledAction } from "./labeledAction"
 import { hasOpenOverlayAtom } from "./Overlay"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -15,10 +18,14 @@ const DURATION_WITH_ACTION_MS = 8000
 const READING_TIME_PER_CHARACTER_MS = 60
 /** Clears the tab bar, the selection bar and the editor's toolbar. */
 const BOTTOM_BAR_CLEARANCE = 72
+const ENTERING_ANIMATION = FadeInDown.springify()
+  .stiffness(SPRING_CONFIG.stiffness)
+  .damping(SPRING_CONFIG.damping)
+  .mass(SPRING_CONFIG.mass)
 
 interface Toast {
   message: string
-  action?: { label: string; onPress: () => void }
+  action?: LabeledAction
 }
 
 const toastAtom = atom<Toast | null>(null)
@@ -53,7 +60,7 @@ export function ToastHost() {
 
   return (
     <View className="absolute w-full max-w-140 self-center px-4" style={position}>
-      <Animated.View key={message} entering={FadeInDown.duration(180)}>
+      <Animated.View key={message} entering={ENTERING_ANIMATION}>
         <View
           role="status"
           className="min-h-12 flex-row items-center rounded-control bg-foreground shadow-lg"

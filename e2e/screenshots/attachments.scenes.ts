@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test"
 
 import { createFile, createVideoFile, pickFiles, suspendFileWrites } from "../attachmentFiles"
-import { getControl, pressButtons, pressControl } from "../preview"
+import { getControl, pressButtons, pressControl, setStandInState } from "../preview"
 import { defineScene } from "./scene"
 
 const MODEL_FILE = createFile("Cedar shelf.usdz", `PK\x03\x04${"\0".repeat(26)}shelf.usdc`)
@@ -12,6 +12,10 @@ defineScene("attachment viewer", { isMain: true }, async (page, captureScreensho
   await captureScreenshot("attachment-strip")
   await pressControl(page, "Photo, 1 of 4")
   await captureScreenshot("viewer-photo")
+  await pressControl(page, "Extract text")
+  await expect(page.getByText("Text added to Content")).toBeVisible()
+  await captureScreenshot("viewer-text-added")
+  await expect(page.getByText("Text added to Content")).toBeHidden()
   await pressButtons(page, "Audio, 3 of 4", "Forward 10 seconds")
   await captureScreenshot("viewer-audio")
   await pressControl(page, "Delete")
@@ -34,18 +38,22 @@ defineScene("attachment kinds", {}, async (page, captureScreenshot) => {
   await pressControl(page, "PDF, 4 of 4")
   await captureScreenshot("viewer-unreadable")
 
-  await page.evaluate(() => localStorage.setItem("modelPreview", "none"))
+  await setStandInState(page, "modelPreview", "none")
   await page.reload()
   await pressButtons(page, /^Rail passes/, /^3D model/)
   await captureScreenshot("viewer-model-android")
 })
 
 defineScene("attachment refusals", {}, async (page, captureScreenshot) => {
-  await page.evaluate(() => localStorage.setItem("camera", "denied"))
+  await setStandInState(page, "camera", "denied")
   await pressButtons(page, /^Fushimi Inari/, "Camera")
   await captureScreenshot("camera-sheet")
   await pressControl(page, "Take photo")
   await captureScreenshot("camera-denied")
+  await pressControl(page, "Cancel")
+  await Promise.all([page.waitForEvent("filechooser"), pressControl(page, "Add file")])
+  await expect(getControl(page, "Cancel")).toBeVisible()
+  await captureScreenshot("attachment-waiting")
   await pressControl(page, "Cancel")
   const files = [createFile("Itinerary.docx", "text"), createFile("Tickets.pdf", "text")]
   await pickFiles(page, "Add file", ...files)

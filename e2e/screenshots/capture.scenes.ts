@@ -10,7 +10,7 @@ async function openNewMemo(page: Page) {
   await fillField(page, "Content", "Two days left, and the bamboo path is still on the list.")
 }
 
-async function visitBackground(page: Page) {
+async function simulateAppSwitch(page: Page) {
   await page.evaluate(() => {
     for (const value of ["hidden", "visible"]) {
       Object.defineProperty(document, "visibilityState", { value, configurable: true })
@@ -51,7 +51,7 @@ defineScene("voice", { dataset: "empty", isMain: true }, async (page, captureScr
   await captureScreenshot("recorder")
   await pressControl(page, "Pause")
   await captureScreenshot("recorder-paused")
-  await visitBackground(page)
+  await simulateAppSwitch(page)
   await expect(page.getByText(/^The recording stopped/)).toBeVisible()
   await captureScreenshot("recorder-interrupted")
   await pressButtons(page, "Done", /^Audio, 1 of 1/, "Transcribe")
@@ -77,3 +77,27 @@ defineScene("voice unavailable", { dataset: "empty" }, async (page, captureScree
   await pressButtons(page, "Cancel", /^Audio, 1 of 1/, "Transcribe")
   await captureScreenshot("transcript-modelMissing")
 })
+
+defineScene(
+  "voice failures",
+  { dataset: "empty", isMain: true },
+  async (page, captureScreenshot) => {
+    await openNewMemo(page)
+    await setStandInState(page, "speechOutcome", "serviceDisabled")
+    await pressControl(page, "Dictate")
+    await captureScreenshot("dictation-failed")
+    await setStandInState(page, "microphone", "busy")
+    await pressControl(page, "Record audio")
+    await captureScreenshot("recorder-failed")
+    await setStandInState(page, "microphone", null)
+    await pressControl(page, "Retry")
+    await expect(page.getByRole("timer")).not.toHaveText("0:00")
+    await setStandInState(page, "databaseFault", "diskFull")
+    await pressButtons(page, "Save", "Got it")
+    await captureScreenshot("recorder-save-failed")
+    await setStandInState(page, "databaseFault", null)
+    await setStandInState(page, "speechOutcome", "failed")
+    await pressButtons(page, "Retry", /^Audio, 1 of 1/, "Transcribe")
+    await captureScreenshot("transcript-failed")
+  },
+)

@@ -1,4 +1,11 @@
-import { fillField, getControl, longPressControl, pressButtons, pressControl } from "../preview"
+import {
+  fillField,
+  getControl,
+  longPressControl,
+  pressButtons,
+  pressControl,
+  setStandInState,
+} from "../preview"
 import { defineScene } from "./scene"
 
 defineScene("compare", { isMain: true }, async (page, captureScreenshot) => {
@@ -42,10 +49,10 @@ defineScene("PDF builder", { isMain: true }, async (page, captureScreenshot) => 
 defineScene("PDF failures", {}, async (page, captureScreenshot) => {
   await longPressControl(page, /^Fushimi Inari/)
   await pressControl(page, "PDF")
-  await page.evaluate(() => localStorage.setItem("printerFault", "stall"))
+  await setStandInState(page, "printerFault", "stall")
   await pressControl(page, "Create and share")
   await captureScreenshot("pdf-progress")
-  await page.evaluate(() => localStorage.setItem("printerFault", "error"))
+  await setStandInState(page, "printerFault", "error")
   await pressButtons(page, "Cancel", "Create and share")
   await captureScreenshot("pdf-error")
 })

@@ -12,9 +12,11 @@ defineScene("capture", { isMain: true }, async (page, captureScreenshot) => {
   await captureScreenshot("editor")
 })
 
-defineScene("editor sheets", {}, async (page, captureScreenshot) => {
+defineScene("editor sheets", { isMain: true }, async (page, captureScreenshot) => {
   await pressButtons(page, /^Fushimi Inari/, "Add tag")
   await captureScreenshot("tag-picker")
+  await pressButtons(page, "Done", /^Date and time/)
+  await captureScreenshot("date-picker")
   await pressButtons(page, "Done", "Tips")
   await captureScreenshot("tips")
   await pressButtons(page, "Got it", "Memo options")
@@ -27,13 +29,17 @@ defineScene("editor sheets", {}, async (page, captureScreenshot) => {
   await captureScreenshot("currency-picker")
 })
 
-defineScene("empty library", { dataset: "empty" }, async (page, captureScreenshot) => {
-  await captureScreenshot("list-empty")
-  await pressButtons(page, "Create a memo", /^Diary/)
-  await captureScreenshot("editor-new")
-  await pressButtons(page, "Back", "More", "Tags")
-  await captureScreenshot("tags-empty")
-})
+defineScene(
+  "empty library",
+  { dataset: "empty", isMain: true },
+  async (page, captureScreenshot) => {
+    await captureScreenshot("list-empty")
+    await pressButtons(page, "Create a memo", /^Diary/)
+    await captureScreenshot("editor-new")
+    await pressButtons(page, "Back", "More", "Tags")
+    await captureScreenshot("tags-empty")
+  },
+)
 
 defineScene("search and filter", { isMain: true }, async (page, captureScreenshot) => {
   await pressButtons(page, "Filter", "Expand Travel")
@@ -51,7 +57,7 @@ defineScene("search and filter", { isMain: true }, async (page, captureScreensho
   await captureScreenshot("search-no-results")
 })
 
-defineScene("selection", {}, async (page, captureScreenshot) => {
+defineScene("selection", { isMain: true }, async (page, captureScreenshot) => {
   await longPressControl(page, /^Fushimi Inari/)
   await pressControl(page, /^Rail passes/, "checkbox")
   await pressControl(page, "Tags")
@@ -61,7 +67,7 @@ defineScene("selection", {}, async (page, captureScreenshot) => {
   await captureScreenshot("selection")
 })
 
-defineScene("tags", {}, async (page, captureScreenshot) => {
+defineScene("tags", { isMain: true }, async (page, captureScreenshot) => {
   await pressButtons(page, "More", "Tags")
   await captureScreenshot("tags")
   await pressControl(page, /^Travel/)

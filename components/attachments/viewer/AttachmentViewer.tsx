@@ -1,17 +1,14 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { Screen } from "@/components/ui/Screen"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 
 import { Filmstrip } from "./Filmstrip"
 import { ViewerActions } from "./ViewerActions"
 import { ViewerPager } from "./ViewerPager"
-
-/** Below this window height, the filmstrip moves into the header to leave room for the page. */
-const COMPACT_HEIGHT = 500
 
 interface AttachmentViewerProps {
   attachments: Attachment[]
@@ -25,7 +22,7 @@ export function AttachmentViewer({
   onClose,
 }: AttachmentViewerProps) {
   const { t } = useTranslation()
-  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT
+  const isCompact = useIsShortWindow()
   const [selectedIndex, setSelectedIndex] = useState(() =>
     attachments.findIndex(({ id }) => id === initialAttachmentId),
   )

@@ -9,7 +9,7 @@ import { useFormatter } from "@/lib/i18n/formatterContext"
 
 import { ATTACHMENT_APPEARANCES } from "../attachmentAppearance"
 
-/** A page for a file without a picture. `children` go beside it if they fit, else below. */
+/** A page for a file without a preview. `children` go beside it if they fit, else below. */
 export function FileSummary({
   attachment,
   children,

@@ -15,7 +15,7 @@ export function ModelPage({ attachment, uri }: PageProps) {
   const { t } = useTranslation()
   const services = useServices()
   const { modelPreview } = services
-  const opening = useMutation({
+  const openModel = useMutation({
     mutationFn: () =>
       modelPreview
         ? modelPreview.previewModel(uri, attachment.fileName ?? t("attachments.kinds.usdz"))
@@ -32,8 +32,8 @@ export function ModelPage({ attachment, uri }: PageProps) {
       <Button
         icon={modelPreview ? Rotate3d : Share}
         label={t(modelPreview ? "attachments.viewer.viewModel" : "attachments.viewer.shareModel")}
-        disabled={opening.isPending}
-        onPress={opening.mutate}
+        disabled={openModel.isPending}
+        onPress={openModel.mutate}
         className="min-w-56 self-center"
       />
     </FileSummary>

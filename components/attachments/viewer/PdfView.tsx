@@ -1,7 +1,8 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
+import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import type { PdfPagesProps } from "@/lib/services/mediaPlayback"
 import { useServices } from "@/lib/services/servicesContext"
@@ -13,7 +14,7 @@ import { UnreadableFileState } from "./FileStates"
 export function PdfView(props: Pick<PdfPagesProps, "uri" | "onZoomChange">) {
   const { t } = useTranslation()
   const { PdfPages } = useServices()
-  const { background, secondary } = useThemeColors()
+  const { background } = useThemeColors()
   const [page, setPage] = useState<{ position: number; total: number } | null>(null)
   const [hasError, setHasError] = useState(false)
 
@@ -33,11 +34,7 @@ export function PdfView(props: Pick<PdfPagesProps, "uri" | "onZoomChange">) {
           </Text>
         </View>
       ) : (
-        <ActivityIndicator
-          aria-label={t("common.loading")}
-          color={secondary}
-          style={StyleSheet.absoluteFill}
-        />
+        <Spinner label={t("common.loading")} style={StyleSheet.absoluteFill} />
       )}
     </View>
   )

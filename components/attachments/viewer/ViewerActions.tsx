@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 import { AddExpenseAction } from "@/components/receipts/AddExpenseAction"
 import { RecognitionActions } from "@/components/recognition/RecognitionActions"
 import { BottomBar, BottomBarItem } from "@/components/ui/BottomBar"
-import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
+import { useConfirmDeletion } from "@/components/ui/useConfirmDeletion"
 import { useDeleteAttachment, useIsFileMissing } from "@/lib/attachments/attachmentQueries"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 import { shareAttachment } from "@/lib/attachments/shareAttachment"
@@ -16,19 +16,15 @@ import { useServices } from "@/lib/services/servicesContext"
 export function ViewerActions({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation()
   const services = useServices()
-  const requestConfirmation = useRequestConfirmation()
+  const confirmDeletion = useConfirmDeletion()
   const isFileMissing = useIsFileMissing(attachment)
-  const deletion = useDeleteAttachment()
-  const sharing = useMutation({ mutationFn: () => shareAttachment(services, attachment) })
+  const deleteAttachment = useDeleteAttachment()
+  const shareFile = useMutation({ mutationFn: () => shareAttachment(services, attachment) })
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t(`attachments.deleteTitles.${attachment.kind}`),
-      message: t("attachments.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    })
-    if (isConfirmed) deletion.mutate(attachment.id)
+  function requestDeletion(): void {
+    const title = t(`attachments.deleteTitles.${attachment.kind}`)
+    const message = t("attachments.deleteMessage")
+    confirmDeletion({ title, message }, () => deleteAttachment.mutate(attachment.id))
   }
 
   return (
@@ -43,14 +39,14 @@ export function ViewerActions({ attachment }: { attachment: Attachment }) {
         icon={Share}
         label={t("common.share")}
         // Android rejects a second share while the first is open.
-        disabled={isFileMissing || sharing.isPending}
-        onPress={sharing.mutate}
+        disabled={isFileMissing || shareFile.isPending}
+        onPress={shareFile.mutate}
       />
       <BottomBarItem
         icon={Trash}
         label={t("common.delete")}
         color="red-text"
-        onPress={() => void confirmDeletion()}
+        onPress={requestDeletion}
       />
     </BottomBar>
   )

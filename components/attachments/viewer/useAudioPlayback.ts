@@ -39,11 +39,10 @@ export function useAudioPlayback(
   }, [createAudioPlayer, uri, isEnabled])
 
   function togglePlayback(): void {
-    if (status.isPlaying) playerRef.current?.pause()
-    else
-      playerRef.current
-        ?.play()
-        .catch((error: unknown) => showToast({ message: getErrorMessage(error, t) }))
+    if (status.isPlaying) return playerRef.current?.pause()
+    playerRef.current
+      ?.play()
+      .catch((error: unknown) => showToast({ message: getErrorMessage(error, t) }))
   }
 
   function seekTo(requestedPositionMs: number): void {

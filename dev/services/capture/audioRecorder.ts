@@ -35,11 +35,14 @@ function simulateLevelDb(durationMs: number): number {
   return -50 + 46 * Math.abs(Math.sin(durationMs / 83) * Math.sin(durationMs / 470))
 }
 
-/** Records silence. It refuses access if localStorage has microphone = "denied". */
+/** Records silence. Set localStorage's "microphone" to "denied" or "busy" to simulate that. */
 export function createAudioRecorder(fileStore: FileStore): AudioRecorder {
   return {
     requestPermission: () => Promise.resolve(localStorage.getItem("microphone") !== "denied"),
     startRecording: () => {
+      if (localStorage.getItem("microphone") === "busy") {
+        return Promise.reject(new Error('microphone is "busy"'))
+      }
       let state: RecordingStatus["state"] = "recording"
       let durationMs = 0
       let updatedAt = performance.now()

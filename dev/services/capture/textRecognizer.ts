@@ -27,8 +27,11 @@ const RECEIPT_LINES: RecognizedLine[] = RECEIPT_ROWS.flatMap((row, rowIndex) =>
   }),
 )
 
-/** Finds the same receipt in every image, or nothing if localStorage has ocr = "empty". */
+/** Finds the same receipt in every image, unless localStorage's "ocr" is "empty" or "stall". */
 export const textRecognizer: TextRecognizer = {
-  recognizeText: () =>
-    Promise.resolve(localStorage.getItem("ocr") === "empty" ? [] : RECEIPT_LINES),
+  recognizeText: async () => {
+    const state = localStorage.getItem("ocr")
+    if (state === "stall") await new Promise(() => undefined)
+    return state === "empty" ? [] : RECEIPT_LINES
+  },
 }

@@ -6,6 +6,8 @@ import type {
 
 /** Store a `SpeechAvailability` under this key of localStorage to see that state. */
 const AVAILABILITY_KEY = "speech"
+/** Store a `TranscriptionOutcome` under this key to end each transcription with it at once. */
+const OUTCOME_KEY = "speechOutcome"
 const WORD_INTERVAL_MS = 220
 const WORDS =
   "Remember to book the early train on Friday, and ask the inn whether they can hold our bags until the evening.".split(
@@ -19,6 +21,7 @@ export const transcriber: Transcriber = {
   downloadModel: () => Promise.resolve(localStorage.removeItem(AVAILABILITY_KEY)),
   startTranscription: ({ audioFile, onResult }) => {
     const outcome = Promise.withResolvers<TranscriptionOutcome>()
+    const simulatedOutcome = localStorage.getItem(OUTCOME_KEY) as TranscriptionOutcome | null
     let wordCount = 0
     const timer = setInterval(() => {
       wordCount += 1
@@ -28,7 +31,7 @@ export const transcriber: Transcriber = {
 
     function cancelTranscription(): void {
       clearInterval(timer)
-      outcome.resolve("completed")
+      outcome.resolve(simulatedOutcome ?? "completed")
     }
 
     function stopTranscription(): void {
@@ -36,6 +39,7 @@ export const transcriber: Transcriber = {
       cancelTranscription()
     }
 
+    if (simulatedOutcome) cancelTranscription()
     return { outcome: outcome.promise, stopTranscription, cancelTranscription }
   },
 }

@@ -10,6 +10,10 @@ import { openWorkerConnection } from "./sqlConnection"
 
 const ignoreCall = (): void => undefined
 
+function simulateRenderFault(): void {
+  if (localStorage.getItem("renderFault") === "error") throw new Error('renderFault is "error"')
+}
+
 export function createCoreServices(storageName: string): CoreServices {
   return {
     appVersion: version,
@@ -21,7 +25,7 @@ export function createCoreServices(storageName: string): CoreServices {
     openSqlConnection: () => openWorkerConnection(storageName).then(applyDatabaseFaults),
     SafeAreaProvider: PhoneSafeAreaProvider,
     systemUi: {
-      setBackgroundColor: ignoreCall,
+      setBackgroundColor: simulateRenderFault,
       hideSplashScreen,
       openAppSettings: () => Promise.resolve(),
     },

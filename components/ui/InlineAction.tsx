@@ -1,0 +1,16 @@
+import type { ColorToken } from "@/lib/theme/colors"
+
+import type { LabeledAction } from "./labeledAction"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+/** The underlined action that follows a notice. */
+export function InlineAction({ label, color, onPress }: LabeledAction & { color?: ColorToken }) {
+  return (
+    <Touchable onPress={() => onPress()} className="min-h-11 max-w-full min-w-11 justify-center">
+      <Text variant="label" weight="semibold" color={color} className="underline">
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
