@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +7,7 @@ import { Screen } from "@/components/ui/Screen"
 import { Text } from "@/components/ui/Text"
 import { getRootCause } from "@/lib/errors/errorMessage"
 import { useServices } from "@/lib/services/servicesContext"
+import { useActiveScheme } from "@/lib/theme/useThemeColors"
 
 interface FailureScreenProps {
   kind: "openFailed" | "newerSchema" | "renderFailed"
@@ -17,10 +19,12 @@ interface FailureScreenProps {
 export function FailureScreen({ kind, error, onRetry }: FailureScreenProps) {
   const { t } = useTranslation()
   const { systemUi } = useServices()
+  const isDark = useActiveScheme() === "dark"
   useEffect(() => systemUi.hideSplashScreen(), [systemUi])
 
   return (
     <Screen>
+      <StatusBar style={isDark ? "light" : "dark"} />
       <ErrorState
         title={t(`failures.${kind}.title`)}
         message={t(`failures.${kind}.message`)}

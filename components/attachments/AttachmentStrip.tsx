@@ -1,6 +1,7 @@
 import { useRef } from "react"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { useAttachments } from "@/lib/attachments/attachmentQueries"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 
@@ -52,6 +53,7 @@ function TileScroller({ memoKey, attachments }: { memoKey: number; attachments: 
 }
 
 export function AttachmentStrip({ memoKey }: { memoKey: number }) {
-  const attachments = useAttachments(memoKey).data
-  return attachments?.length ? <TileScroller memoKey={memoKey} attachments={attachments} /> : null
+  const query = useAttachments(memoKey)
+  if (!query.data) return <QueryErrorBanner query={query} className="mx-4 mt-2" />
+  return query.data.length > 0 ? <TileScroller memoKey={memoKey} attachments={query.data} /> : null
 }

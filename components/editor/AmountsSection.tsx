@@ -7,6 +7,7 @@ import { MoneyEntryRow } from "@/components/money/MoneyEntryRow"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Sheet } from "@/components/ui/Sheet"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -29,8 +30,9 @@ export function AmountsSection({ memo, editedEntry, onEditEntry }: AmountsSectio
   const { t } = useTranslation()
   const { formatSignedMoney, formatRelativeDate } = useFormatter()
   const settings = useSettings()
-  const entries = useMoneyEntries(memo.key).data
-  if (!entries) return null
+  const entriesQuery = useMoneyEntries(memo.key)
+  const entries = entriesQuery.data
+  if (!entries) return <QueryErrorBanner query={entriesQuery} className="mx-4 mt-2" />
 
   const closeSheet = (): void => onEditEntry(null)
   const emptyExpense = createEmptyExpense(entries.at(-1)?.currency ?? settings.currency)

@@ -1,6 +1,5 @@
 import Scissors from "lucide-react-native/icons/scissors"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Banner } from "@/components/ui/Banner"
 import { MAX_CONTENT_LENGTH } from "@/lib/memos/content"
@@ -8,11 +7,10 @@ import { MAX_CONTENT_LENGTH } from "@/lib/memos/content"
 export function ContentLimitBanner({ className }: { className?: string }) {
   const { t } = useTranslation()
   return (
-    <View className={className}>
-      <Banner
-        icon={Scissors}
-        message={t("editor.contentOverLimit", { limit: MAX_CONTENT_LENGTH })}
-      />
-    </View>
+    <Banner
+      icon={Scissors}
+      message={t("editor.contentOverLimit", { limit: MAX_CONTENT_LENGTH })}
+      className={className}
+    />
   )
 }

@@ -32,13 +32,12 @@ export function SaveFailureBanner({ draft }: { draft: MemoDraft }) {
   const saveState = useSaveState(draft)
   if (saveState.status !== "failed") return null
   return (
-    <View className="px-4 pb-2">
-      <Banner
-        isError
-        icon={TriangleAlert}
-        message={t("editor.saveFailed", { reason: getErrorMessage(saveState.error, t) })}
-        action={{ label: t("common.retry"), onPress: () => void draft.flushChanges() }}
-      />
-    </View>
+    <Banner
+      isError
+      icon={TriangleAlert}
+      message={t("editor.saveFailed", { reason: getErrorMessage(saveState.error, t) })}
+      action={{ label: t("common.retry"), onPress: () => void draft.flushChanges() }}
+      className="mx-4 mb-2"
+    />
   )
 }

@@ -14,6 +14,7 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import { memoSelectionAtom } from "@/lib/memos/selectionState"
 import { MEMO_VIEWS, memoViewAtom } from "@/lib/memos/viewState"
 import { useServices } from "@/lib/services/servicesContext"
@@ -24,7 +25,8 @@ export function MemosHeader() {
   const { t } = useTranslation()
   const { haptics } = useServices()
   const [view, setView] = useAtom(memoViewAtom)
-  const isSingleRow = useIsShortWindow()
+  const isTablet = useIsTablet()
+  const isSingleRow = useIsShortWindow() || isTablet
   const setSelection = useSetAtom(memoSelectionAtom)
 
   function startSelection(): void {

@@ -48,6 +48,12 @@ export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
   const setTagLinks = useSetTagLinks()
   const ensureTagPath = useEnsureTagPath()
   const typedPath = parseTagPath(query)
+  const roots = treeQuery.data?.roots ?? []
+  const matchingRoots = filterTagNodes(roots, typedPath.join(" "))
+  const isNewPath = !hasTagPath(roots, typedPath)
+  // Without a match to pick, Done would silently drop the typed name.
+  const isCreatePrimary = isNewPath && matchingRoots.length === 0
+  const createLabel = t("tags.createNamed", { name: typedPath.join(TAG_PATH_SEPARATOR) })
 
   function linkTag(tag: Tag, isLinked: boolean): void {
     const change = { tagId: tag.id, memoKeys, isLinked }
@@ -88,34 +94,34 @@ export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
             setQuery(text)
             ensureTagPath.reset()
           }}
+          onSubmit={() => isCreatePrimary && createTypedTag()}
         />
       }
-      footer={<Button label={t("common.done")} onPress={onDone} />}
+      footer={
+        isCreatePrimary ? (
+          <Button icon={Plus} label={createLabel} onPress={createTypedTag} />
+        ) : (
+          <Button label={t("common.done")} onPress={onDone} />
+        )
+      }
     >
       <FieldError message={ensureTagPath.error && getErrorMessage(ensureTagPath.error, t)} />
       <QueryBoundary query={treeQuery}>
-        {({ roots }) => {
-          const matchingRoots = filterTagNodes(roots, typedPath.join(" "))
-          return (
-            <>
-              {matchingRoots.length > 0 && (
-                <TagTreeGroup key={query} roots={matchingRoots} getRowControl={getRowControl} />
-              )}
-              {!hasTagPath(roots, typedPath) && (
-                <ListGroup>
-                  <MenuRow
-                    icon={Plus}
-                    title={t("tags.createNamed", { name: typedPath.join(TAG_PATH_SEPARATOR) })}
-                    onPress={createTypedTag}
-                  />
-                </ListGroup>
-              )}
-              <Text variant="label" color="secondary" className="px-1">
-                {t(roots.length === 0 ? "tags.firstTagHint" : "tags.nestingHint")}
-              </Text>
-            </>
-          )
-        }}
+        {() => (
+          <>
+            {matchingRoots.length > 0 && (
+              <TagTreeGroup key={query} roots={matchingRoots} getRowControl={getRowControl} />
+            )}
+            {isNewPath && !isCreatePrimary && (
+              <ListGroup>
+                <MenuRow icon={Plus} title={createLabel} onPress={createTypedTag} />
+              </ListGroup>
+            )}
+            <Text variant="label" color="secondary" className="px-1">
+              {t(roots.length === 0 ? "tags.firstTagHint" : "tags.nestingHint")}
+            </Text>
+          </>
+        )}
       </QueryBoundary>
     </SheetBody>
   )

@@ -2,6 +2,7 @@ import { View } from "react-native"
 
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
+import { mergeClassNames } from "./classNames"
 import { Icon, type IconComponent } from "./Icon"
 import { InlineAction } from "./InlineAction"
 import type { LabeledAction } from "./labeledAction"
@@ -13,16 +14,20 @@ interface BannerProps {
   message: string
   isError?: boolean
   action?: LabeledAction
+  className?: string
 }
 
-export function Banner({ icon, message, isError, action }: BannerProps) {
+export function Banner({ icon, message, isError, action, className }: BannerProps) {
   const hue = isError ? "red" : "brand"
   const backgroundColor = useThemeColors()[`${hue}-tint`]
   useAnnouncement(message)
   return (
     <View
       role="alert"
-      className="min-h-11 flex-row items-center gap-3 rounded-control px-3.5"
+      className={mergeClassNames(
+        "min-h-11 flex-row items-center gap-3 rounded-control px-3.5",
+        className,
+      )}
       style={{ backgroundColor }}
     >
       <Icon icon={icon} size={20} color={`${hue}-text`} />

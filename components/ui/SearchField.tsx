@@ -16,6 +16,8 @@ interface SearchFieldProps {
   autoFocus?: boolean
   className?: string
   onChangeText: (text: string) => void
+  /** Runs for the keyboard's Return key, which otherwise only closes the keyboard. */
+  onSubmit?: () => void
 }
 
 export function SearchField({
@@ -24,6 +26,7 @@ export function SearchField({
   autoFocus,
   className,
   onChangeText,
+  onSubmit,
 }: SearchFieldProps) {
   const { t } = useTranslation()
   const inputRef = useRef<TextInputInstance>(null)
@@ -54,7 +57,8 @@ export function SearchField({
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
+        enterKeyHint={onSubmit ? "done" : "search"}
+        onSubmitEditing={onSubmit}
         onChangeText={handleChangeText}
         className="min-h-11 flex-1"
       />

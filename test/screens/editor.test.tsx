@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { expect, it } from "vitest"
 
 import { MAX_CONTENT_LENGTH } from "@/lib/memos/content"
@@ -175,4 +175,35 @@ it("keeps the memo when the deletion is cancelled", async () => {
   await pressButtons("Memo options", "Delete memo", "Cancel")
 
   expect(await listTitles(database)).toEqual(["Trip"])
+})
+
+it("offers Create in place of Done while the typed tag matches none", async () => {
+  await openMemo()
+  await pressControl("Add tag")
+
+  await fillField("Find or create a tag", "Porto")
+
+  expect(await findControl("Create “Porto”")).toBeOnTheScreen()
+  expect(screen.queryByText("Done")).not.toBeOnTheScreen()
+})
+
+it("creates the typed tag on Return", async () => {
+  await openMemo()
+  await pressControl("Add tag")
+  await fillField("Find or create a tag", "Porto")
+
+  await fireEvent(await findField("Find or create a tag"), "submitEditing")
+
+  expect(await screen.findByRole("checkbox", { name: "Porto", checked: true })).toBeOnTheScreen()
+})
+
+it.each(["attachments", "money_entries"])("reports a failed read of a memo's %s", async table => {
+  const { services } = await renderApp({ memos: [{ title: "Trip" }] })
+  await findControl(/^Trip/)
+  services.setSqlFault(new RegExp(`^select [^(]* from "${table}"`))
+
+  await pressControl(/^Trip/)
+
+  await findField("Content")
+  await expectText("This couldn’t be loaded")
 })

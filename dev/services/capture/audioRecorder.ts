@@ -43,6 +43,7 @@ export function createAudioRecorder(fileStore: FileStore): AudioRecorder {
       if (localStorage.getItem("microphone") === "busy") {
         return Promise.reject(new Error('microphone is "busy"'))
       }
+      const uri = `${fileStore.cacheDirectory}${crypto.randomUUID()}.wav`
       let state: RecordingStatus["state"] = "recording"
       let durationMs = 0
       let updatedAt = performance.now()
@@ -55,12 +56,12 @@ export function createAudioRecorder(fileStore: FileStore): AudioRecorder {
       }
 
       return Promise.resolve({
+        uri,
         getStatus: () => updateState(state),
         pauseRecording: () => void updateState("paused"),
         resumeRecording: () => void updateState("recording"),
         stopRecording: async () => {
           updateState("ended")
-          const uri = `${fileStore.cacheDirectory}${crypto.randomUUID()}.wav`
           await fileStore.writeFile(uri, createWavBytes(durationMs))
           return { uri, durationMs }
         },
