@@ -19,7 +19,7 @@ import {
 /** Android delivers an inexact alarm within an hour of its time. */
 export const MAX_DELIVERY_DELAY_MS = millisecondsInHour
 
-interface LateRequestInput extends RequestContext {
+export interface LateRequestInput extends RequestContext {
   reminders: Reminder[]
   permissions: NotificationPermissions
   now: number
@@ -35,6 +35,17 @@ function listRepeatingTriggersAt(time: number): NotificationTrigger[] {
   ]
 }
 
+/** True if a request whose time has passed is pending, with text that may be shown. */
+export function canStillFire(
+  request: PlannedRequest,
+  pendingById: Map<string, NotificationSummary>,
+  { isLockEnabled }: RequestContext,
+): boolean {
+  const pending = pendingById.get(request.id)
+  const allowsOutdatedText = request.trigger.type === "date" && !isLockEnabled
+  return pending !== undefined && (allowsOutdatedText || hasSameText(pending, request))
+}
+
 /**
  * Returns the pending requests that came due and may not have fired yet. Cancelling or replacing
  * one would drop its notification.
@@ -43,7 +54,7 @@ export function listLateRequests(
   pendingById: Map<string, NotificationSummary>,
   input: LateRequestInput,
 ): PlannedRequest[] {
-  const { reminders, permissions, isLockEnabled, now } = input
+  const { reminders, permissions, now } = input
 
   function listOverdueRequests(reminder: Reminder): PlannedRequest[] {
     const time = findNextFireTime(reminder, now - MAX_DELIVERY_DELAY_MS)
@@ -54,11 +65,9 @@ export function listLateRequests(
     return triggers.map(trigger => createRequest({ reminder, trigger }, input))
   }
 
-  return reminders.flatMap(listOverdueRequests).filter(request => {
-    const pending = pendingById.get(request.id)
-    const allowsOutdatedText = request.trigger.type === "date" && !isLockEnabled
-    return pending !== undefined && (allowsOutdatedText || hasSameText(pending, request))
-  })
+  return reminders
+    .flatMap(listOverdueRequests)
+    .filter(request => canStillFire(request, pendingById, input))
 }
 
 /**

@@ -45,3 +45,7 @@ export function createRequest(
     trigger,
   }
 }
+
+export function isRequestOfSchedule(requestId: string, scheduleId: string): boolean {
+  return requestId.startsWith(`${scheduleId}_`)
+}

@@ -5,6 +5,7 @@ import { setCompletion } from "@/lib/habits/habitRepository"
 import { createI18n } from "@/lib/i18n/i18n"
 import { updateMemoText } from "@/lib/memos/memoRepository"
 import { listSchedules } from "@/lib/schedules/scheduleRepository"
+import type { DeliveredNotification } from "@/lib/services/reminderServices"
 import { updateSettings } from "@/lib/settings/settingsRepository"
 import { createTestDatabase } from "@/test/database"
 import { createFakeClock } from "@/test/fakes/clock"
@@ -268,5 +269,83 @@ describe("a request that is due but not delivered yet", () => {
     await runSync()
 
     expect(deliverUntil("2027-04-14T08:10")).toEqual([])
+  })
+})
+
+describe("a launch with inexact alarms, shortly after a repeating request came due", () => {
+  async function createInexactFixture() {
+    const fixture = await createFixture()
+    const { clock, database, scheduler } = fixture
+    const { permissions } = scheduler.state
+    permissions.exactAlarms = "denied"
+    clock.setTime("2027-04-14T20:05")
+    const syncNotifications = createNotificationSync(database, scheduler)
+    const runSync = (answeredNotification?: DeliveredNotification) =>
+      syncNotifications({ t, permissions, answeredNotification })
+    return { ...fixture, runSync }
+  }
+
+  it("delivers that occurrence and the later ones after a force stop", async () => {
+    const { scheduler, runSync, deliverUntil } = await createInexactFixture()
+    scheduler.forceStopApp()
+
+    await runSync()
+
+    expect(deliverUntil("2027-04-16T23:00")).toEqual([
+      new Date("2027-04-14T20:07"),
+      new Date("2027-04-15T20:00"),
+      new Date("2027-04-16T20:00"),
+    ])
+  })
+
+  it("keeps a catch-up request that is itself late", async () => {
+    const { clock, runSync, deliverUntil } = await createInexactFixture()
+    await runSync()
+
+    clock.setTime("2027-04-14T20:30")
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T23:00")).toHaveLength(1)
+  })
+
+  it("does not repeat a notification that is still shown", async () => {
+    const { runSync, deliverUntil } = await createInexactFixture()
+    deliverUntil("2027-04-14T20:05")
+
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T23:00")).toEqual([])
+  })
+
+  it("does not repeat the notification that opened the app", async () => {
+    const { scheduler, runSync, deliverUntil } = await createInexactFixture()
+    const [notification] = scheduler.deliverDueNotifications()
+    await scheduler.dismissNotification(notification!.id)
+    await runSync()
+
+    await runSync(notification)
+
+    expect(deliverUntil("2027-04-14T23:00")).toEqual([])
+  })
+
+  it("cancels the catch-up request once the habit is done", async () => {
+    const { database, memo, runSync, deliverUntil } = await createInexactFixture()
+    await runSync()
+
+    await setCompletion(database, { memoKey: memo.key, date: "2027-04-14", isDone: true })
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T23:00")).toEqual([])
+  })
+
+  it("cancels a late catch-up request with memo text once the lock is enabled", async () => {
+    const { clock, database, runSync, deliverUntil } = await createInexactFixture()
+    await runSync()
+
+    clock.setTime("2027-04-14T20:30")
+    await updateSettings(database, { isLockEnabled: true })
+    await runSync()
+
+    expect(deliverUntil("2027-04-14T23:00")).toEqual([])
   })
 })

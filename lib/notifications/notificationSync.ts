@@ -10,10 +10,15 @@ import {
   type Reminder,
 } from "@/lib/schedules/reminderRepository"
 import { storeNotificationIds } from "@/lib/schedules/scheduleRepository"
-import type { NotificationPermissions, Scheduler } from "@/lib/services/reminderServices"
+import type {
+  DeliveredNotification,
+  NotificationPermissions,
+  Scheduler,
+} from "@/lib/services/reminderServices"
 import { getSettings } from "@/lib/settings/settingsRepository"
 
 import { applyRequests } from "./applyRequests"
+import { createCatchUpTracker } from "./catchUpTracker"
 import { listLateRequests, MAX_DELIVERY_DELAY_MS, retainWeeklyTriggers } from "./lateRequests"
 import { MAX_PENDING_COUNT, planNotifications } from "./notificationPlan"
 import { createRequest, getRedactedText, hasSameText } from "./notificationRequest"
@@ -24,6 +29,8 @@ export type SchedulingProblems = Record<string, "overLimit" | "failed">
 interface SyncOptions {
   t: TFunction
   permissions: NotificationPermissions
+  /** The notification that the user last responded to. The system no longer lists it. */
+  answeredNotification?: DeliveredNotification
 }
 
 interface SyncInput extends SyncOptions {
@@ -63,6 +70,7 @@ export function createNotificationSync(
   const enqueueTask = createSerialQueue()
   // Empty at launch: after a force stop, Android still lists requests whose alarms are gone.
   const confirmedIds = new Set<string>()
+  const catchUpTracker = createCatchUpTracker()
   let previous: { environmentKey: string; dataKey: string; plan: AppliedPlan } | null = null
 
   async function applyPlan(input: SyncInput): Promise<AppliedPlan> {
@@ -70,22 +78,31 @@ export function createNotificationSync(
     const pendingById = new Map(
       (await scheduler.listPendingNotifications()).map(pending => [pending.id, pending]),
     )
-    const lateRequests = listLateRequests(pendingById, input)
-    // A plan holds only future dates, so these are added to it.
-    const lateDatedRequests = lateRequests.filter(({ trigger }) => trigger.type === "date")
+    const deliveries = await scheduler.listDeliveredNotifications()
+    if (input.answeredNotification) deliveries.push(input.answeredNotification)
+    const lateRequests = catchUpTracker.retainLateRequests(
+      listLateRequests(pendingById, input),
+      now,
+    )
+    // A plan holds only future occurrences, so these are added to it.
+    const overdueRequests = [
+      ...lateRequests.filter(({ trigger }) => trigger.type === "date"),
+      ...catchUpTracker.listCatchUpRequests({ pendingById, deliveries }, input),
+    ]
     const { notifications, omittedScheduleIds } = planNotifications(
       reminders.map(reminder => retainWeeklyTriggers(reminder, lateRequests)),
       now,
-      MAX_PENDING_COUNT - lateDatedRequests.length,
+      MAX_PENDING_COUNT - overdueRequests.length,
     )
     const plannedRequests = notifications.map(notification => createRequest(notification, input))
     const result = await applyRequests(scheduler, database.clock, {
-      requests: [...lateDatedRequests, ...plannedRequests],
+      requests: [...overdueRequests, ...plannedRequests],
       pendingById,
       lateIds: new Set(lateRequests.map(request => request.id)),
       confirmedIds,
       isPermitted: permissions.notifications === "granted",
     })
+    catchUpTracker.addScheduledIds(confirmedIds)
     await dismissObsoleteNotifications(scheduler, input)
 
     const idsByScheduleId = new Map<string, string[]>()
@@ -103,7 +120,8 @@ export function createNotificationSync(
     return { idsByScheduleId, problems, expiresAt }
   }
 
-  async function syncNotifications({ t, permissions }: SyncOptions): Promise<SchedulingProblems> {
+  async function syncNotifications(options: SyncOptions): Promise<SchedulingProblems> {
+    const { t, permissions, answeredNotification } = options
     const now = database.clock.getCurrentTime()
     const today = toIsoDate(now)
     const timezoneOffset = new Date(now).getTimezoneOffset()
@@ -113,7 +131,7 @@ export function createNotificationSync(
     const remindersJson = await readRemindersJson(database, { date: today, fromTime })
 
     const environmentKey = JSON.stringify([today, timezoneOffset, permissions, labels])
-    const dataKey = [isLockEnabled, remindersJson].join()
+    const dataKey = [isLockEnabled, answeredNotification?.deliveredAt, remindersJson].join()
     if (previous?.environmentKey !== environmentKey) {
       previous = null
       confirmedIds.clear()
@@ -123,7 +141,7 @@ export function createNotificationSync(
       // If applying fails midway, the system matches no plan.
       previous = null
       const reminders = parseReminders(remindersJson)
-      const input = { t, permissions, reminders, isLockEnabled, now, today, timezoneOffset }
+      const input = { ...options, reminders, isLockEnabled, now, today, timezoneOffset }
       previous = { environmentKey, dataKey, plan: await applyPlan(input) }
     }
     // This also runs for an unchanged plan, because a restore clears the stored ids.

@@ -9,6 +9,7 @@ import { useCurrentMinute } from "@/lib/dates/useCurrentMinute"
 import { logError } from "@/lib/errors/logError"
 import { useAppStateChange } from "@/lib/react/useAppStateChange"
 import { parseReminders, readRemindersJson } from "@/lib/schedules/reminderRepository"
+import type { DeliveredNotification } from "@/lib/services/reminderServices"
 import { useServices } from "@/lib/services/servicesContext"
 
 import { createNotificationSync, type SchedulingProblems } from "./notificationSync"
@@ -23,8 +24,11 @@ async function listAllAsFailed(database: Database): Promise<SchedulingProblems> 
   return Object.fromEntries(parseReminders(json).map(({ scheduleId }) => [scheduleId, "failed"]))
 }
 
-/** Keeps the pending notifications current for as long as the app runs. Mount it once. */
-export function useNotificationSync(): void {
+/**
+ * Keeps the pending notifications current for as long as the app runs. Mount it once, and call the
+ * returned function with each notification that the user responds to.
+ */
+export function useNotificationSync(): (notification: DeliveredNotification) => void {
   const { t } = useTranslation()
   const database = useDatabase()
   const { scheduler } = useServices()
@@ -36,6 +40,7 @@ export function useNotificationSync(): void {
   const currentMinute = useCurrentMinute()
   const setProblems = useSetAtom(schedulingProblemsAtom)
   const [syncNotifications] = useState(() => createNotificationSync(database, scheduler))
+  const [answeredNotification, setAnsweredNotification] = useState<DeliveredNotification>()
 
   function reportFailure(error: unknown): void {
     logError(error)
@@ -43,12 +48,18 @@ export function useNotificationSync(): void {
   }
 
   function requestSync(): void {
-    if (permissions) syncNotifications({ t, permissions }).then(setProblems, reportFailure)
-    else if (permissionsError) reportFailure(permissionsError)
+    if (permissions) {
+      syncNotifications({ t, permissions, answeredNotification }).then(setProblems, reportFailure)
+    } else if (permissionsError) {
+      reportFailure(permissionsError)
+    }
   }
   const handleInputChange = useEffectEvent(requestSync)
 
-  useEffect(() => handleInputChange(), [t, permissions, permissionsError, currentMinute])
+  useEffect(
+    () => handleInputChange(),
+    [t, permissions, permissionsError, answeredNotification, currentMinute],
+  )
   useEffect(() => {
     // Nothing is scheduled until the permissions are known, so a failed read is repeated.
     if (!permissions) void refetchPermissions({ cancelRefetch: false })
@@ -59,4 +70,5 @@ export function useNotificationSync(): void {
     void refetchPermissions()
     requestSync()
   })
+  return setAnsweredNotification
 }

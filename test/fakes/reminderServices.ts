@@ -30,6 +30,11 @@ export function createFakeScheduler(clock: Clock, platform: "ios" | "android" = 
     }),
     getPeakPendingCount: () => peakPendingCount,
     getPendingRequests: () => Array.from(alarmsById.values(), alarm => alarm.request),
+    /** Android removes the alarms and the delivered notifications, and still lists the requests. */
+    forceStopApp: () => {
+      for (const alarm of alarmsById.values()) alarm.time = Infinity
+      system.state.deliveriesById.clear()
+    },
     /** iOS moves repeats to the new wall clock. Android keeps each alarm's instant. */
     changeTimeZone: (timeZone: string) => {
       setTimeZone(timeZone)
