@@ -1,9 +1,13 @@
-import { File } from "expo-file-system"
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
+import { ImageManipulator, type ImageRef } from "expo-image-manipulator"
 import { getLocales } from "expo-localization"
 
-import type { ImageTile, RecognizedLine, TextRecognizer } from "@/lib/services/textRecognizer"
+import type { RecognizedLine, TextRecognizer } from "@/lib/services/textRecognizer"
 import { textRecognizerModule, type RecognitionScript } from "@/modules/text-recognizer"
+
+/** Decoded at full size, a 200 MP photo would take 800 MB of memory. */
+const IMAGE_BOUNDS = { maxWidth: 3000, maxHeight: 3000 }
+/** An image that is read in tiles keeps the width of a screenshot. */
+const TILED_IMAGE_BOUNDS = { maxWidth: 1500, maxHeight: 16_000 }
 
 const SCRIPTS_BY_LANGUAGE: Partial<Record<string, RecognitionScript>> = {
   ja: "japanese",
@@ -24,8 +28,8 @@ function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value))
 }
 
-async function recognizeFile(imageUri: string): Promise<RecognizedLine[]> {
-  const lines = await textRecognizerModule.recognizeText(imageUri, selectScript())
+async function recognizeLines(image: ImageRef): Promise<RecognizedLine[]> {
+  const lines = await textRecognizerModule.recognizeText(image, selectScript())
   // The box of a line at the edge can extend past the image.
   return lines.map(({ text, box }) => {
     const x = clampFraction(box.x)
@@ -36,28 +40,27 @@ async function recognizeFile(imageUri: string): Promise<RecognizedLine[]> {
   })
 }
 
-/** Returns the URI of a temporary file. */
-async function writeTileFile(imageUri: string, tile: ImageTile): Promise<string> {
-  const context = ImageManipulator.manipulate(imageUri)
-  const nativeObjects: { release: () => void }[] = [context]
-  try {
-    const image = await context.renderAsync()
-    nativeObjects.push(image)
-    const originY = Math.floor(tile.y * image.height)
-    const height = Math.floor(tile.height * image.height)
-    context.crop({ originX: 0, originY, width: image.width, height })
-    const tileImage = await context.renderAsync()
-    nativeObjects.push(tileImage)
-    return (await tileImage.saveAsync({ format: SaveFormat.PNG })).uri
-  } finally {
-    nativeObjects.forEach(nativeObject => nativeObject.release())
-  }
-}
-
 export const textRecognizer: TextRecognizer = {
   recognizeText: async (imageUri, tile) => {
-    if (!tile) return recognizeFile(imageUri)
-    const tileUri = await writeTileFile(imageUri, tile)
-    return recognizeFile(tileUri).finally(() => new File(tileUri).delete())
+    // The manipulator scales down while it decodes, and applies the EXIF orientation.
+    const context = ImageManipulator.manipulate(imageUri, tile ? TILED_IMAGE_BOUNDS : IMAGE_BOUNDS)
+    const nativeObjects: { release: () => void }[] = [context]
+
+    async function renderImage(): Promise<ImageRef> {
+      const image = await context.renderAsync()
+      nativeObjects.push(image)
+      return image
+    }
+
+    try {
+      if (tile) {
+        const { width, height } = await renderImage()
+        const originY = Math.floor(tile.y * height)
+        context.crop({ originX: 0, originY, width, height: Math.floor(tile.height * height) })
+      }
+      return await recognizeLines(await renderImage())
+    } finally {
+      nativeObjects.forEach(nativeObject => nativeObject.release())
+    }
   },
 }
