@@ -95,6 +95,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PURPOSES.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
