@@ -3,11 +3,11 @@ import { z } from "zod"
 
 import type { Database } from "@/lib/database/database"
 import { ATTACHMENT_KINDS, attachments, type AttachmentKind } from "@/lib/database/schema"
-import { createMemo, findMemo } from "@/lib/memos/memoRepository"
 import type { FlagStore } from "@/lib/services/attachmentServices"
 
 import { createFilePath } from "./attachmentPaths"
 import { appendAttachments } from "./attachmentRepository"
+import { ensureMemoKey } from "./recoveryMemo"
 
 const PENDING_PICK_KEY = "pendingPick"
 
@@ -51,9 +51,7 @@ export async function recordInterruptedPick(
 
   // When Android destroys the activity behind the camera, the editor closes and discards a new,
   // empty memo. The photo still needs one.
-  const { key: memoKey } =
-    (await findMemo(database, pick.memoKey)) ??
-    (await createMemo(database, { template: "general", isProvisional: true }))
+  const memoKey = await ensureMemoKey(database, pick.memoKey)
   await storePendingPick(flagStore, { ...pick, memoKey })
   const fileUri = createFilePath(id, "bin")
   await appendAttachments(database, memoKey, [

@@ -10,6 +10,7 @@ function createSession() {
   const { fileStore } = createFakeFileServices()
   const audioRecorder = createFakeAudioRecorder(fileStore)
   const options = {
+    memoKey: 1,
     attachSource: vi.fn(async (_source: AttachmentSource) => true),
     onChange: vi.fn(),
   }

@@ -4,6 +4,9 @@ import { logError } from "@/lib/errors/logError"
 import type { RecordedAudio, Recording } from "@/lib/services/audioRecorder"
 import type { Services } from "@/lib/services/services"
 
+import { deleteJournalEntry, writeJournalEntry } from "./recordingJournal"
+import { createRecordingSource } from "./recordingSource"
+
 /** Android leaves an unplayable file if it stops before the first samples. */
 const MIN_DURATION_MS = 500
 
@@ -24,6 +27,7 @@ export interface RecorderSession {
 }
 
 interface RecorderSessionOptions {
+  memoKey: number
   /** Resolves to true if the attachment is ready. */
   attachSource: (source: AttachmentSource) => Promise<boolean>
   onChange: (state: RecorderState) => void
@@ -32,7 +36,7 @@ interface RecorderSessionOptions {
 /** Only `discardRecording` drops audio. Commands run in order, and never reject. */
 export function createRecorderSession(
   { audioRecorder, fileStore }: Pick<Services, "audioRecorder" | "fileStore">,
-  { attachSource, onChange }: RecorderSessionOptions,
+  { memoKey, attachSource, onChange }: RecorderSessionOptions,
 ): RecorderSession {
   const enqueueTask = createSerialQueue()
   let recording: Recording | null = null
@@ -55,6 +59,7 @@ export function createRecorderSession(
     })
     if (!isGranted) return onChange({ status: "permissionDenied" })
     recording = await audioRecorder.startRecording()
+    await writeJournalEntry(fileStore, { memoKey, uri: recording.uri }).catch(logError)
     onChange({ status: "active", recording })
   }
 
@@ -69,7 +74,9 @@ export function createRecorderSession(
     const audio = await stopRecording()
     unsavedAudio = null
     onChange({ status: "closed" })
-    if (audio) await fileStore.deleteEntry(audio.uri).catch(logError)
+    if (!audio) return
+    await fileStore.deleteEntry(audio.uri).catch(logError)
+    await deleteJournalEntry(fileStore, audio.uri).catch(logError)
   }
 
   async function saveRecording(savedStatus: "closed" | "interrupted"): Promise<void> {
@@ -77,18 +84,14 @@ export function createRecorderSession(
     if (savedStatus === "closed") onChange({ status: "closed" })
     const audio = await stopRecording()
     if (!audio || audio.durationMs < MIN_DURATION_MS) return discardRecording()
-    const isSaved = await attachSource({
-      ...audio,
-      kind: "audio",
-      isTemporary: true,
-      isOnlyCopy: true,
-    })
+    const isSaved = await attachSource(createRecordingSource(audio.uri, audio.durationMs))
     // Once the import has taken the file, its failed attachment offers the retry.
     if (!isSaved && (await fileStore.getFileSize(audio.uri)) !== null) {
       return onChange({ status: "saveFailed" })
     }
     unsavedAudio = null
     onChange({ status: isSaved ? savedStatus : "closed" })
+    await deleteJournalEntry(fileStore, audio.uri).catch(logError)
   }
 
   return {

@@ -16,6 +16,7 @@ export function useRecorder(memoKey: number): [state: RecorderState, session: Re
   const [state, setState] = useState<RecorderState>({ status: "closed" })
   const [session] = useState(() =>
     createRecorderSession(services, {
+      memoKey,
       attachSource: async source => (await attachFiles(memoKey, [source])).attachments.length > 0,
       onChange: setState,
     }),

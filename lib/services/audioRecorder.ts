@@ -12,6 +12,8 @@ export interface RecordedAudio {
 }
 
 export interface Recording {
+  /** The file that is being written. */
+  uri: string
   getStatus: () => RecordingStatus
   pauseRecording: () => void
   resumeRecording: () => void

@@ -51,6 +51,7 @@ function createRecording(recorder: NativeRecorder, audioSession: AudioSession): 
   }
 
   return {
+    uri,
     getStatus,
     // Android's MediaRecorder throws on a call that does not match its state.
     pauseRecording: () => {

@@ -12,25 +12,26 @@ export function createFakeAudioRecorder(fileStore: FileStore) {
   const status: RecordingStatus = { state: "ended", durationMs: 0, levelDb: -20 }
   const setStatus = (changes: Partial<RecordingStatus>) => void Object.assign(status, changes)
 
-  const recording: Recording = {
-    getStatus: () => ({ ...status }),
-    pauseRecording: () => setStatus({ state: "paused" }),
-    resumeRecording: () => setStatus({ state: "recording" }),
-    stopRecording: async () => {
-      setStatus({ state: "ended" })
-      const uri = `${outputDirectory}${randomUUID()}.m4a`
-      await fileStore.writeFile(uri, FILE_HEADERS.audio)
-      return { uri, durationMs: status.durationMs }
-    },
+  async function startRecording(): Promise<Recording> {
+    const uri = `${outputDirectory}${randomUUID()}.m4a`
+    await fileStore.writeFile(uri, FILE_HEADERS.audio)
+    setStatus({ state: "recording", durationMs: 1000 })
+    return {
+      uri,
+      getStatus: () => ({ ...status }),
+      pauseRecording: () => setStatus({ state: "paused" }),
+      resumeRecording: () => setStatus({ state: "recording" }),
+      stopRecording: async () => {
+        setStatus({ state: "ended" })
+        return { uri, durationMs: status.durationMs }
+      },
+    }
   }
 
   return {
     /** Plays the passing of time, or a pause or an end that the system causes. */
     setStatus,
     requestPermission: vi.fn(async () => true),
-    startRecording: vi.fn(async () => {
-      setStatus({ state: "recording", durationMs: 1000 })
-      return recording
-    }),
+    startRecording: vi.fn(startRecording),
   }
 }

@@ -3,7 +3,9 @@ import { expect, it, vi } from "vitest"
 
 import type { Database } from "@/lib/database/database"
 import { attachments } from "@/lib/database/schema"
+import { writeJournalEntry } from "@/lib/recorder/recordingJournal"
 
+import { insertMemo } from "../builders"
 import { expectText, findControl, pressButtons, pressControl, setAppState } from "../interactions"
 import { renderApp } from "../renderApp"
 
@@ -83,6 +85,23 @@ it("keeps an otherwise empty memo that closes while recording", async () => {
   await screen.unmount()
 
   await vi.waitFor(async () => expect(await database.$count(attachments)).toBe(1), 10_000)
+})
+
+it("shows a recording that a crash left unplayable as not saved, with nothing to retry", async () => {
+  await renderApp({
+    seedDatabase: async (database, { audioRecorder, fileStore, mediaInspector }) => {
+      const { key: memoKey } = await insertMemo(database, { isProvisional: true })
+      const { uri } = await audioRecorder.startRecording()
+      await writeJournalEntry(fileStore, { memoKey, uri })
+      vi.spyOn(mediaInspector, "getAudioDurationMs").mockResolvedValue(null)
+    },
+  })
+
+  await pressControl(/^General/)
+
+  await expectText("Audio wasn’t saved")
+  expect(await findControl("Remove")).toBeEnabled()
+  expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen()
 })
 
 it("deletes the file of a discarded recording", async () => {
