@@ -9,6 +9,8 @@ import { IMAGE_MARGIN_TOP, TEXT_STYLES, type TextRole } from "./stylesheet"
 const ATTACHED_LINE_COUNT = 3
 /** Absorbs rounding, by which an image of exactly the page's height would overflow it. */
 const HEIGHT_TOLERANCE = 6
+/** An image moves to the next page rather than shrink below this fraction of the page's height. */
+const MIN_IMAGE_HEIGHT_FRACTION = 0.5
 
 export interface PdfDocument {
   title: string
@@ -78,16 +80,18 @@ function estimateTextHeight({ role, text }: TextElement, lineWidth: number): num
  * Unlike a CSS `max-height`, it does not depend on how the printer scales absolute lengths.
  */
 export function calculateImageWidthPercent(
-  { width, height }: BlockImage,
+  { width, height }: Pick<BlockImage, "width" | "height">,
   headers: TextElement[],
   pageSize: PageSize,
 ): number {
   if (!width || !height) return 100
   const page = PAGE_DIMENSIONS[pageSize]
   const printableWidth = page.width - 2 * PAGE_MARGIN
-  const availableHeight = headers.reduce(
-    (remainingHeight, header) => remainingHeight - estimateTextHeight(header, printableWidth),
-    page.height - 2 * PAGE_MARGIN - IMAGE_MARGIN_TOP - HEIGHT_TOLERANCE,
+  const maxHeight = page.height - 2 * PAGE_MARGIN - IMAGE_MARGIN_TOP - HEIGHT_TOLERANCE
+  const headersHeight = headers.reduce(
+    (sum, header) => sum + estimateTextHeight(header, printableWidth),
+    0,
   )
+  const availableHeight = Math.max(maxHeight - headersHeight, maxHeight * MIN_IMAGE_HEIGHT_FRACTION)
   return Math.min(100, (100 * availableHeight * width) / height / printableWidth)
 }
