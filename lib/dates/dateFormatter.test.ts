@@ -10,6 +10,13 @@ it("follows the phone's clock format over the region's", () => {
   expect(createDateFormatter("en-US", true).formatTime(20 * 60 + 5)).toBe("20:05")
 })
 
+it.each([
+  ["en-GB", /^12:30\spm$/],
+  ["ja-JP", /^午後0:30$/],
+])("formats half past noon on a 12-hour clock in %s", (locale, expected) => {
+  expect(createDateFormatter(locale, false).formatTime(12 * 60 + 30)).toMatch(expected)
+})
+
 it("capitalizes a month in a heading only", () => {
   const { formatDate, formatDateHeading } = createDateFormatter("fr-FR", true)
 

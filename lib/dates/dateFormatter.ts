@@ -51,9 +51,11 @@ export function createDateFormatter(locale: string, uses24HourClock: boolean): D
     return getFormat(style, DATE_STYLES[style]).format(Date.parse(date))
   }
 
+  // Japanese counts the hours from 0: half past noon is 午後0:30, and 午後12:30 is ambiguous.
+  const twelveHourCycle = locale.startsWith("ja") ? "h11" : "h12"
   const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
-    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" }
+    : { hour: "numeric", minute: "2-digit", hourCycle: twelveHourCycle }
 
   return {
     formatDate,

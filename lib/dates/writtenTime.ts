@@ -3,7 +3,8 @@ import { toLocalDate, toWallClock, type IsoDate } from "./isoDate"
 import { parseUtcOffset } from "./timeZones"
 import { parseWrittenDate, type DateOrder } from "./writtenDate"
 
-const TIME_PATTERN = /(\d{1,2})[:.h]?(\d{2})(?:[:.]?(\d{2}(?:\.\d+)?))? ?(?:([ap])\.?m\b\.?)?(.*)/i
+const TIME_PATTERN =
+  /(\d{1,2})[:.h]?(\d{2})(?:[:.]?(\d{2}(?:\.\d+)?))? ?(?:([ap])\.? ?m\b\.?)?(.*)/i
 const UTC_ZONE_PATTERN = /^ ?(Z|UTC|GMT)$/i
 
 /** Combines `date` with the time of day and zone in `timeText`. Without a time, it is noon. */
