@@ -1,9 +1,10 @@
-import { afterEach, beforeEach, expect, it, vi } from "vitest"
+import { beforeEach, expect, it, vi } from "vitest"
+
+import { installFakeTimers } from "@/test/fakeTimers"
 
 import { withAbortSignal, withTimeout } from "./timeout"
 
-beforeEach(() => void vi.useFakeTimers())
-afterEach(() => void vi.useRealTimers())
+beforeEach(() => installFakeTimers())
 
 function startCall(signal?: AbortSignal) {
   const { promise, resolve } = Promise.withResolvers<string>()

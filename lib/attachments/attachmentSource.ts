@@ -1,5 +1,6 @@
 import type { AttachmentKind } from "@/lib/database/schema"
 import { ValidationError } from "@/lib/errors/validationError"
+import { BYTES_PER_MEGABYTE } from "@/lib/files/byteCounts"
 import type { FileStore } from "@/lib/services/fileServices"
 
 import type { Attachment } from "./attachmentRepository"
@@ -10,7 +11,6 @@ import {
   type FileFormat,
 } from "./fileFormats"
 
-const BYTES_PER_MB = 1_000_000
 const SIZE_LIMITS = {
   video: { limitMb: 200, code: "videoTooLarge" },
   pdf: { limitMb: 50, code: "documentTooLarge" },
@@ -74,7 +74,7 @@ export async function validateSource(
   }
 
   const limit = SIZE_LIMITS[format.kind]
-  if (limit && byteCount > limit.limitMb * BYTES_PER_MB) {
+  if (limit && byteCount > limit.limitMb * BYTES_PER_MEGABYTE) {
     const { code, limitMb } = limit
     throw new ValidationError(code, `byteCount ${byteCount} exceeds ${limitMb} MB`, { limitMb })
   }

@@ -31,7 +31,7 @@ export async function deleteQueuedFiles(
 
   const deletedPaths: string[] = []
   for (const { path } of rows) {
-    // A path that fails stays in the queue, and does not hold up the others.
+    // A path that fails stays in the queue, and does not block the others.
     await fileStore
       .deleteEntry(resolveStoredPath(fileStore, path))
       .then(() => deletedPaths.push(path), logError)

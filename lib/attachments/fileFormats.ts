@@ -12,8 +12,8 @@ export interface FileFormat {
 /** A PDF's signature may start anywhere in this range. */
 export const HEADER_BYTE_COUNT = 1024
 
-const ISO_MEDIA = /^.{4}ftyp/s
-const MATROSKA = /^.\x45\xdf\xa3/s
+const ISO_MEDIA_SIGNATURE = /^.{4}ftyp/s
+const MATROSKA_SIGNATURE = /^.\x45\xdf\xa3/s
 
 function defineFormat(
   kind: AttachmentKind,
@@ -41,10 +41,10 @@ const FILE_FORMATS = [
   defineFormat("video", "video/quicktime", ["mov"], /^.{4}(ftypqt|moov|mdat|wide)/s),
   defineFormat("video", "video/3gpp", ["3gp"], /^.{4}ftyp3g/s),
   defineFormat("audio", "audio/3gpp", ["3gp", "3ga"], /^.{4}ftyp3g/s),
-  defineFormat("video", "video/mp4", ["mp4", "m4v"], ISO_MEDIA),
-  defineFormat("audio", "audio/mp4", ["m4a", "aac"], ISO_MEDIA),
-  defineFormat("video", "video/webm", ["webm", "mkv"], MATROSKA),
-  defineFormat("audio", "audio/webm", ["webm", "weba"], MATROSKA),
+  defineFormat("video", "video/mp4", ["mp4", "m4v"], ISO_MEDIA_SIGNATURE),
+  defineFormat("audio", "audio/mp4", ["m4a", "aac"], ISO_MEDIA_SIGNATURE),
+  defineFormat("video", "video/webm", ["webm", "mkv"], MATROSKA_SIGNATURE),
+  defineFormat("audio", "audio/webm", ["webm", "weba"], MATROSKA_SIGNATURE),
   defineFormat("audio", "audio/wav", ["wav"], /^RIFF.{4}WAVE/s),
   defineFormat("audio", "audio/mpeg", ["mp3"], /^(ID3|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/),
   defineFormat("audio", "audio/aac", ["aac"], /^(ID3|\xff[\xf0\xf1\xf8\xf9])/),

@@ -85,7 +85,7 @@ export async function completeAttachment(
   return { ...attachment, ...changes }
 }
 
-async function refuseSource(
+async function rejectSource(
   fileStore: FileStore,
   source: AttachmentSource,
   error: unknown,
@@ -115,7 +115,7 @@ export async function importAttachments(
     try {
       validSources.push(await validateSource(fileStore, source))
     } catch (error) {
-      result.failures.push(await refuseSource(fileStore, source, error))
+      result.failures.push(await rejectSource(fileStore, source, error))
     }
   }
   if (validSources.length === 0) return result

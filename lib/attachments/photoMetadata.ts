@@ -1,9 +1,10 @@
 import { z } from "zod"
 
+import { parseUtcOffset } from "@/lib/dates/timeZones"
+
 import type { PhotoMetadata } from "./attachmentSource"
 
 const EXIF_DATE_PATTERN = /^(\d{4}):(\d\d):(\d\d) /
-const UTC_OFFSET_PATTERN = /^([+-])(0\d|1[0-4]):([0-5]\d)$/
 
 // Cameras write blanks and zeros for what they do not know, so each field is read on its own.
 const exifSchema = z.object({
@@ -20,12 +21,6 @@ const exifSchema = z.object({
   GPSLongitudeRef: z.string().catch(""),
 })
 
-function parseUtcOffset(text: string): number | null {
-  const [, sign, hours, minutes] = UTC_OFFSET_PATTERN.exec(text) ?? []
-  if (!sign) return null
-  return (sign === "-" ? -1 : 1) * (Number(hours) * 60 + Number(minutes))
-}
-
 /** iOS reports unsigned degrees, while Android has applied the hemisphere already. */
 function applyHemisphere(degrees: number, reference: string): number {
   return reference === "S" || reference === "W" ? -Math.abs(degrees) : degrees
@@ -39,7 +34,7 @@ export function parsePhotoMetadata(exif: Record<string, unknown> | null): PhotoM
   const hasLocation = lat !== null && lng !== null && (lat !== 0 || lng !== 0)
   return {
     capturedAt: tags.DateTimeOriginal,
-    capturedUtcOffsetMinutes: parseUtcOffset(tags.OffsetTimeOriginal),
+    capturedUtcOffsetMinutes: parseUtcOffset(tags.OffsetTimeOriginal) ?? null,
     capturedLat: hasLocation ? applyHemisphere(lat, tags.GPSLatitudeRef) : null,
     capturedLng: hasLocation ? applyHemisphere(lng, tags.GPSLongitudeRef) : null,
   }

@@ -2,8 +2,10 @@ import type { budgets } from "@/lib/database/schema"
 import { countDaysBetween, type IsoDate } from "@/lib/dates/isoDate"
 import { isInPeriod, type Period } from "@/lib/dates/period"
 
+export type Budget = typeof budgets.$inferSelect
+
 /** A budget with the expenses that count against it in one month. */
-export type BudgetUsage = typeof budgets.$inferSelect & { spentMinor: number }
+export type BudgetUsage = Budget & { spentMinor: number }
 
 export interface BudgetBalance {
   /** Negative when the budget is exceeded. */

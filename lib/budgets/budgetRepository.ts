@@ -9,9 +9,7 @@ import { getCurrency } from "@/lib/money/currencies"
 import { assertMaxLength } from "@/lib/text/maxLength"
 import { cleanName, normalizeName } from "@/lib/text/names"
 
-import type { BudgetUsage } from "./budget"
-
-type Budget = typeof budgets.$inferSelect
+import type { Budget, BudgetUsage } from "./budget"
 
 export interface SaveBudgetInput {
   /** The budget to replace. Without it, a new budget is added. */

@@ -1,4 +1,4 @@
-import { toLocalDate, toWallClock, type IsoDate } from "./isoDate"
+import { fromWallClock, toLocalDate, toWallClock, type IsoDate } from "./isoDate"
 
 /** An instant with the offset at which it was recorded, so that it keeps its day and clock time. */
 export interface EventTime {
@@ -36,6 +36,6 @@ export function applyPickerDate(eventTime: EventTime, pickedDate: Date): EventTi
   const isLocalZone = createEventTime(eventTime.eventAt).eventUtcOffsetMinutes === recordedOffset
   if (isLocalZone) return picked
 
-  const shiftedDate = toWallClock(picked.eventAt, picked.eventUtcOffsetMinutes - recordedOffset)
-  return createEventTime(shiftedDate.getTime(), recordedOffset)
+  const wallClock = toWallClock(picked.eventAt, picked.eventUtcOffsetMinutes)
+  return createEventTime(fromWallClock(wallClock.getTime(), recordedOffset), recordedOffset)
 }

@@ -17,6 +17,11 @@ export function toWallClock(time: number, utcOffsetMinutes: number): Date {
   return new Date(time + utcOffsetMinutes * millisecondsInMinute)
 }
 
+/** Returns the instant at which the wall clock under `utcOffsetMinutes` shows `wallClockTime`. */
+export function fromWallClock(wallClockTime: number, utcOffsetMinutes: number): number {
+  return wallClockTime - utcOffsetMinutes * millisecondsInMinute
+}
+
 /** Returns the day of `time` in the phone's current time zone. */
 export function toIsoDate(time: Date | number): IsoDate {
   return lightFormat(time, "yyyy-MM-dd")

@@ -24,10 +24,10 @@ interface DateSyntax {
 /** Two-digit years below this value are in the 2000s, as in POSIX strptime. */
 const CENTURY_PIVOT = 69
 
-const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er|o)?`
-const MONTH_NAME = String.raw`([a-zà-ü]{3,10})`
-const YEAR = String.raw`['’]?(\d{4}|\d{2}(?!:))`
-const GAP = String.raw`(?: del? |[ .,/-]{0,3})`
+const DAY_SOURCE = String.raw`(\d{1,2})(?:st|nd|rd|th|er|o)?`
+const MONTH_SOURCE = String.raw`([a-zà-ü]{3,10})`
+const YEAR_SOURCE = String.raw`['’]?(\d{4}|\d{2}(?!:))`
+const SEPARATOR_SOURCE = String.raw`(?: del? |[ .,/-]{0,3})`
 
 function buildDate(yearText: string, month: number | string, day: string): IsoDate | null {
   const century = Number(yearText) < CENTURY_PIVOT ? 2000 : 1900
@@ -66,14 +66,16 @@ const DATE_SYNTAXES = [
     ),
   ),
   defineSyntax(String.raw`(\d{4}|\d{2}) ?年 ?(\d{1,2}) ?月 ?(\d{1,2})日?`, getYearFirstCandidates),
-  defineSyntax(String.raw`(\d{4})[ /-]${MONTH_NAME}[ /-](\d{1,2})`, (year, name, day) =>
+  defineSyntax(String.raw`(\d{4})[ /-]${MONTH_SOURCE}[ /-](\d{1,2})`, (year, name, day) =>
     fillCandidates(buildDate(year, parseMonthName(name), day)),
   ),
-  defineSyntax(`(?<![a-zà-ü])${MONTH_NAME}${GAP}${DAY}[ .,/-]{1,3}${YEAR}`, (name, day, year) =>
-    fillCandidates(buildDate(year, parseMonthName(name), day)),
+  defineSyntax(
+    `(?<![a-zà-ü])${MONTH_SOURCE}${SEPARATOR_SOURCE}${DAY_SOURCE}[ .,/-]{1,3}${YEAR_SOURCE}`,
+    (name, day, year) => fillCandidates(buildDate(year, parseMonthName(name), day)),
   ),
-  defineSyntax(`${DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}`, (day, name, year) =>
-    fillCandidates(buildDate(year, parseMonthName(name), day)),
+  defineSyntax(
+    `${DAY_SOURCE}${SEPARATOR_SOURCE}${MONTH_SOURCE}${SEPARATOR_SOURCE}${YEAR_SOURCE}`,
+    (day, name, year) => fillCandidates(buildDate(year, parseMonthName(name), day)),
   ),
 ]
 

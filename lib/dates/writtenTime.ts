@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants"
+
 import { createEventTime, type EventTime } from "./eventTime"
-import { toLocalDate, toWallClock, type IsoDate } from "./isoDate"
+import { fromWallClock, toLocalDate, type IsoDate } from "./isoDate"
 import { parseUtcOffset } from "./timeZones"
 import { parseWrittenDate, type DateOrder } from "./writtenDate"
 
@@ -23,12 +25,9 @@ export function applyWrittenTime(date: IsoDate, timeText: string): EventTime {
   if (utcOffsetMinutes === undefined && !UTC_ZONE_PATTERN.test(zone)) {
     return createEventTime(toLocalDate(date, minuteOfDay).getTime() + milliseconds)
   }
+  const wallClockTime = Date.parse(date) + minuteOfDay * millisecondsInMinute + milliseconds
   // "Z" fixes the instant but not the writer's zone, so the phone's offset applies to it.
-  const instant = toWallClock(
-    Date.parse(date) + milliseconds,
-    minuteOfDay - (utcOffsetMinutes ?? 0),
-  )
-  return createEventTime(instant.getTime(), utcOffsetMinutes)
+  return createEventTime(fromWallClock(wallClockTime, utcOffsetMinutes ?? 0), utcOffsetMinutes)
 }
 
 /** Parses a date with an optional time and zone. Returns null if it is invalid under `order`. */

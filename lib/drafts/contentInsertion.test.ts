@@ -1,12 +1,11 @@
-import { beforeEach, describe, expect, it, vi } from "vitest"
+import { beforeEach, describe, expect, it } from "vitest"
+
+import { installFakeTimers } from "@/test/fakeTimers"
 
 import { appendParagraph, insertAtCursor } from "./contentInsertion"
 import { createMemoDraft, type MemoDraft } from "./memoDraft"
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+beforeEach(() => installFakeTimers())
 
 /** "|" in `markedContent` is the cursor. */
 function createDraft(markedContent: string) {

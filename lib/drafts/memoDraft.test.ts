@@ -1,11 +1,10 @@
 import { beforeEach, expect, it, vi } from "vitest"
 
+import { installFakeTimers } from "@/test/fakeTimers"
+
 import { AUTOSAVE_DELAY_MS, AUTOSAVE_MAX_DELAY_MS, createMemoDraft } from "./memoDraft"
 
-beforeEach(() => {
-  vi.useFakeTimers()
-  return () => vi.useRealTimers()
-})
+beforeEach(() => installFakeTimers())
 
 function createDraft() {
   const saveText = vi.fn(async (): Promise<void> => undefined)

@@ -38,7 +38,10 @@ export async function inspectArchive(
   const entries = await archiver.listEntries(archiveUri).catch(rethrowArchiveError)
   const unsafeEntry = entries.find(entry => UNSAFE_PATH_PATTERN.test(entry.path))
   if (unsafeEntry) {
-    throw new ValidationError("archiveUnsafePath", `Unsafe entry path: ${unsafeEntry.path}`)
+    throw new ValidationError(
+      "archiveUnsafePath",
+      `entry path ${unsafeEntry.path} is outside the output directory`,
+    )
   }
   await assertFreeSpace(fileStore, sumByteCounts(entries))
   return entries

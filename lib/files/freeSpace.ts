@@ -1,7 +1,7 @@
 import { ValidationError } from "@/lib/errors/validationError"
 import type { FileStore } from "@/lib/services/fileServices"
 
-const BYTES_PER_MEGABYTE = 1_000_000
+import { BYTES_PER_MEGABYTE } from "./byteCounts"
 
 export async function assertFreeSpace(
   fileStore: FileStore,

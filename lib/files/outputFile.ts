@@ -23,5 +23,5 @@ export async function saveVerifiedFile(
   if (savedFile.isIdentical && !signal.aborted) return
   await savedFile.deleteFile().catch(logError)
   signal.throwIfAborted()
-  throw new ValidationError("copyUnverified", `The saved copy of ${sourceUri} differs from it`)
+  throw new ValidationError("copyUnverified", `the saved copy differs from sourceUri ${sourceUri}`)
 }

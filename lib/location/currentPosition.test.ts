@@ -1,6 +1,7 @@
-import { expect, it, onTestFinished, vi } from "vitest"
+import { expect, it, vi } from "vitest"
 
 import type { Locator } from "@/lib/services/locationServices"
+import { installFakeTimers } from "@/test/fakeTimers"
 
 import { getCurrentPosition } from "./currentPosition"
 
@@ -19,8 +20,7 @@ it.each<[string, Partial<Locator>]>([
 })
 
 it("times out after 20 seconds without a fix", async () => {
-  vi.useFakeTimers()
-  onTestFinished(() => void vi.useRealTimers())
+  installFakeTimers()
 
   const result = getCurrentPosition(LOCATOR).catch((error: unknown) => error)
   await vi.advanceTimersByTimeAsync(20_000)

@@ -1,6 +1,7 @@
-import { expect, it, onTestFinished, vi } from "vitest"
+import { expect, it, vi } from "vitest"
 
 import { createFakeServices } from "@/test/fakes/services"
+import { installFakeTimers } from "@/test/fakeTimers"
 
 import { createSystemScreenTracker } from "./systemScreenTracker"
 
@@ -26,8 +27,7 @@ it("reports a picker that rejected as closed", async () => {
 
 it("reports a text share as open for a short time after it resolves", async () => {
   const { trackedServices, isSystemScreenOpen } = createSystemScreenTracker(createFakeServices())
-  vi.useFakeTimers()
-  onTestFinished(() => void vi.useRealTimers())
+  installFakeTimers()
 
   await trackedServices.shareSheet.shareText("text")
   expect(isSystemScreenOpen()).toBe(true)

@@ -2,7 +2,7 @@ import cityTable from "@/assets/map/cities.json"
 import { calculateDistanceMeters } from "@/lib/location/coordinates"
 import type { Coordinates } from "@/lib/services/locationServices"
 
-const NEARBY_METERS = 40_000
+const MAX_NEARBY_DISTANCE_METERS = 40_000
 
 export interface City extends Coordinates {
   name: string
@@ -23,6 +23,6 @@ export const CITIES = [...listCities(cityTable.major, 3), ...listCities(cityTabl
 
 export function findNearbyCity(coordinates: Coordinates): City | undefined {
   return CITIES.map(city => ({ city, meters: calculateDistanceMeters(city, coordinates) }))
-    .filter(({ meters }) => meters <= NEARBY_METERS)
+    .filter(({ meters }) => meters <= MAX_NEARBY_DISTANCE_METERS)
     .sort((left, right) => left.meters - right.meters)[0]?.city
 }

@@ -34,14 +34,16 @@ export function createClusterGrid(viewport: GeoBounds, viewportWidth: number): C
   const centerLat = Math.round((south + north) / 2 / LATITUDE_STEP) * LATITUDE_STEP
   const cellLatSpan = cellLngSpan * Math.cos(toRadians(clampValue(centerLat, -80, 80)))
 
-  const expandDown = (value: number, span: number): number => (Math.floor(value / span) - 1) * span
-  const expandUp = (value: number, span: number): number => (Math.ceil(value / span) + 1) * span
+  const floorWithMargin = (value: number, span: number): number =>
+    (Math.floor(value / span) - 1) * span
+  const ceilWithMargin = (value: number, span: number): number =>
+    (Math.ceil(value / span) + 1) * span
   const bounds = {
     // Memos nearer to a pole are drawn at the edge of the map.
-    south: south <= -MAX_MAP_LATITUDE ? -90 : expandDown(south, cellLatSpan),
-    north: north >= MAX_MAP_LATITUDE ? 90 : expandUp(north, cellLatSpan),
-    west: expandDown(west, cellLngSpan),
-    east: expandUp(east, cellLngSpan),
+    south: south <= -MAX_MAP_LATITUDE ? -90 : floorWithMargin(south, cellLatSpan),
+    north: north >= MAX_MAP_LATITUDE ? 90 : ceilWithMargin(north, cellLatSpan),
+    west: floorWithMargin(west, cellLngSpan),
+    east: ceilWithMargin(east, cellLngSpan),
   }
   return { bounds, cellLatSpan, cellLngSpan }
 }

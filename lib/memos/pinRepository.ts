@@ -35,12 +35,7 @@ export function setMemosPinned(
     await transaction
       .update(memos)
       .set({ pinnedAt: isPinned ? latestPinTime : NOT_PINNED, updatedAt: now })
-      .where(
-        isInList(
-          memos.key,
-          previousStates.map(state => state.memoKey),
-        ),
-      )
+      .where(needsChange)
     return previousStates
   })
 }

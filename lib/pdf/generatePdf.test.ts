@@ -1,11 +1,12 @@
 import { readdir, readFile } from "node:fs/promises"
 
-import { expect, it, onTestFinished, vi } from "vitest"
+import { expect, it, vi } from "vitest"
 
 import { getFileName } from "@/lib/files/uris"
 import { createFakeCoreServices } from "@/test/fakes/coreServices"
 import { createFakeFileServices } from "@/test/fakes/fileServices"
 import { createFakePdfServices } from "@/test/fakes/pdfServices"
+import { installFakeTimers } from "@/test/fakeTimers"
 import { buildBlocks, DOCUMENT_LOCALE } from "@/test/pdfBuilders"
 
 import type { PdfDocument } from "./documentLayout"
@@ -99,8 +100,7 @@ it("deletes the partial file of a failed write", async () => {
 })
 
 it("times out when the printer never settles", async () => {
-  vi.useFakeTimers()
-  onTestFinished(() => void vi.useRealTimers())
+  installFakeTimers()
   const { generateFile, printToFile } = createGenerator()
   printToFile.mockReturnValueOnce(new Promise(() => undefined))
 

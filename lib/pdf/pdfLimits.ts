@@ -1,4 +1,5 @@
 import { ValidationError } from "@/lib/errors/validationError"
+import { BYTES_PER_MEGABYTE } from "@/lib/files/byteCounts"
 import { countCharacters } from "@/lib/text/characters"
 
 import type { PdfBlock } from "./pdfBlocks"
@@ -9,8 +10,6 @@ export const MAX_PDF_IMAGE_COUNT = 50
 // Android's WebView loads at most 20 MiB of base64-encoded HTML, in which images are base64 too.
 const MAX_IMAGE_MEGABYTES = 10
 const MAX_CHARACTER_COUNT = 500_000
-
-const BYTES_PER_MEGABYTE = 1_000_000
 
 /** Returns the reason why `blocks` cannot be printed, or null. */
 export function findSelectionError(blocks: PdfBlock[]): ValidationError | null {

@@ -7,7 +7,7 @@ import { hasKeyword, normalizeLabel } from "./keywords"
 const HEADER_ROW_COUNT = 6
 const MAX_MERCHANT_LENGTH = 60
 const MIN_LETTER_COUNT = 3
-const MIN_LETTER_SHARE = 0.6
+const MIN_LETTER_RATIO = 0.6
 
 const GREETING_PATTERN =
   /^.*\b(welcome to|shopping at|willkommen (bei|im)|bienvenue (chez|à|au)|bienvenidos? a) /i
@@ -18,7 +18,7 @@ function isPlausibleName(text: string): boolean {
   const label = normalizeLabel(text)
   const letterCount = text.match(/\p{L}/gu)?.length ?? 0
   return (
-    letterCount >= Math.max(MIN_LETTER_COUNT, text.replaceAll(" ", "").length * MIN_LETTER_SHARE) &&
+    letterCount >= Math.max(MIN_LETTER_COUNT, text.replaceAll(" ", "").length * MIN_LETTER_RATIO) &&
     !/\d[.,]\d\d|www\.|@/i.test(text) &&
     !hasKeyword(label, "heading") &&
     findWrittenDate(text) === null

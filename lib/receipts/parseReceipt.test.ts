@@ -66,7 +66,7 @@ describe("the first total", () => {
       3000,
     ],
     ["can stand below its label", "List price  99.00 | Amount due | $64.50", 6450],
-    ["is the largest price when nothing is labelled", "Bread  4.50 | Milk  1.20 | $5.70", 570],
+    ["is the largest price when nothing is labeled", "Bread  4.50 | Milk  1.20 | $5.70", 570],
     [
       "is not a fuel price or volume",
       "Gallons  12.482 | Price/gal  $3.459 | Fuel sale  $43.18",

@@ -18,7 +18,7 @@ const ROLES_BY_PRECEDENCE = [
   "payment",
 ] as const
 
-export type RowRole = (typeof ROLES_BY_PRECEDENCE)[number] | "unlabelled"
+export type RowRole = (typeof ROLES_BY_PRECEDENCE)[number] | "unlabeled"
 
 export interface ReceiptRow {
   role: RowRole
@@ -26,7 +26,7 @@ export interface ReceiptRow {
   amountMinor: number
 }
 
-// At most nine integer digits, which `parseAmount` accepts in every currency.
+// At most eight integer digits, which `parseAmount` accepts in every currency.
 const INTEGER_SOURCE = String.raw`(?:[1-9]\d?(?:[.,'’]\d{3}){2}|[1-9]\d{0,2}[.,'’]\d{3}|\d{1,7})`
 /** Excludes parts of times, phone numbers and codes, and counts and percentages. */
 const WHOLE_AMOUNT_PATTERN = new RegExp(
@@ -47,7 +47,7 @@ export function createDecimalAmountPattern(exponent: number): RegExp {
 
 function classifyRow(text: string): RowRole {
   const label = normalizeLabel(text)
-  const role = ROLES_BY_PRECEDENCE.find(kind => hasKeyword(label, kind)) ?? "unlabelled"
+  const role = ROLES_BY_PRECEDENCE.find(kind => hasKeyword(label, kind)) ?? "unlabeled"
   const isInclusiveTotal = hasKeyword(label, "total") && hasKeyword(label, "inclusive")
   return isInclusiveTotal && (role === "tax" || role === "discount") ? "total" : role
 }
@@ -68,7 +68,7 @@ function createAmountFinder(
     return (text, role) => {
       // In a row of goods, "1 234,50" is a quantity and a price.
       const ungroupedText =
-        role === "unlabelled" ? text : text.replace(/(?<= \d{1,3}) (?=\d{3},)/, "")
+        role === "unlabeled" ? text : text.replace(/(?<= \d{1,3}) (?=\d{3},)/, "")
       return Array.from(
         ungroupedText.matchAll(decimalPattern),
         ([, integerPart = "", , fractionPart]) =>
@@ -78,14 +78,14 @@ function createAmountFinder(
   }
   // Without decimals, only a label or a currency sign tells an amount from any other number.
   return (text, role) => {
-    if (role === "unlabelled" && !CURRENCY_SIGN_PATTERN.test(text)) return []
+    if (role === "unlabeled" && !CURRENCY_SIGN_PATTERN.test(text)) return []
     const matches = removeDate(text).match(WHOLE_AMOUNT_PATTERN) ?? []
     return matches.map(match => parseAmount(match.replace(/\D/g, ""), currency, "."))
   }
 }
 
 function isBareAmount(text: string): boolean {
-  return /^\P{N}{0,4}[\d.,]+\P{N}{0,4}$/u.test(text) && classifyRow(text) === "unlabelled"
+  return /^\P{N}{0,4}[\d.,]+\P{N}{0,4}$/u.test(text) && classifyRow(text) === "unlabeled"
 }
 
 /** Removes a remark with an amount of its own, as in "Total 33.00 (tax 3.00)". */
@@ -114,11 +114,11 @@ export function parseReceiptRows(printedTexts: string[], currency: string): Rece
     const [text = "", nextText = ""] = rowTexts.slice(index, index + 2)
     if (role !== "total" && SENTENCE_PATTERN.test(text)) return []
     const ownAmounts = findAmounts(text, role)
-    const isAmountBelow = role !== "unlabelled" && ownAmounts.length === 0 && isBareAmount(nextText)
+    const isAmountBelow = role !== "unlabeled" && ownAmounts.length === 0 && isBareAmount(nextText)
     const amountMinor = (isAmountBelow ? findAmounts(nextText, role) : ownAmounts).at(-1)
     if (amountMinor === undefined) return []
     // Several amounts beside "Total" are the foot of a tax table, or a suggested tip.
     const isTableRow = role === "total" && new Set(ownAmounts).size > 1
-    return { role: isTableRow ? "unlabelled" : role, amountMinor }
+    return { role: isTableRow ? "unlabeled" : role, amountMinor }
   })
 }

@@ -4,7 +4,7 @@ const MAX_SUGGESTION_COUNT = 3
 /** An alternative needs more evidence than being a price that is printed twice. */
 const MIN_ALTERNATIVE_SCORE = 2
 
-const CANDIDATE_ROLES: RowRole[] = ["total", "payment", "subtotal", "adjustment", "unlabelled"]
+const CANDIDATE_ROLES: RowRole[] = ["total", "payment", "subtotal", "adjustment", "unlabeled"]
 
 function listAmounts(rows: ReceiptRow[], ...roles: RowRole[]): number[] {
   return rows.filter(row => roles.includes(row.role)).map(row => row.amountMinor)
@@ -15,7 +15,7 @@ function listSums(firstAmounts: number[], secondAmounts: number[]): number[] {
   return firstAmounts.flatMap(first => nonzeroAmounts.map(second => first + second))
 }
 
-function listLabelledTotals(rows: ReceiptRow[]): number[] {
+function listLabeledTotals(rows: ReceiptRow[]): number[] {
   return listAmounts(rows, "total")
 }
 
@@ -26,7 +26,7 @@ function listLastTotalBeforePayment(rows: ReceiptRow[]): number[] {
     (row, index) => index > firstTotalIndex && ["cash", "payment", "change"].includes(row.role),
   )
   const earlierRows = paymentIndex === -1 ? rows : rows.slice(0, paymentIndex)
-  return listLabelledTotals(earlierRows)
+  return listLabeledTotals(earlierRows)
     .filter(amount => amount > 0)
     .slice(-1)
 }
@@ -74,7 +74,7 @@ function listCandidates(rows: ReceiptRow[]): number[] {
   const amounts = listAmounts(rows, ...CANDIDATE_ROLES).filter(
     amount => !tenderedAmounts.includes(amount),
   )
-  return [...new Set([...amounts, ...listLabelledTotals(rows), ...listPayments(rows)])].filter(
+  return [...new Set([...amounts, ...listLabeledTotals(rows), ...listPayments(rows)])].filter(
     amount => amount > 0,
   )
 }
@@ -83,14 +83,14 @@ function listCandidates(rows: ReceiptRow[]): number[] {
 function listAmountsOnlyInFooter(rows: ReceiptRow[]): number[] {
   const changeIndex = rows.findIndex(row => row.role === "change")
   const earlierRows = rows.slice(0, changeIndex + 1)
-  if (listLabelledTotals(earlierRows).length === 0) return []
+  if (listLabeledTotals(earlierRows).length === 0) return []
   const earlierAmounts = [...listCandidates(earlierRows), ...listAdjustedTotals(rows)]
   return listCandidates(rows).filter(amount => !earlierAmounts.includes(amount))
 }
 
-/** Prefers a labelled total to the cash given, which is larger when the change is unreadable. */
+/** Prefers a labeled total to the cash given, which is larger when the change is unreadable. */
 function listLargestCandidate(rows: ReceiptRow[]): number[] {
-  const totals = listLabelledTotals(rows)
+  const totals = listLabeledTotals(rows)
   const cashAmounts = totals.length > 0 ? listAmounts(rows, "cash") : []
   const amounts = listCandidates(rows).filter(
     amount => totals.includes(amount) || !cashAmounts.includes(amount),
@@ -100,7 +100,7 @@ function listLargestCandidate(rows: ReceiptRow[]): number[] {
 
 /** Each rule adds its weight to the score of the amounts that it lists. */
 const RULES = [
-  { weight: 4, listMatches: listLabelledTotals },
+  { weight: 4, listMatches: listLabeledTotals },
   { weight: 4, listMatches: listPayments },
   { weight: 3, listMatches: listAdjustedTotals },
   { weight: 2, listMatches: listLastTotalBeforePayment },

@@ -7,7 +7,7 @@ import { getLocalTime, parseEpochDay } from "@/lib/dates/epochDay"
 import { toIsoDate, type IsoDate } from "@/lib/dates/isoDate"
 import { ValidationError } from "@/lib/errors/validationError"
 import { resolveMemoFilter } from "@/lib/filter/filterSql"
-import { EMPTY_FILTER, type MemoFilter } from "@/lib/filter/memoFilter"
+import { UNBOUNDED_DATE_RANGE, type MemoFilter } from "@/lib/filter/memoFilter"
 import type { Memo } from "@/lib/memos/memoRepository"
 import { FIRST_CATEGORY_COLUMN } from "@/lib/memos/memoSummary"
 
@@ -119,7 +119,7 @@ export async function listDayReminders(
   const day = parseEpochDay(date)
   const { condition } = await resolveMemoFilter(database, {
     ...filter,
-    dateRange: EMPTY_FILTER.dateRange,
+    dateRange: UNBOUNDED_DATE_RANGE,
   })
   const reminders = await listReminders(database, {
     date,
