@@ -5,10 +5,19 @@ import { readFileSync, writeFileSync } from "node:fs"
 import { geoMercatorRaw, geoPath, geoProjection, type GeoPermissibleObjects } from "d3-geo"
 import { feature, mesh } from "topojson-client"
 
+import { LANGUAGES } from "../lib/i18n/languages.ts"
 import { encodePolyline, type Vertex } from "../lib/map/polyline.ts"
 
 type Topology = Parameters<typeof mesh>[0]
 type Collection = Extract<Parameters<typeof mesh>[1], { type: "GeometryCollection" }>
+
+interface CountryLabel {
+  /** By language. */
+  names: Record<string, string>
+  x: number
+  y: number
+  size: number
+}
 
 const SHORT_NAMES: Record<string, string> = { "United States of America": "United States" }
 /** Mercator puts the poles at infinity. This extends Antarctica past any viewport instead. */
@@ -44,12 +53,28 @@ function encodeShapes(geometry: GeoPermissibleObjects): string[] {
   return shapes.map(encodePolyline)
 }
 
+/** Translations come from Node's ICU data (Unicode CLDR). A disputed area has no `numericCode`. */
+function createNameTable(
+  englishName: string,
+  numericCode: string | number | undefined,
+): Record<string, string> {
+  // Canonicalizing a locale turns an ISO 3166 numeric code into its two-letter code.
+  const regionCode = numericCode && new Intl.Locale(`und-${numericCode}`).region
+  return Object.fromEntries(
+    LANGUAGES.map(language => {
+      if (language === "en" || !regionCode) return [language, englishName]
+      const displayNames = new Intl.DisplayNames(language, { type: "region", fallback: "none" })
+      return [language, displayNames.of(regionCode) ?? englishName]
+    }),
+  )
+}
+
 /** Anchors each name at the centroid of the country's largest polygon, largest country first. */
-function listCountryLabels(): { name: string; x: number; y: number; size: number }[] {
+function listCountryLabels(): CountryLabel[] {
   const path = geoPath(projection)
   const roundValue = (value: number): number => Number(value.toFixed(5))
   return feature(topology, countries)
-    .features.flatMap(({ geometry, properties }) => {
+    .features.flatMap(({ id, geometry, properties }) => {
       const { name } = properties as { name: string }
       if (name === "Antarctica") return []
       const polygons: GeoPermissibleObjects[] =
@@ -61,7 +86,8 @@ function listCountryLabels(): { name: string; x: number; y: number; size: number
       )
       const [x, y] = path.centroid(largest)
       const size = roundValue(Math.sqrt(path.area(largest)))
-      return { name: SHORT_NAMES[name] ?? name, x: roundValue(x), y: roundValue(y), size }
+      const names = createNameTable(SHORT_NAMES[name] ?? name, id)
+      return { names, x: roundValue(x), y: roundValue(y), size }
     })
     .sort((left, right) => right.size - left.size)
 }

@@ -2,20 +2,29 @@ import { expect, it } from "vitest"
 
 import { createPointBounds, padBounds } from "./bounds"
 import { fitCamera } from "./camera"
+import { CITIES, getCityName } from "./cities"
 import { layOutLabels } from "./labelLayout"
 
 const SIZE = { width: 400, height: 600 }
 const LISBON = { lat: 38.72, lng: -9.14 }
 const CAMERA = fitCamera(padBounds(createPointBounds(LISBON), 6), SIZE)
 
-it("names the cities and countries in view", () => {
-  const texts = layOutLabels([], CAMERA, SIZE).map(label => label.text)
+it.each([
+  ["en", ["Lisbon", "Porto", "Portugal"]],
+  ["de", ["Lissabon", "Porto", "Portugal"]],
+  ["ja", ["リスボン", "ポルト", "ポルトガル"]],
+] as const)("names the cities and countries in view in %s", (language, expectedTexts) => {
+  const texts = layOutLabels([], CAMERA, SIZE, language).map(label => label.text)
 
-  expect(texts).toEqual(["Lisbon", "Porto", "Portugal"])
+  expect(texts).toEqual(expectedTexts)
+})
+
+it("has a Japanese name for every city", () => {
+  expect(CITIES.filter(city => getCityName(city, "ja") === city.name)).toEqual([])
 })
 
 it("moves a city's name out from under a cluster", () => {
-  const labels = layOutLabels([{ ...LISBON, memoCount: 3, caption: null }], CAMERA, SIZE)
+  const labels = layOutLabels([{ ...LISBON, memoCount: 3, caption: null }], CAMERA, SIZE, "en")
 
   expect(labels[0]).toMatchObject({ text: "Lisbon", offsetY: 32 })
 })
@@ -26,7 +35,9 @@ it("moves a caption above its pin where it would overlap another", () => {
     { lat: 37, lng: -10.2, memoCount: 1, caption: "Second sighting" },
   ]
 
-  const captions = layOutLabels(markers, CAMERA, SIZE).filter(label => label.kind === "caption")
+  const captions = layOutLabels(markers, CAMERA, SIZE, "en").filter(
+    label => label.kind === "caption",
+  )
 
   expect(captions).toMatchObject([{ offsetY: 10 }, { offsetY: -50 }])
 })

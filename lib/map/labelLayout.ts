@@ -1,12 +1,15 @@
 import basemap from "@/assets/map/basemap.json"
+import type { Language } from "@/lib/i18n/languages"
 import type { MapMarker } from "@/lib/services/locationServices"
 import { countCharacters, takeCharacters } from "@/lib/text/characters"
 
 import { getZoomLevel, toScreenPoint, type Camera } from "./camera"
-import { CITIES } from "./cities"
+import { CITIES, getCityName } from "./cities"
 import { hasOverlap, projectCoordinates, type Point, type Rectangle, type Size } from "./projection"
 
 const MAX_COUNTRY_ZOOM_LEVEL = 8
+/** A country is labeled once its size on screen reaches this fraction of its name's width. */
+const MIN_COUNTRY_SIZE_RATIO = 0.55
 const MAX_CAPTION_LENGTH = 24
 const LINE_HEIGHT = 16
 const CHARACTER_WIDTH = 7
@@ -59,7 +62,11 @@ function overlapsAny(box: Rectangle, otherBoxes: Rectangle[]): boolean {
 }
 
 /** Lists the labels that suit the zoom level, most important first. */
-function listCandidates(markers: LabeledMarker[], camera: Camera): LabelCandidate[] {
+function listCandidates(
+  markers: LabeledMarker[],
+  camera: Camera,
+  language: Language,
+): LabelCandidate[] {
   const zoomLevel = getZoomLevel(camera)
   const captions = markers.flatMap<LabelCandidate>(marker =>
     marker.caption
@@ -71,16 +78,29 @@ function listCandidates(markers: LabeledMarker[], camera: Camera): LabelCandidat
       : [],
   )
   const cities = CITIES.filter(city => zoomLevel >= city.minZoomLevel).map<LabelCandidate>(
-    city => ({ kind: "city", text: city.name, point: projectCoordinates(city) }),
+    city => ({ kind: "city", text: getCityName(city, language), point: projectCoordinates(city) }),
   )
   const countries = (zoomLevel <= MAX_COUNTRY_ZOOM_LEVEL ? basemap.countries : [])
-    .filter(country => country.size / camera.resolution >= estimateTextWidth(country.name) * 0.55)
-    .map<LabelCandidate>(country => ({ kind: "country", text: country.name, point: country }))
+    .filter(
+      country =>
+        country.size / camera.resolution >=
+        estimateTextWidth(country.names[language]) * MIN_COUNTRY_SIZE_RATIO,
+    )
+    .map<LabelCandidate>(country => ({
+      kind: "country",
+      text: country.names[language],
+      point: country,
+    }))
   return [...captions, ...cities, ...countries]
 }
 
 /** Positions each label that fits without touching a marker or a more important label. */
-export function layOutLabels(markers: LabeledMarker[], camera: Camera, size: Size): MapLabel[] {
+export function layOutLabels(
+  markers: LabeledMarker[],
+  camera: Camera,
+  size: Size,
+  language: Language = "en",
+): MapLabel[] {
   const canvas = { left: 0, top: 0, right: size.width, bottom: size.height }
   const markerBoxes = markers.map(marker => {
     const { x, y } = toScreenPoint(projectCoordinates(marker), camera, size)
@@ -91,7 +111,7 @@ export function layOutLabels(markers: LabeledMarker[], camera: Camera, size: Siz
 
   const labels: MapLabel[] = []
   const labelBoxes: Rectangle[] = []
-  for (const { kind, text, point } of listCandidates(markers, camera)) {
+  for (const { kind, text, point } of listCandidates(markers, camera, language)) {
     const anchor = toScreenPoint(point, camera, size)
     const anchorBox = createBox(anchor, LABEL_GAP, LABEL_GAP)
     if (!hasOverlap(anchorBox, canvas)) continue
