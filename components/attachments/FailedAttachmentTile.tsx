@@ -12,6 +12,7 @@ import { Touchable, type TouchableProps } from "@/components/ui/Touchable"
 import { findSourceUri } from "@/lib/attachments/attachmentFiles"
 import { useDeleteAttachment } from "@/lib/attachments/attachmentQueries"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
+import { isLostRecording } from "@/lib/recorder/recordingRecovery"
 import { useServices } from "@/lib/services/servicesContext"
 
 import { useRetryAttachment } from "./useRetryAttachment"
@@ -71,12 +72,14 @@ export function FailedAttachmentTile({ attachment }: { attachment: Attachment })
         </Text>
       )}
       <View className="flex-row gap-2 pt-2">
-        <TileAction
-          icon={RotateCw}
-          label={t("common.retry")}
-          disabled={retryAttachment.isPending}
-          onPress={() => retryAttachment.mutate(attachment)}
-        />
+        {!isLostRecording(attachment) && (
+          <TileAction
+            icon={RotateCw}
+            label={t("common.retry")}
+            disabled={retryAttachment.isPending}
+            onPress={() => retryAttachment.mutate(attachment)}
+          />
+        )}
         <TileAction icon={X} label={t("common.remove")} onPress={() => void removeAttachment()} />
       </View>
     </View>
