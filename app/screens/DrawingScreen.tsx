@@ -13,6 +13,7 @@ import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { useDiscardConfirmation } from "@/components/navigation/useDiscardConfirmation"
 import { Button } from "@/components/ui/Button"
 import { mergeClassNames } from "@/components/ui/classNames"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { DEFAULT_BRUSH, getStrokeStyle } from "@/lib/drawing/brush"
@@ -65,6 +66,7 @@ export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">)
         />
         <Button
           isCompact
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           label={t("common.save")}
           disabled={!hasStrokes || saveDrawing.isPending || isSaved}
           onPress={() => saveDrawing.mutate(drawing)}

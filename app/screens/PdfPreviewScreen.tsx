@@ -9,6 +9,7 @@ import type { RootScreenProps } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { useSharePdf } from "@/components/pdf/pdfSharing"
 import { Button } from "@/components/ui/Button"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Screen } from "@/components/ui/Screen"
 import { logError } from "@/lib/errors/logError"
 import { useServices } from "@/lib/services/servicesContext"
@@ -40,6 +41,7 @@ export function PdfPreviewScreen({ navigation, route }: RootScreenProps<"PdfPrev
       <ScreenHeader title={t("pdf.preview")} tipsScreenId="pdfPreview">
         <Button
           isCompact
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           icon={Share}
           label={t("common.share")}
           disabled={sharePdf.isPending}

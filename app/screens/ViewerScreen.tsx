@@ -34,7 +34,7 @@ export function ViewerScreen({ route, navigation }: RootScreenProps<"Viewer">) {
         />
       ) : (
         <Screen>
-          <ScreenHeader title="" tipsScreenId="viewer" onClose={() => navigation.goBack()} />
+          <ScreenHeader tipsScreenId="viewer" onClose={() => navigation.goBack()} />
           <QueryBoundary query={query}>{() => null}</QueryBoundary>
         </Screen>
       )}

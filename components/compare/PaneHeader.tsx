@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Icon } from "@/components/ui/Icon"
 import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import type { Template } from "@/lib/database/schema"
-
-/** Larger titles would take the height that two panes need for their text. */
-const MAX_TITLE_SCALE = 1.4
 
 interface PaneHeaderProps extends PropsWithChildren {
   title: string
@@ -32,7 +30,7 @@ export function PaneHeader({ title, template, onOpenPicker, children }: PaneHead
         <Text
           weight="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className="shrink"
         >
           {title}

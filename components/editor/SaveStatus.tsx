@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Banner } from "@/components/ui/Banner"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
@@ -19,7 +20,7 @@ export function SaveStatus({ draft }: { draft: MemoDraft }) {
       <Text
         variant="label"
         color={status === "failed" ? "red-text" : "secondary"}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {t(`editor.saveStatuses.${status}`)}
       </Text>

@@ -8,6 +8,7 @@ import { Checkmark } from "@/components/ui/Checkmark"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { IconTile } from "@/components/ui/IconTile"
 import { Touchable } from "@/components/ui/Touchable"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 import { getDisplayExcerpt, getDisplayTitle } from "@/lib/memos/memoTitle"
 import { parseSearchTerms } from "@/lib/search/normalization"
@@ -35,6 +36,7 @@ export function MemoRow({
   onLongPress,
 }: MemoRowProps) {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   const terms = parseSearchTerms(query)
   const title = getDisplayTitle(memo, t)
   const passage = memo.passage?.text === title ? null : memo.passage
@@ -62,7 +64,7 @@ export function MemoRow({
               text={title}
               terms={terms}
               weight="semibold"
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 2 : 1}
               className="-mt-0.5"
             />
             {excerpt !== "" && (

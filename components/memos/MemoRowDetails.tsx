@@ -24,8 +24,8 @@ export function MemoRowDetails({ memo, dateLabel }: { memo: MemoSummary; dateLab
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAGS
 
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="min-h-5.5 flex-1 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-1">
+    <View className="flex-row flex-wrap items-start justify-end gap-x-2 gap-y-1">
+      <View className="min-h-5.5 max-w-full grow basis-2/5 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-1">
         {isMemoPinned(memo) && (
           <View role="img" aria-label={t("memos.pinned")}>
             <Icon icon={Pin} size={12} color="secondary" isFilled />

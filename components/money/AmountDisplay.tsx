@@ -11,6 +11,7 @@ import { CurrencySheet } from "./CurrencySheet"
 
 /** Longer amounts use a smaller type size, so that they stay on one line. */
 const MAX_DISPLAY_SIZE_LENGTH = 13
+const MAX_FONT_SCALE = 1.3
 
 interface AmountDisplayProps {
   decimalText: string
@@ -30,7 +31,7 @@ export function AmountDisplay({ decimalText, currency, onChangeCurrency }: Amoun
         isTabular
         variant={text.length > MAX_DISPLAY_SIZE_LENGTH ? "title" : "display"}
         color={decimalText === "" ? "secondary" : "foreground"}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {text}
       </Text>

@@ -5,12 +5,11 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { TipsButton, type TipsScreenId } from "@/components/tips/TipsButton"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 
 import { useRootNavigation } from "./routes"
-
-const MAX_TITLE_SCALE = 1.4
 
 interface ScreenHeaderProps extends PropsWithChildren {
   /** Without a title, `children` fill the header. */
@@ -32,14 +31,14 @@ export function ScreenHeader({ title, tipsScreenId, isTab, onClose, children }: 
   )
 
   return (
-    <View className="min-h-14 flex-row items-center gap-0.5 py-1.5 pr-2 pl-1">
+    <View className="min-h-14 flex-row items-center justify-between gap-0.5 py-1.5 pr-2 pl-1">
       {!isTab && leadingButton}
-      {title !== undefined && (
+      {Boolean(title) && (
         <Text
           role="heading"
           variant={isTab ? "title" : "heading"}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className={isTab ? "flex-1 pl-3" : "flex-1"}
         >
           {title}

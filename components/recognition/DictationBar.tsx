@@ -69,7 +69,7 @@ export function DictationBar({ draft, children }: PropsWithChildren<{ draft: Mem
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-2 pb-0.5">
       <View className="flex-row flex-wrap items-start justify-between gap-2">
         {isListening ? (
           <PartialText text={transcript.partialText} />

@@ -68,14 +68,14 @@ export function RecordingPanel({ recording, session, onDiscard }: RecordingPanel
             label={t(isPaused ? "recorder.resume" : "recorder.pause")}
             disabled={!recording}
             onPress={togglePause}
-            className="grow"
+            className="min-w-2/5 grow"
           />
           <Button
             icon={Check}
             label={t("common.save")}
             disabled={!recording}
             onPress={() => void session.saveRecording()}
-            className="grow-2"
+            className="min-w-1/2 grow"
           />
         </ButtonRow>
       }

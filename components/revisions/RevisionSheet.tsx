@@ -61,7 +61,7 @@ export function RevisionSheet({ memoKey, ...sheet }: SheetState & { memoKey: num
   }
 
   return (
-    <Sheet {...sheet} isFullHeight>
+    <Sheet {...sheet}>
       <RevisionBrowser memoKey={memoKey} onRestore={restoreRevision} />
     </Sheet>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { Button } from "@/components/ui/Button"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { useListMemoKeys, useMemoCount } from "@/lib/memos/memoQueries"
@@ -33,6 +34,7 @@ export function SelectionHeader() {
     >
       <Button
         isCompact
+        maxFontScale={MAX_HEADER_FONT_SCALE}
         variant="plain"
         label={t(isEverythingSelected ? "selection.selectNone" : "selection.selectAll")}
         onPress={toggleAllMemos}

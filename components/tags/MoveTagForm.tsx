@@ -1,6 +1,7 @@
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line"
 import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { FieldError } from "@/components/ui/FieldError"
 import { Icon } from "@/components/ui/Icon"
@@ -31,7 +32,11 @@ export function MoveTagForm({ node, onDone }: { node: TagNode; onDone: () => voi
       <ListGroup>
         <OptionRow
           title={t("tags.topLevel")}
-          leading={<Icon icon={ArrowUpToLine} size={18} color="secondary" />}
+          leading={
+            <View className="-mr-0.5 pl-7.5">
+              <Icon icon={ArrowUpToLine} size={18} color="secondary" />
+            </View>
+          }
           isSelected={node.parentId === null}
           onPress={() => moveUnderParent(null)}
         />

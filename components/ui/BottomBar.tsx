@@ -4,21 +4,31 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import type { ColorToken } from "@/lib/theme/colors"
 
+import { mergeClassNames } from "./classNames"
 import { Icon, type IconComponent } from "./Icon"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { useIsShortWindow } from "./useIsShortWindow"
 
 /** Five labels must fit side by side, as in the system's own tab bars. */
 const MAX_LABEL_SCALE = 1.2
 
 export function BottomBar({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets()
+  const isShortWindow = useIsShortWindow()
   return (
     <View
       className="items-center border-t border-border bg-card"
       style={{ paddingBottom: Math.max(insets.bottom - 6, 4) }}
     >
-      <View className="w-full max-w-140 flex-row items-start px-2">{children}</View>
+      <View
+        className={mergeClassNames(
+          "w-full flex-row px-2",
+          isShortWindow ? "max-w-readable items-center" : "max-w-140 items-start",
+        )}
+      >
+        {children}
+      </View>
     </View>
   )
 }
@@ -40,13 +50,17 @@ export function BottomBarItem({
   disabled,
   onPress,
 }: BottomBarItemProps) {
+  const isShortWindow = useIsShortWindow()
   return (
     <Touchable
       aria-label={label}
       accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       onPress={() => onPress()}
-      className="min-h-14 flex-1 items-center gap-0.5 pt-2"
+      className={mergeClassNames(
+        "flex-1 items-center",
+        isShortWindow ? "min-h-11 flex-row justify-center gap-1.5" : "min-h-14 gap-0.5 pt-2",
+      )}
     >
       <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
       <Text
@@ -54,7 +68,7 @@ export function BottomBarItem({
         color={color}
         weight={isSelected ? "semibold" : "normal"}
         numberOfLines={2}
-        className="text-center"
+        className="shrink text-center"
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {label}

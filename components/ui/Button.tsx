@@ -20,6 +20,7 @@ interface ButtonProps {
   icon?: IconComponent
   variant?: keyof typeof VARIANTS
   isCompact?: boolean
+  maxFontScale?: number
   disabled?: boolean
   className?: string
   onPress: () => void
@@ -30,6 +31,7 @@ export function Button({
   icon,
   variant = "primary",
   isCompact,
+  maxFontScale,
   className,
   onPress,
   ...props
@@ -48,6 +50,7 @@ export function Button({
         variant={isCompact ? "label" : "body"}
         weight="semibold"
         color={color}
+        maxFontSizeMultiplier={maxFontScale}
         className="shrink text-center"
       >
         {label}

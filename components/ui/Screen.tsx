@@ -18,12 +18,16 @@ export function Screen({ surface = "background", isWide, bottomBar, children }: 
   const insets = useSafeAreaInsets()
   return (
     <SurfaceContext value={surface}>
-      <View
-        className={mergeClassNames("flex-1", SURFACE_CLASS_NAMES[surface])}
-        style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
-      >
-        <View className={mergeClassNames("w-full flex-1 self-center", !isWide && "max-w-readable")}>
-          {children}
+      <View className={mergeClassNames("flex-1", SURFACE_CLASS_NAMES[surface])}>
+        <View
+          className="flex-1"
+          style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+        >
+          <View
+            className={mergeClassNames("w-full flex-1 self-center", !isWide && "max-w-readable")}
+          >
+            {children}
+          </View>
         </View>
         {bottomBar}
       </View>

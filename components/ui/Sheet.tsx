@@ -1,130 +1,10 @@
-import BottomSheet from "@gorhom/bottom-sheet"
-import { memo, useEffect, useRef, useState, type PropsWithChildren } from "react"
-import { useTranslation } from "react-i18next"
-import { Keyboard, Pressable, StyleSheet, View } from "react-native"
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+import { useEffect, useState } from "react"
 
-import { SPRING_CONFIG } from "@/lib/theme/motion"
-
-import { useRequestConfirmation } from "./ConfirmDialog"
-import { Overlay } from "./Overlay"
-import { SheetContext } from "./sheetContext"
+import { SheetFrame, type SheetProps } from "./SheetFrame"
 
 const CLOSE_ANIMATION_MS = 300
-const MAX_SHEET_WIDTH = 560
-const TOP_MARGIN = 8
-/** After a rotation the library ignores a move to position 0, so no sheet reaches it. */
-const MIN_SHEET_POSITION = 4
-const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
-/** Leaves short and horizontal drags to the controls inside the sheet. */
-const DRAG_ACTIVATION_OFFSETS: [number, number] = [-16, 16]
 
-export interface SheetState {
-  isOpen: boolean
-  onClose: () => void
-}
-
-interface SheetProps extends SheetState, PropsWithChildren {
-  /** For content whose height changes as the user types. Other sheets fit their content. */
-  isFullHeight?: boolean
-}
-
-/** Keeps the last content on screen while the sheet animates out. */
-const RetainedContent = memo(
-  function RetainedContent({ children }: PropsWithChildren<{ isRetained: boolean }>) {
-    return children
-  },
-  (_, nextProps) => nextProps.isRetained,
-)
-
-function SheetHandle() {
-  return (
-    <View className="items-center py-2">
-      <View className="h-[5px] w-9 rounded-full bg-muted" />
-    </View>
-  )
-}
-
-function SheetBackground() {
-  return <View className="absolute inset-0 rounded-t-sheet bg-card" />
-}
-
-function MountedSheet({ isOpen, onClose, isFullHeight, children }: SheetProps) {
-  const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
-  const { width, height } = useSafeAreaFrame()
-  const topInset = insets.top + TOP_MARGIN
-  const maxHeight = height - topInset - MIN_SHEET_POSITION
-  const requestConfirmation = useRequestConfirmation()
-  const sheetRef = useRef<BottomSheet>(null)
-  const isClosedByOwnerRef = useRef(false)
-  const [hasUnsavedInput, setHasUnsavedInput] = useState(false)
-  const snapIndex = useSharedValue(-1)
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, snapIndex.get() + 1) }))
-
-  useEffect(() => {
-    if (isOpen) return
-    isClosedByOwnerRef.current = true
-    Keyboard.dismiss()
-    sheetRef.current?.forceClose()
-  }, [isOpen])
-
-  function handleClosed(): void {
-    // An owner that closed this sheet may have opened another one, which `onClose` would close.
-    if (!isClosedByOwnerRef.current) onClose()
-  }
-
-  async function requestClose(): Promise<void> {
-    const canClose =
-      !hasUnsavedInput ||
-      (await requestConfirmation({
-        title: t("common.discardTitle"),
-        message: t("common.discardMessage"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.keepEditing"),
-        isDestructive: true,
-      }))
-    if (canClose) onClose()
-  }
-
-  return (
-    <Overlay isOpen={isOpen} onDismiss={() => void requestClose()}>
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable
-          role="button"
-          aria-label={t("common.close")}
-          onPress={() => void requestClose()}
-          className="flex-1 bg-backdrop"
-        />
-      </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        // By default VoiceOver reads the whole sheet as one element.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedIndex={snapIndex}
-        animationConfigs={SHEET_SPRING_CONFIG}
-        activeOffsetY={DRAG_ACTIVATION_OFFSETS}
-        enablePanDownToClose={!hasUnsavedInput}
-        enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? [maxHeight] : undefined}
-        maxDynamicContentSize={maxHeight}
-        topInset={topInset}
-        keyboardBlurBehavior="restore"
-        handleComponent={SheetHandle}
-        backgroundComponent={SheetBackground}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-        onClose={handleClosed}
-      >
-        <SheetContext value={{ setHasUnsavedInput }}>
-          <RetainedContent isRetained={!isOpen}>{children}</RetainedContent>
-        </SheetContext>
-      </BottomSheet>
-    </Overlay>
-  )
-}
+export type SheetState = Pick<SheetProps, "isOpen" | "onClose">
 
 /**
  * A bottom sheet whose child renders a `SheetBody`. The child mounts anew on each opening, in
@@ -147,7 +27,7 @@ export function Sheet(props: SheetProps) {
     return () => clearTimeout(timer)
   }, [isClosing])
 
-  return presence.isMounted ? <MountedSheet key={presence.openCount} {...props} /> : null
+  return presence.isMounted ? <SheetFrame key={presence.openCount} {...props} /> : null
 }
 
 /** Returns the props of a `Sheet` and the function that opens it. */

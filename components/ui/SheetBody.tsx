@@ -4,12 +4,16 @@ import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { mergeClassNames } from "./classNames"
+import { MAX_HEADER_FONT_SCALE } from "./fontScale"
 import { SheetContext } from "./sheetContext"
 import { Text } from "./Text"
 
 /** With less height above the keyboard, a pinned footer would cover the focused field. */
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 400
 const MIN_BOTTOM_INSET = 16
+const ESTIMATED_HEADER_HEIGHT = 52
+const ESTIMATED_FOOTER_HEIGHT = 64
 
 interface SheetBodyProps extends PropsWithChildren {
   title: string
@@ -37,9 +41,11 @@ export function SheetBody({
   const bottomInset = Math.max(keyboardHeight > 0 ? 0 : insets.bottom, MIN_BOTTOM_INSET)
   const isFooterPinned =
     Boolean(footer) && (keyboardHeight === 0 || visibleHeight >= MIN_HEIGHT_FOR_PINNED_FOOTER)
-  const setHasUnsavedInput = useContext(SheetContext)?.setHasUnsavedInput
-  const [headerHeight, setHeaderHeight] = useState(52)
-  const [footerHeight, setFooterHeight] = useState(bottomInset + 64)
+  const { maxBodyHeight = Infinity, setHasUnsavedInput } = useContext(SheetContext) ?? {}
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT)
+  const [footerHeight, setFooterHeight] = useState(bottomInset + ESTIMATED_FOOTER_HEIGHT)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isScrollable = contentHeight > maxBodyHeight - keyboardHeight
 
   useEffect(() => setHasUnsavedInput?.(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput])
 
@@ -51,7 +57,13 @@ export function SheetBody({
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <View className="-mr-2 min-h-11 flex-row items-center pl-1">
-          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="flex-1"
+          >
             {title}
           </Text>
           {titleAction}
@@ -65,6 +77,7 @@ export function SheetBody({
             paddingTop: headerHeight,
             paddingBottom: isFooterPinned ? footerHeight : bottomInset,
           }}
+          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
         >
           {children}
           {!isFooterPinned && footer}
@@ -72,7 +85,10 @@ export function SheetBody({
       </BottomSheetScrollView>
       {isFooterPinned && (
         <View
-          className="absolute inset-x-0 bottom-0 gap-2 bg-card px-4 pt-3"
+          className={mergeClassNames(
+            "absolute inset-x-0 bottom-0 gap-2 border-t bg-card px-4 pt-2.75",
+            isScrollable ? "border-border" : "border-card",
+          )}
           style={{ paddingBottom: bottomInset }}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >

@@ -46,7 +46,7 @@ it("takes the focus in a sheet only after an open keyboard has closed", async ()
   vi.mocked(KeyboardController.isVisible).mockReturnValueOnce(true)
   vi.mocked(KeyboardController.dismiss).mockReturnValueOnce(dismissal.promise)
   await render(
-    <SheetContext value={{ setHasUnsavedInput: vi.fn() }}>
+    <SheetContext value={{ maxBodyHeight: 700, setHasUnsavedInput: vi.fn() }}>
       <TextInput aria-label="Note" autoFocus />
     </SheetContext>,
   )

@@ -1,8 +1,10 @@
 import { createContext } from "react"
 
-interface SheetControls {
+interface SheetContextValue {
+  /** Taller content scrolls. */
+  maxBodyHeight: number
   setHasUnsavedInput: (hasUnsavedInput: boolean) => void
 }
 
 /** Null outside a sheet. */
-export const SheetContext = createContext<SheetControls | null>(null)
+export const SheetContext = createContext<SheetContextValue | null>(null)
