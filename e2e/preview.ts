@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test"
 
 type Role = Parameters<Page["getByRole"]>[0]
-export type Dataset = "sample" | "empty" | "large"
+export type Dataset = "sample" | "empty" | "large" | "edgeCases"
 
 const LONG_PRESS_MS = 900
 const STARTUP_TIMEOUT_MS = 90_000
