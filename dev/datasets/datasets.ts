@@ -5,28 +5,34 @@ import type { Services } from "@/lib/services/services"
 import type { SqlConnection } from "@/lib/services/sqlConnection"
 import { initializeSettings } from "@/lib/settings/settingsRepository"
 
+import { seedEdgeCaseLibrary } from "./edgeCaseLibrary"
 import { seedLargeLibrary } from "./largeLibrary"
 import { seedSampleLibrary } from "./sampleLibrary"
 import { setSplashMessage } from "../services/core/splashScreen"
 
-type DatasetName = "sample" | "empty" | "large"
+const SEED_FUNCTIONS = {
+  sample: seedSampleLibrary,
+  large: seedLargeLibrary,
+  edgeCases: seedEdgeCaseLibrary,
+}
+const DATASET_NAMES = ["sample", "empty", "large", "edgeCases"] as const
+
+type DatasetName = (typeof DATASET_NAMES)[number]
 
 export function parseDatasetName(parameter: string | null): DatasetName {
-  return parameter === "empty" || parameter === "large" ? parameter : "sample"
+  return DATASET_NAMES.find(name => name === parameter) ?? "sample"
 }
 
 async function seedOnce(
   transaction: Database,
   services: Services,
-  datasetName: DatasetName,
+  datasetName: keyof typeof SEED_FUNCTIONS,
 ): Promise<void> {
   // Settings exist from the first start on, even after every memo has been deleted.
   if ((await transaction.$count(settings)) > 0) return
   setSplashMessage(`Creating the ${datasetName} library. This happens only once.`)
   await initializeSettings(transaction, { ...services.getDeviceLocale(), currencyCode: "USD" })
-  await (datasetName === "large"
-    ? seedLargeLibrary(transaction)
-    : seedSampleLibrary(transaction, services))
+  await SEED_FUNCTIONS[datasetName](transaction, services)
 }
 
 /** Returns `services` with a connection whose database holds the dataset. */
