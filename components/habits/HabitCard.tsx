@@ -33,7 +33,6 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
   const scheduleLabel = useScheduleLabel(habit)
   const streakLabel = t(`habits.streak.${getStreakUnit(schedules)}`, { count: currentStreak })
   const openMemo = (): void => navigation.navigate("Editor", { memoKey: memo.key })
-  const toggleDone = (): void => markHabit({ memo, date: today, isDone: status !== "done" })
 
   return (
     <Card className="pt-3.5">
@@ -70,7 +69,8 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
             icon={Check}
             label={t("habits.done")}
             aria-label={t("habits.doneLabel", { title })}
-            onPress={toggleDone}
+            // A double tap on Mark done ends here, and must not clear the day.
+            onPress={openMemo}
           />
         ) : (
           <Button
@@ -78,7 +78,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
             variant={status === "due" ? "inverse" : "secondary"}
             label={t("habits.markDone")}
             aria-label={t("habits.markDoneLabel", { title })}
-            onPress={toggleDone}
+            onPress={() => markHabit({ memo, date: today, isDone: true })}
           />
         )}
       </View>

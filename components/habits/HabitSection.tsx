@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { Chip } from "@/components/ui/Chip"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
@@ -35,7 +36,7 @@ function StatisticsRow({ history }: { history: HabitHistory }) {
       <Statistic
         className="grow"
         label={t("habits.completionRate")}
-        value={dueCount === 0 ? "–" : t("habits.percentage", { percent })}
+        value={dueCount === 0 ? "–" : t("statistics.percent", { value: percent })}
       />
     </View>
   )
@@ -55,18 +56,31 @@ export function HabitSection({ memo, history, isDoneToday }: HabitSectionProps) 
     <>
       <SectionHeader title={t("habits.habit")} />
       <ListGroup>
-        <ListRow
-          isEmphasized
-          role="checkbox"
-          aria-checked={isDoneToday}
-          title={t("habits.doneForToday")}
-          leading={
-            <View className="px-0.5 py-1.5">
-              <DayMark status={isDoneToday ? "done" : "due"} />
-            </View>
-          }
-          onPress={() => markHabit({ memo, date: today, isDone: !isDoneToday })}
-        />
+        <View className="flex-row flex-wrap items-center justify-end">
+          <View className="grow basis-48">
+            <ListRow
+              isEmphasized
+              role="checkbox"
+              aria-checked={isDoneToday}
+              title={t("habits.doneForToday")}
+              leading={
+                <View className="px-0.5 py-1.5">
+                  <DayMark status={isDoneToday ? "done" : "due"} />
+                </View>
+              }
+              // Not a toggle, so that a double tap cannot clear the day.
+              onPress={() => markHabit({ memo, date: today, isDone: true })}
+            />
+          </View>
+          {isDoneToday && (
+            <Chip
+              label={t("common.undo")}
+              aria-label={`${t("common.undo")}, ${t("habits.doneForToday")}`}
+              className="mr-3.5"
+              onPress={() => markHabit({ memo, date: today, isDone: false })}
+            />
+          )}
+        </View>
         <StatisticsRow history={history} />
       </ListGroup>
     </>
