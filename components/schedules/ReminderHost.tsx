@@ -22,7 +22,7 @@ export function ReminderHost() {
   const navigation = useContext(NavigationContainerRefContext)
   const markHabit = useMarkHabit()
   const showToast = useShowToast()
-  useNotificationSync()
+  const reportAnsweredNotification = useNotificationSync()
 
   function openEditor(memoKey: number): void {
     const route = navigation?.getCurrentRoute()
@@ -39,6 +39,7 @@ export function ReminderHost() {
   }
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
+    reportAnsweredNotification(response.notification)
     // Android leaves a notification on screen after its button is pressed.
     scheduler.dismissNotification(response.notification.id).catch(logError)
     applyResponse(response).catch((error: unknown) =>
