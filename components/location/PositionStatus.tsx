@@ -1,9 +1,9 @@
 import LocateOff from "lucide-react-native/icons/locate-off"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator } from "react-native"
 
 import { Banner } from "@/components/ui/Banner"
 import { Card } from "@/components/ui/Card"
+import { Spinner } from "@/components/ui/Spinner"
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import { getErrorMessage } from "@/lib/errors/errorMessage"
@@ -11,19 +11,17 @@ import { logError } from "@/lib/errors/logError"
 import { ValidationError } from "@/lib/errors/validationError"
 import type { PositionRequest } from "@/lib/location/locationQueries"
 import { useServices } from "@/lib/services/servicesContext"
-import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 /** Shows that the phone is looking for its position, or why it found none. */
 export function PositionStatus({ request: { isPending, error } }: { request: PositionRequest }) {
   const { t } = useTranslation()
   const { systemUi } = useServices()
-  const { secondary } = useThemeColors()
   useAnnouncement(isPending ? t("location.locating") : null)
 
   if (isPending) {
     return (
       <Card className="min-h-11 flex-row items-center gap-3 rounded-control px-3.5 py-2">
-        <ActivityIndicator aria-hidden color={secondary} />
+        <Spinner />
         <Text variant="label" weight="semibold" className="flex-1">
           {t("location.locating")}
         </Text>

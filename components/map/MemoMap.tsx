@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
 import { FilterPills } from "@/components/filter/FilterPills"
+import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -23,14 +24,18 @@ function EmptyMapState({ isFiltered }: { isFiltered: boolean }) {
     <>
       <FilterPills />
       <EmptyState
-        illustration={{ center: { icon: MapPin, hue: "teal" } }}
+        illustration={{
+          left: TEMPLATE_APPEARANCES.diary,
+          center: { icon: MapPin, hue: "teal" },
+          right: TEMPLATE_APPEARANCES.finance,
+        }}
         title={t(isFiltered ? "map.noResults" : "map.emptyTitle")}
         message={t("map.emptyMessage")}
       >
         {isFiltered ? (
           <Button variant="secondary" label={t("filter.clearFilter")} onPress={resetFilter} />
         ) : (
-          <Button icon={Plus} label={t("map.createMemo")} onPress={openTemplatePicker} />
+          <Button icon={Plus} label={t("memos.createMemo")} onPress={openTemplatePicker} />
         )}
       </EmptyState>
     </>

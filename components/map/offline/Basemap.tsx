@@ -1,6 +1,7 @@
 import Animated, { useAnimatedStyle } from "react-native-reanimated"
 import Svg, { Path, Rect } from "react-native-svg"
 
+import { useFormatter } from "@/lib/i18n/formatterContext"
 import { createGraticulePath, createLayerPath } from "@/lib/map/basemapPaths"
 import { getZoomLevel, type Camera } from "@/lib/map/camera"
 import { layOutLabels } from "@/lib/map/labelLayout"
@@ -55,6 +56,7 @@ interface BasemapProps extends Pick<MapCamera, "drawnCamera" | "liveCamera"> {
 
 /** One drawing of the world, which the UI thread moves and scales until the next replaces it. */
 export function Basemap({ drawnCamera, liveCamera, size, markers }: BasemapProps) {
+  const { language } = useFormatter()
   const canvasSize = {
     width: size.width + 2 * OVERSCAN_POINTS,
     height: size.height + 2 * OVERSCAN_POINTS,
@@ -82,7 +84,7 @@ export function Basemap({ drawnCamera, liveCamera, size, markers }: BasemapProps
     >
       <Svg {...canvasSize}>
         <Geography camera={drawnCamera} size={canvasSize} />
-        {layOutLabels(markers, drawnCamera, canvasSize).map((label, index) => (
+        {layOutLabels(markers, drawnCamera, canvasSize, language).map((label, index) => (
           <BasemapLabel key={index} {...label} />
         ))}
       </Svg>

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getZoomLevel, type Camera } from "@/lib/map/camera"
-import { findNearbyCity } from "@/lib/map/cities"
+import { findNearbyCity, getCityName } from "@/lib/map/cities"
 import { unprojectPoint } from "@/lib/map/projection"
 import { calculateScaleBar } from "@/lib/map/scaleBar"
 
@@ -15,7 +15,7 @@ const MIN_NEARBY_CITY_ZOOM_LEVEL = 9
 /** The scale bar and, at street level, the name of the nearest city. */
 export function MapLegend({ camera }: { camera: Camera }) {
   const { t } = useTranslation()
-  const { deviceLocale } = useFormatter()
+  const { deviceLocale, language } = useFormatter()
   const zoomLevel = getZoomLevel(camera)
   if (zoomLevel < MIN_SCALE_ZOOM_LEVEL) return null
 
@@ -28,7 +28,7 @@ export function MapLegend({ camera }: { camera: Camera }) {
     >
       {city && (
         <Text variant="caption" weight="semibold">
-          {t("map.nearCity", { city: city.name })}
+          {t("map.nearCity", { city: getCityName(city, language) })}
         </Text>
       )}
       <View className="flex-row items-center gap-1.5">
