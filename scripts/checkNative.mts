@@ -1,13 +1,15 @@
 // Checks what a phone build would contain, without compiling native code.
 import assert from "node:assert/strict"
 
-import { exportNativeBundles, listShippedPackages } from "./nativeBundles.mts"
-import { readPrebuiltPermissions } from "./nativePermissions.mts"
+import { exportNativeBundles, listShippedPackages, type NativeBundle } from "./nativeBundles.mts"
+import { readPrebuiltPermissions, type NativePermissions } from "./nativePermissions.mts"
 import licenses from "../assets/licenses.json" with { type: "json" }
 
 const MAX_BUNDLE_BYTE_COUNT = 11_000_000
 const UNSHIPPED_SOURCE_PATTERN =
   /^(dev|test|e2e|benchmarks|scripts)\/|^(?!node_modules).*\.test\.tsx?$/
+
+const EXPECTED_LANGUAGES = ["de", "en", "es", "fr", "ja"]
 
 const EXPECTED_IOS_PERMISSIONS = [
   "Camera",
@@ -38,39 +40,45 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE",
 ].map(name => `android.permission.${name}`)
 
-const { iosUsageDescriptions, iosTranslatedKeys, iosCapabilities, androidPermissions } =
-  readPrebuiltPermissions()
-assert.deepEqual(Object.keys(iosUsageDescriptions).sort(), EXPECTED_IOS_PERMISSIONS)
-assert.deepEqual(Object.keys(iosTranslatedKeys).sort(), ["de", "en", "es", "fr", "ja"])
-for (const keys of Object.values(iosTranslatedKeys))
-  assert.deepEqual(keys.sort(), EXPECTED_IOS_PERMISSIONS)
-assert.deepEqual(iosCapabilities, [])
-assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS)
-for (const [key, description] of Object.entries(iosUsageDescriptions)) {
-  assert.match(description, /^Sheaf /, `${key} has a library's default text: ${description}`)
+function checkPermissions(permissions: NativePermissions): void {
+  const { iosUsageDescriptions, iosTranslatedKeys, iosCapabilities, androidPermissions } =
+    permissions
+  assert.deepEqual(Object.keys(iosUsageDescriptions).sort(), EXPECTED_IOS_PERMISSIONS)
+  for (const [key, description] of Object.entries(iosUsageDescriptions)) {
+    assert.match(description, /^Sheaf /, `${key} has a library's default text: ${description}`)
+  }
+  assert.deepEqual(Object.keys(iosTranslatedKeys).sort(), EXPECTED_LANGUAGES)
+  for (const keys of Object.values(iosTranslatedKeys)) {
+    assert.deepEqual(keys.sort(), EXPECTED_IOS_PERMISSIONS)
+  }
+  assert.deepEqual(iosCapabilities, [])
+  assert.deepEqual(androidPermissions.sort(), EXPECTED_ANDROID_PERMISSIONS)
+  console.log("Permissions match the expected lists.")
 }
-console.log("Permissions match the expected lists.")
 
-const bundles = exportNativeBundles()
-for (const { platform, byteCount, sourcePaths } of bundles) {
-  assert.deepEqual(
-    sourcePaths.filter(sourcePath => UNSHIPPED_SOURCE_PATTERN.test(sourcePath)),
-    [],
-  )
-  console.log(
-    `${platform}: ${(byteCount / 1e6).toFixed(1)} MB of Hermes bytecode, without development code.`,
-  )
+function checkBundle({ platform, byteCount, sourcePaths }: NativeBundle): void {
+  const unshippedPaths = sourcePaths.filter(sourcePath => UNSHIPPED_SOURCE_PATTERN.test(sourcePath))
+  assert.deepEqual(unshippedPaths, [])
   assert.ok(
     byteCount < MAX_BUNDLE_BYTE_COUNT,
     `the ${platform} bundle has ${byteCount} bytes, and must stay under ${MAX_BUNDLE_BYTE_COUNT}`,
   )
+  const megabytes = (byteCount / 1e6).toFixed(1)
+  console.log(`${platform}: ${megabytes} MB of Hermes bytecode, without development code.`)
 }
 
-const unlistedPackages = listShippedPackages(bundles).filter(
-  name => !licenses.some(entry => entry.name === name),
-)
-assert.deepEqual(
-  unlistedPackages,
-  [],
-  `assets/licenses.json lacks ${unlistedPackages.join(", ")}: run npm run generate:licenses`,
-)
+function checkLicenses(bundles: NativeBundle[]): void {
+  const unlistedPackages = listShippedPackages(bundles).filter(
+    name => !licenses.some(entry => entry.name === name),
+  )
+  assert.deepEqual(
+    unlistedPackages,
+    [],
+    `assets/licenses.json lacks ${unlistedPackages.join(", ")}: run npm run generate:licenses`,
+  )
+}
+
+checkPermissions(readPrebuiltPermissions())
+const nativeBundles = exportNativeBundles()
+nativeBundles.forEach(checkBundle)
+checkLicenses(nativeBundles)
