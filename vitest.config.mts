@@ -59,6 +59,9 @@ export default defineConfig({
           include: ["{lib,components,test}/**/*.test.ts"],
           setupFiles: ["test/setup/timeZone.ts"],
           testTimeout: 60_000,
+          // These tests mock no module, so their files can share one import of each.
+          isolate: false,
+          restoreMocks: true,
         },
       },
       createNativeProject("ios"),
