@@ -14,11 +14,11 @@ import { cleanName, normalizeName } from "@/lib/text/names"
 import type { TestDevice } from "./backupBuilders"
 import { insertMemo } from "./builders"
 
-const AWKWARD_TEXTS = ["\n", "\r\n", "\u2028", "\ufeff", '"', "'", "\\", "東京", "👩‍👩‍👧", "e\u0301"]
+const SPECIAL_TEXTS = ["\n", "\r\n", "\u2028", "\ufeff", '"', "'", "\\", "東京", "👩‍👩‍👧", "e\u0301"]
 
 function createTextArbitrary(maxLength: number) {
   const unit = fc.oneof(
-    fc.constantFrom(...AWKWARD_TEXTS),
+    fc.constantFrom(...SPECIAL_TEXTS),
     fc.string({ unit: "grapheme-composite", minLength: 1, maxLength: 3 }),
   )
   return fc.string({ unit, maxLength })

@@ -17,7 +17,10 @@ interface RenderAppOptions {
   seedDatabase?: (database: Database, services: FakeServices) => Promise<unknown>
 }
 
-/** Launches the whole app on fakes. Use `database` to check what the app stored. */
+/**
+ * Launches the whole app on fakes. Use `database` to check what the app stored. Write input files
+ * beforehand: startup continues after this resolves, and must not run outside `act` or `waitFor`.
+ */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { services = createFakeServices(), deviceLocale, memos = [], seedDatabase } = options
   if (deviceLocale) services.getDeviceLocale.mockReturnValue(deviceLocale)

@@ -1,4 +1,6 @@
-import { expect, it, onTestFinished, vi } from "vitest"
+import { expect, it, vi } from "vitest"
+
+import { installFakeTimers } from "@/test/fakeTimers"
 
 import { inspectVideo } from "./videoInspector"
 
@@ -49,8 +51,7 @@ it("resolves to null for a video that the player refuses", async () => {
 })
 
 it("times out on a video that never loads", async () => {
-  vi.useFakeTimers()
-  onTestFinished(() => void vi.useRealTimers())
+  installFakeTimers()
   const player = mockPlayer("loading")
 
   await Promise.all([

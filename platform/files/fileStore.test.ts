@@ -17,12 +17,18 @@ async function createFile() {
   return { rootUri, uri }
 }
 
-it("appends, and reads a range up to the end of the file", async () => {
+it("appends to a file", async () => {
   const { uri } = await createFile()
 
   await fileStore.appendFile(uri, " world")
 
-  expect(new TextDecoder().decode(await fileStore.readBytes(uri, 3, 100))).toBe("lo world")
+  expect(await fileStore.readBase64(uri)).toBe(btoa("hello world"))
+})
+
+it("reads a range up to the end of the file", async () => {
+  const { uri } = await createFile()
+
+  expect(new TextDecoder().decode(await fileStore.readBytes(uri, 3, 100))).toBe("lo")
 })
 
 it.each([
@@ -49,13 +55,19 @@ it("lists files and directories", async () => {
   ])
 })
 
-it("deletes a directory with its contents, and accepts a missing one", async () => {
+it("deletes a directory with its contents", async () => {
   const { rootUri } = await createFile()
 
   await fileStore.deleteEntry(`${rootUri}a/`)
-  await fileStore.deleteEntry(`${rootUri}a/`)
 
-  expect(await fileStore.listEntries(`${rootUri}a/`)).toEqual([])
+  expect(await fileStore.listEntries(rootUri)).toEqual([])
+})
+
+it("treats a missing directory as empty and already deleted", async () => {
+  const missingUri = `${(await createFile()).rootUri}missing/`
+
+  await expect(fileStore.listEntries(missingUri)).resolves.toEqual([])
+  await expect(fileStore.deleteEntry(missingUri)).resolves.toBeUndefined()
 })
 
 it("rejects instead of throwing when a synchronous native call fails", async () => {

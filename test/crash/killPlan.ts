@@ -33,7 +33,7 @@ export interface KillPlan {
   isSynchronous: boolean
 }
 
-/** A workload, and what holds after each of its steps when nothing interrupts it. */
+/** A workload, and its state after each step of an uninterrupted run. */
 export interface ReferenceRun {
   steps: Step[]
   states: LibraryState[]

@@ -8,7 +8,7 @@ import type { FileStore } from "@/lib/services/fileServices"
 import { listTagPaths } from "../builders"
 import { readImportedMemos } from "../importing"
 
-/** One line for each thing that the user stored. It has no ids, so two runs can be compared. */
+/** One line for each stored record. It has no ids, so two runs can be compared. */
 export type LibraryState = Set<string>
 
 function calculateChecksum(text: string) {

@@ -1,8 +1,8 @@
 // Each operation is one user action, made through the functions that its screen calls.
-import { deleteAttachment, listAttachments } from "@/lib/attachments/attachmentRepository"
+import { deleteAttachment } from "@/lib/attachments/attachmentRepository"
 import { deleteQueuedFiles } from "@/lib/attachments/fileDeletion"
 import { pickAttachments } from "@/lib/attachments/pickAttachments"
-import { memos, tags } from "@/lib/database/schema"
+import { attachments, memos, tags } from "@/lib/database/schema"
 import { setTagLinks } from "@/lib/tags/memoTagRepository"
 import { deleteTag, ensureTagPath, moveTag, renameTag } from "@/lib/tags/tagRepository"
 import { createMemoFromTemplate } from "@/lib/workflows/createMemoFromTemplate"
@@ -67,8 +67,9 @@ export const OPERATIONS = {
   moveTag: async context =>
     moveTag(context.database, { tagId: await selectTagId(context), parentId: null }),
   deleteTag: async context => deleteTag(context.database, await selectTagId(context)),
-  deleteAttachment: async ({ database, services }) => {
-    const [attachment] = await listAttachments(database, 1)
+  deleteAttachment: async ({ database, services, targetIndex }) => {
+    const rows = await database.select().from(attachments).orderBy(attachments.fileName)
+    const attachment = rows[targetIndex % rows.length]
     if (attachment) await deleteAttachment(database, attachment.id)
     await deleteQueuedFiles(database, services.fileStore)
   },

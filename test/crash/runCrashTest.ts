@@ -1,7 +1,7 @@
 // Usage: npm run test:crash -- [--kill-count N] [--seed S]
 import { parseArgs } from "node:util"
 
-import { runKills, type KillResult } from "./crashTest"
+import { runKills, type KillResult } from "./runKills"
 
 const PROGRESS_INTERVAL = 50
 

@@ -1,11 +1,9 @@
 import { vi } from "vitest"
 
-import type { CoreServices } from "@/lib/services/coreServices"
-import type { FileServices } from "@/lib/services/fileServices"
 import type { LocationServices, Locator } from "@/lib/services/locationServices"
 
 /** The phone is in Portland. `createServicesWithFakeMap` adds a native map. */
-export function createFakeLocationServices(_baseServices: CoreServices & FileServices) {
+export function createFakeLocationServices() {
   return {
     locator: {
       isServiceEnabled: vi.fn<Locator["isServiceEnabled"]>(async () => true),

@@ -1,10 +1,8 @@
 import { vi } from "vitest"
 
-import type { CoreServices } from "@/lib/services/coreServices"
-import type { FileServices } from "@/lib/services/fileServices"
 import type { AppSwitcher, Authenticator, LockServices } from "@/lib/services/lockServices"
 
-export function createFakeLockServices(_baseServices: CoreServices & FileServices) {
+export function createFakeLockServices() {
   return {
     appSwitcher: {
       setSnapshotHidden: vi.fn<AppSwitcher["setSnapshotHidden"]>(async () => undefined),

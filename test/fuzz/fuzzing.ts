@@ -3,21 +3,8 @@ import * as fc from "fast-check"
 import { ValidationError } from "@/lib/errors/validationError"
 
 const SPECIAL_TOKENS = [
-  ...[
-    "\0",
-    "\n",
-    "\r",
-    "\t",
-    " ",
-    "\u00a0",
-    "\ufeff",
-    "\ud83d",
-    "\u202e",
-    "\u0301",
-    "🍜",
-    "東",
-    "İ",
-  ],
+  ...["\0", "\n", "\r", "\t", " ", "\u00a0", "\ufeff"],
+  ...["\ud83d", "\u202e", "\u0301", "🍜", "東", "İ"],
   ...["０", "٣", "ﷺ", "constructor", "__proto__", "0", "9999", "1e99", "-1"],
   ...Array.from("\"'\\/.,:;-+%&#*?!|<>()[]{}"),
 ]
@@ -38,8 +25,8 @@ export function assertForInputs<Input>(
   })
 }
 
-/** Resolves to null for a refusal that has a message for the user. Any other error is a defect. */
-export async function catchRefusal<Result>(parseInput: () => Result | Promise<Result>) {
+/** Resolves to null for an error that has a message for the user. Any other error is a defect. */
+export async function catchValidationError<Result>(parseInput: () => Result | Promise<Result>) {
   try {
     return await parseInput()
   } catch (error) {

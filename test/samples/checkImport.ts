@@ -23,9 +23,8 @@ const rowSchema = z.looseObject({
 async function pickSample({ archiver, fileStore }: StagingServices, samplePath: string) {
   const fileName = path.basename(samplePath)
   const sampleUri = pathToFileURL(samplePath).href
-  const statistics = statSync(samplePath)
-  if (statistics.isFile())
-    return { uri: sampleUri, fileName, mime: null, byteCount: statistics.size }
+  const stats = statSync(samplePath)
+  if (stats.isFile()) return { uri: sampleUri, fileName, mime: null, byteCount: stats.size }
 
   const uri = `${fileStore.cacheDirectory}sample.zip`
   await archiver.createArchive([`${sampleUri}/`], uri)

@@ -131,8 +131,9 @@ it("schedules only the enabled reminder after a restore, under new ids", async (
     .update(schedules)
     .set({ enabled: false })
     .where(eq(schedules.memoKey, disabled.key))
+  const uri = await backUpDevice(device)
   const { services, database } = await renderApp()
-  await chooseBackupFile(services, await backUpDevice(device))
+  await chooseBackupFile(services, uri)
 
   await pressButtons("Restore", "Done")
 

@@ -1,6 +1,6 @@
 // Covers the faults that no feature's own tests inject. An unhandled rejection fails the run.
 import { act, render, screen, waitFor } from "@testing-library/react-native"
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
+import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { App } from "@/app/App"
 import { getMemoText } from "@/lib/memos/memoRepository"
@@ -12,11 +12,12 @@ import {
   writeSourceFile,
 } from "../attachmentBuilders"
 import { createFakeServices, type FakeServices } from "../fakes/services"
+import { installFakeTimers } from "../fakeTimers"
 import { writeDocuments } from "../importFixtures"
 import { expectText, fillField, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
 
-const LONGEST_TIMEOUT_MS = 300_000
+const MAX_TIMEOUT_MS = 300_000
 const DRAFT = "Do not lose this"
 const STORAGE_FULL = /storage is full/
 const UNEXPECTED = /Something went wrong/
@@ -54,10 +55,9 @@ type MethodPath = `${keyof FakeServices}.${string}`
 type FaultCase = [MethodPath, Fault, Action, expectedMessage: RegExp]
 
 beforeEach(() => {
-  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"], shouldAdvanceTime: true })
+  installFakeTimers({ toFake: ["setInterval", "clearInterval"], shouldAdvanceTime: true })
   vi.spyOn(console, "warn").mockReturnValue()
 })
-afterEach(() => void vi.useRealTimers())
 
 function preparePickers(services: FakeServices, action?: Action) {
   const { documentPicker, fileStore, mediaPicker } = services
@@ -93,16 +93,15 @@ async function renderWithFault(methodPath: MethodPath, fault: Fault, action?: Ac
 }
 
 async function expireTimeouts(fault: Fault) {
-  if (fault === "noResponse") await act(() => vi.advanceTimersByTime(LONGEST_TIMEOUT_MS))
+  if (fault === "noResponse") await act(() => vi.advanceTimersByTime(MAX_TIMEOUT_MS))
+}
+
+function countSpinners() {
+  return screen.container.queryAll(({ type }) => /ActivityIndicator|ProgressBar/.test(type)).length
 }
 
 async function expectNoSpinner() {
-  await waitFor(() => {
-    const spinners = screen.container.queryAll(({ type }) =>
-      /ActivityIndicator|ProgressBar/.test(type),
-    )
-    expect(spinners.length).toBe(0)
-  })
+  await waitFor(() => expect(countSpinners()).toBe(0))
 }
 
 describe("in the editor", () => {
@@ -153,6 +152,16 @@ describe("in the editor", () => {
     expect(await screen.findByRole("button", { name: /^Audio, 1 of 1/ })).toBeOnTheScreen()
   })
 
+  it("reports speech recognition that does not answer the availability check", async () => {
+    const { waitForCall } = await renderWithFault("transcriber.getAvailability", "noResponse")
+    await pressButtons(/^Kyoto/)
+
+    await waitForCall()
+    await expireTimeouts("noResponse")
+
+    await expectText(/speech recognition isn’t responding/)
+  })
+
   it("reports audio that does not start playing", async () => {
     const { services } = await renderApp({
       memos: [{ title: "Kyoto" }],
@@ -195,6 +204,7 @@ describe("under More", () => {
     const { waitForCall } = await renderWithFault(methodPath, "noResponse", action)
     await pressButtons("More", ...ACTIONS[action])
     await waitForCall()
+    expect(countSpinners()).toBe(1)
 
     await pressButtons("Cancel")
 
@@ -243,15 +253,5 @@ describe("at launch", () => {
     await expireTimeouts("noResponse")
 
     await expectText("Sheaf couldn’t open your memos")
-  })
-
-  it("reports speech recognition that does not answer the availability check", async () => {
-    const { waitForCall } = await renderWithFault("transcriber.getAvailability", "noResponse")
-    await pressButtons(/^Kyoto/)
-
-    await waitForCall()
-    await expireTimeouts("noResponse")
-
-    await expectText(/speech recognition isn’t responding/)
   })
 })

@@ -1,6 +1,7 @@
 import { waitFor } from "@testing-library/react-native"
 import { describe, expect, it } from "vitest"
 
+import { createFakeServices } from "../fakes/services"
 import { buildJournal, writeDocuments, type FileContents } from "../importFixtures"
 import { readImportedMemos } from "../importing"
 import { expectNoText, expectText, findControl, pressButtons, pressControl } from "../interactions"
@@ -10,10 +11,9 @@ const JOURNAL = buildJournal({ text: "# Lake day" }, { text: "Undated", creation
 const STATEMENT = "Date,Payee,Amount,Branch\n2027-04-14,Bakery,-12.50,Harbour\n"
 
 async function chooseFiles(files: FileContents) {
-  const app = await renderApp()
-  app.services.documentPicker.pickDocuments.mockResolvedValue(
-    await writeDocuments(app.services, files),
-  )
+  const services = createFakeServices()
+  services.documentPicker.pickDocuments.mockResolvedValue(await writeDocuments(services, files))
+  const app = await renderApp({ services })
   await pressButtons("More", "Import", "Choose files")
   return app
 }

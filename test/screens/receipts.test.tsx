@@ -1,11 +1,12 @@
 import { waitFor } from "@testing-library/react-native"
-import { expect, it } from "vitest"
+import { expect, it, vi } from "vitest"
 
 import type { Database } from "@/lib/database/database"
 import { moneyEntries } from "@/lib/database/schema"
 
 import { createImageBytes, insertAttachment, writeSourceFile } from "../attachmentBuilders"
 import { insertMemo, type MemoOptions } from "../builders"
+import { createFakeServices } from "../fakes/services"
 import { expectText, findControl, findField, pressButtons, pressControl } from "../interactions"
 import { buildPageLines } from "../recognizedLines"
 import { renderApp } from "../renderApp"
@@ -22,7 +23,7 @@ async function scanReceipt({
   memos = [] as MemoOptions[],
   recognizeText = async () => RECEIPT_LINES,
 } = {}) {
-  const { database, services } = await renderApp({ memos })
+  const services = createFakeServices()
   const photo = await writeSourceFile(
     services.fileStore,
     "IMG_1.jpg",
@@ -30,6 +31,7 @@ async function scanReceipt({
   )
   services.mediaPicker.captureWithCamera.mockResolvedValue([photo])
   services.textRecognizer.recognizeText.mockImplementation(recognizeText)
+  const { database } = await renderApp({ services, memos })
   await pressButtons("New memo", "Receipt", "Take photo")
   return database
 }
@@ -94,6 +96,7 @@ it("opens the sheet empty and says so when no total is found", async () => {
 })
 
 it("accepts a typed amount after recognition fails", async () => {
+  vi.spyOn(console, "warn").mockReturnValue()
   const database = await scanReceipt({
     recognizeText: () => Promise.reject(new Error("injected failure")),
   })

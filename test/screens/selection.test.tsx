@@ -94,8 +94,9 @@ it("selects memos beyond the loaded page with Select all", async () => {
   await expectText("70 selected")
 })
 
-if (Platform.OS === "android") {
-  it("closes a sheet, then selection mode, on the back button", async () => {
+it.runIf(Platform.OS === "android")(
+  "closes a sheet, then selection mode, on the back button",
+  async () => {
     await selectTwoOfThreeMemos()
     await pressControl("Tags")
     await expectNoText("2 selected")
@@ -105,5 +106,5 @@ if (Platform.OS === "android") {
     await pressAndroidBack()
 
     await expectNoText("2 selected")
-  })
-}
+  },
+)

@@ -1,5 +1,3 @@
-import type { CoreServices } from "@/lib/services/coreServices"
-import type { FileServices } from "@/lib/services/fileServices"
 import type { Coordinates, LocationServices } from "@/lib/services/locationServices"
 
 const PORTLAND: Coordinates = { lat: 45.5202, lng: -122.6742 }
@@ -10,9 +8,7 @@ function hasFault(fault: "serviceOff" | "permissionDenied" | "noFix"): boolean {
   return localStorage.getItem("locationFault") === fault
 }
 
-export function createLocationServices(
-  _baseServices: CoreServices & FileServices,
-): LocationServices {
+export function createLocationServices(): LocationServices {
   return {
     locator: {
       isServiceEnabled: () => Promise.resolve(!hasFault("serviceOff")),

@@ -1,5 +1,3 @@
-import type { CoreServices } from "@/lib/services/coreServices"
-import type { FileServices } from "@/lib/services/fileServices"
 import type { AuthenticationResult, LockServices } from "@/lib/services/lockServices"
 
 const PROMPT_DURATION_MS = 600
@@ -9,7 +7,7 @@ function getAuthenticationResult(): AuthenticationResult {
   return (localStorage.getItem("authenticationResult") ?? "success") as AuthenticationResult
 }
 
-export function createLockServices(_baseServices: CoreServices & FileServices): LockServices {
+export function createLockServices(): LockServices {
   return {
     appSwitcher: { setSnapshotHidden: () => Promise.resolve() },
     authenticator: {

@@ -5,7 +5,7 @@ function mergeGestures(...gestures: object[]) {
   return gestures.reduce((merged, gesture) => ({ ...merged, ...gesture }))
 }
 
-// The preset lacks the hook API. A test plays a gesture by firing its events on any descendant
+// The preset lacks the hook API. A test simulates a gesture by firing its events on any descendant
 // of the detector: `fireEvent(element, "deactivate", event)` calls `onDeactivate`.
 vi.mock("react-native-gesture-handler", async importOriginal => ({
   ...(await importOriginal<object>()),

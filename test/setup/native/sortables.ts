@@ -6,7 +6,7 @@ interface GridProps {
   renderItem: (info: { item: unknown; index: number }) => ReactNode
 }
 
-// The library throws on import here. A test plays a drag by firing "dragEnd" on an item.
+// The library throws on import here. A test simulates a drag by firing "dragEnd" on an item.
 vi.mock("react-native-sortables", () => {
   const Container = (props: object) => createElement("View", props)
   const Grid = ({ data, renderItem, ...props }: GridProps) =>

@@ -62,7 +62,7 @@ async function runUntilKilled(bundleDirectory: string, rootDirectory: string, pl
   })
   await once(child, "close")
   if (child.signalCode !== "SIGKILL") {
-    throw new Error(`The process exited with code ${child.exitCode}: ${errorOutput}`)
+    throw new Error(`the process ended with exitCode ${child.exitCode}: ${errorOutput}`)
   }
   return output.split("\n").filter(line => line === "acknowledged").length
 }
