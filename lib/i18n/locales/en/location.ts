@@ -35,7 +35,6 @@ export const map = {
   label: "Map area",
   emptyTitle: "No memos have a place yet.",
   emptyMessage: "Tap Place in any memo, and it shows up here as a pin.",
-  createMemo: "Create a memo",
   noResults: "No matching memo has a place.",
   showAll: "Show all places",
   showPosition: "Show my position",

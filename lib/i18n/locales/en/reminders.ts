@@ -80,7 +80,6 @@ export const habits = {
   newHabit: "New habit",
   noSchedule: "No days chosen",
   nothingDue: "Nothing due today",
-  percentage: "{{percent, number}}%",
   progress: "{{doneCount, number}} of {{totalCount, number}} done",
   streak: {
     days_one: "{{count, number}} day",

@@ -16,6 +16,7 @@ export const statistics = {
     remaining: "{{amount}} left",
     set: "Set a budget",
     setHint: "See what is left each month",
+    spent: "Spent",
     spentOfLimit: "{{spent}} of {{limit}}",
     title: "Budgets",
     unfiltered: "Not filtered",
@@ -106,6 +107,10 @@ export const statisticsTips = {
     {
       title: "Every expense counts",
       body: "A budget counts all expenses in its currency, whatever the filter. Income doesn’t raise it.",
+    },
+    {
+      title: "Where did it go?",
+      body: "Tap Spent to see the amounts behind a budget, or its name to change the limit.",
     },
   ],
   moneyEntries: [
