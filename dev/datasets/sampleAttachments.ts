@@ -9,12 +9,13 @@ import mountainSvg from "./images/mountain.svg"
 import ramenSvg from "./images/ramen.svg"
 import shrineSvg from "./images/shrine.svg"
 import sketchSvg from "./images/sketch.svg"
+import { createSampleAudio } from "./sampleAudio"
 import type { SampleContext } from "./sampleContext"
-import { createSampleAudio, createSamplePdf } from "./sampleFiles"
+import { createSamplePdf } from "./samplePdf"
 import { flattenToJpeg } from "../services/attachments/browserMedia"
 
 const IMAGE_WIDTH = 1024
-const AUDIO_DURATION_SECONDS = 42
+const AUDIO_DURATION_MS = 42_000
 
 const RAMEN_METADATA = {
   capturedAt: "2026-11-20T19:05:00",
@@ -44,9 +45,9 @@ async function createSourcesByTitle(): Promise<Record<string, AttachmentSource[]
     rasterizeSvg(shrineSvg),
     rasterizeSvg(sketchSvg, IMAGE_WIDTH),
   ])
-  const bells = {
-    uri: createObjectUri(createSampleAudio(AUDIO_DURATION_SECONDS)),
-    durationMs: AUDIO_DURATION_SECONDS * 1000,
+  const audio = {
+    uri: createObjectUri(createSampleAudio(AUDIO_DURATION_MS)),
+    durationMs: AUDIO_DURATION_MS,
   }
   const form = { uri: createObjectUri(createSamplePdf(PASSPORT_FORM_PAGES)), fileName: "Form.pdf" }
   const voucher = {
@@ -54,7 +55,7 @@ async function createSourcesByTitle(): Promise<Record<string, AttachmentSource[]
     fileName: "Voucher.pdf",
   }
   return {
-    "Fushimi Inari at dawn": [shrine, mountain, bells, ramen],
+    "Fushimi Inari at dawn": [shrine, mountain, audio, ramen],
     "Rail passes": [voucher],
     "Plant shelf for the balcony": [{ ...sketch, kind: "drawing" }],
     "Lake Kawaguchi": [mountain],

@@ -1,8 +1,8 @@
+import { millisecondsInMinute } from "date-fns/constants"
+
 import { contentRevisions } from "@/lib/database/schema"
 
 import type { SampleContext } from "./sampleContext"
-
-const MILLISECONDS_PER_MINUTE = 60_000
 
 const SAMPLE_REVISIONS = [
   { minutesAgo: 13_100, content: "Kombu, eggs, soy sauce, mirin. Ask Mara about the noodles." },
@@ -26,7 +26,7 @@ export async function seedSampleRevisions({
     id: database.createId(),
     memoKey,
     content,
-    createdAt: database.clock.getCurrentTime() - minutesAgo * MILLISECONDS_PER_MINUTE,
+    createdAt: database.clock.getCurrentTime() - minutesAgo * millisecondsInMinute,
   }))
   await database.runTransaction(async transaction => {
     await transaction.insert(contentRevisions).values(rows)

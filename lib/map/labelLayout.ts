@@ -99,7 +99,7 @@ export function layOutLabels(
   markers: LabeledMarker[],
   camera: Camera,
   size: Size,
-  language: Language = "en",
+  language: Language,
 ): MapLabel[] {
   const canvas = { left: 0, top: 0, right: size.width, bottom: size.height }
   const markerBoxes = markers.map(marker => {

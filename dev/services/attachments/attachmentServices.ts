@@ -12,7 +12,7 @@ import { BrowserPdfPages } from "./BrowserPdfPages"
 
 /**
  * Uses the phone's adapters where their libraries have a web build. In localStorage,
- * `camera=denied` plays a refused permission, and `modelPreview=none` plays Android.
+ * `camera=denied` simulates a refused permission, and `modelPreview=none` simulates Android.
  */
 export function createAttachmentServices({ shareSheet }: FileServices): AttachmentServices {
   const hasModelPreview = localStorage.getItem("modelPreview") !== "none"

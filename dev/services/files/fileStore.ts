@@ -27,7 +27,7 @@ export async function createBrowserFileStore(storageName: string): Promise<FileS
 
   async function getBlob(uri: string): Promise<Blob> {
     const blob = await findBlob(uri)
-    if (!blob) throw new Error(`File does not exist: ${uri}`)
+    if (!blob) throw new Error(`uri ${uri} does not exist`)
     return blob
   }
 

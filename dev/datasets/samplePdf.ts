@@ -1,33 +1,3 @@
-const SAMPLE_RATE = 8000
-const WAV_HEADER_BYTE_COUNT = 44
-const BELL_FREQUENCIES_HZ = [392, 440, 523, 587, 523, 440]
-
-/** Returns a WAV file (8-bit mono PCM) of a bell that strikes once a second. */
-export function createSampleAudio(durationSeconds: number): Uint8Array {
-  const sampleCount = durationSeconds * SAMPLE_RATE
-  const bytes = new Uint8Array(WAV_HEADER_BYTE_COUNT + sampleCount)
-  const header = new DataView(bytes.buffer)
-  bytes.set(new TextEncoder().encode("RIFF....WAVEfmt ....................data"))
-  header.setUint32(4, bytes.length - 8, true)
-  header.setUint32(16, 16, true) // Size of the format chunk
-  header.setUint16(20, 1, true) // PCM
-  header.setUint16(22, 1, true) // Channel count
-  header.setUint32(24, SAMPLE_RATE, true)
-  header.setUint32(28, SAMPLE_RATE, true) // Bytes per second
-  header.setUint16(32, 1, true) // Bytes per frame
-  header.setUint16(34, 8, true) // Bits per sample
-  header.setUint32(40, sampleCount, true)
-
-  for (let index = 0; index < sampleCount; index++) {
-    const time = index / SAMPLE_RATE
-    const frequency = BELL_FREQUENCIES_HZ[Math.floor(time) % BELL_FREQUENCIES_HZ.length] ?? 0
-    const amplitude = 50 * Math.exp(-4 * (time % 1))
-    bytes[WAV_HEADER_BYTE_COUNT + index] =
-      128 + amplitude * Math.sin(2 * Math.PI * frequency * time)
-  }
-  return bytes
-}
-
 function createPageContent([heading, ...lines]: string[]): string {
   const rows = lines.map((line, index) => {
     const y = 690 - index * 56
