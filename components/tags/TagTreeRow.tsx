@@ -35,7 +35,7 @@ export function TagTreeRow({
   ...touchableProps
 }: TagTreeRowProps) {
   const { t } = useTranslation()
-  const { formatInteger } = useFormatter()
+  const { formatNumber } = useFormatter()
   const { name } = node
 
   return (
@@ -65,7 +65,7 @@ export function TagTreeRow({
         </Text>
         {memoCount !== undefined && (
           <Text variant="label" color="secondary" isTabular>
-            {formatInteger(memoCount)}
+            {formatNumber(memoCount)}
           </Text>
         )}
         {trailing}

@@ -1,34 +1,7 @@
 import type { AudioRecorder, RecordingStatus } from "@/lib/services/audioRecorder"
 import type { FileStore } from "@/lib/services/fileServices"
 
-const SAMPLE_RATE = 8000
-const WAV_HEADER_BYTE_COUNT = 44
-const SILENT_SAMPLE = 128
-
-/** Returns a silent 8-bit mono WAV file. */
-function createWavBytes(durationMs: number): Uint8Array {
-  const sampleCount = Math.round((durationMs / 1000) * SAMPLE_RATE)
-  const bytes = new Uint8Array(WAV_HEADER_BYTE_COUNT + sampleCount).fill(SILENT_SAMPLE)
-  const view = new DataView(bytes.buffer)
-  const fields = [
-    "RIFF",
-    bytes.length - 8,
-    "WAVE",
-    "fmt ",
-    16,
-    0x10001,
-    SAMPLE_RATE,
-    SAMPLE_RATE,
-    0x80001,
-    "data",
-    sampleCount,
-  ]
-  fields.forEach((field, index) => {
-    if (typeof field === "string") bytes.set(new TextEncoder().encode(field), index * 4)
-    else view.setUint32(index * 4, field, true)
-  })
-  return bytes
-}
+import { createWavBytes } from "../../wavFile"
 
 /** Rises and falls like syllables within phrases. */
 function simulateLevelDb(durationMs: number): number {
