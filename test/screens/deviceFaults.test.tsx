@@ -3,7 +3,6 @@ import { act, render, screen, waitFor } from "@testing-library/react-native"
 import { beforeEach, describe, expect, it, vi } from "vitest"
 
 import { App } from "@/app/App"
-import { getMemoText } from "@/lib/memos/memoRepository"
 
 import {
   createImageBytes,
@@ -16,6 +15,7 @@ import { installFakeTimers } from "../fakeTimers"
 import { writeDocuments } from "../importFixtures"
 import { expectText, fillField, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
+import { expectStoredContent } from "../storedContent"
 
 const MAX_TIMEOUT_MS = 300_000
 const DRAFT = "Do not lose this"
@@ -141,7 +141,7 @@ describe("in the editor", () => {
 
     await expectText(message)
     await expectNoSpinner()
-    await waitFor(async () => expect((await getMemoText(database, 1)).content).toBe(DRAFT))
+    await expectStoredContent(database, DRAFT)
   })
 
   it("offers Cancel when a picker closes without a response", async () => {

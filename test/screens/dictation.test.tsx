@@ -1,7 +1,6 @@
 import { act, fireEvent, waitFor } from "@testing-library/react-native"
 import { expect, it } from "vitest"
 
-import { getMemoText } from "@/lib/memos/memoRepository"
 import type { SpeechAvailability } from "@/lib/services/transcriber"
 
 import { createFakeServices } from "../fakes/services"
@@ -14,6 +13,7 @@ import {
   setAppState,
 } from "../interactions"
 import { renderApp } from "../renderApp"
+import { expectStoredContent } from "../storedContent"
 
 async function openMemo(availability: SpeechAvailability = "available") {
   const services = createFakeServices()
@@ -26,6 +26,7 @@ async function openMemo(availability: SpeechAvailability = "available") {
   await pressControl(/^Groceries/)
 
   return {
+    database,
     services,
     transcriber,
     dictateText: async (text: string, isFinal = false) => {
@@ -33,8 +34,6 @@ async function openMemo(availability: SpeechAvailability = "available") {
       await findControl("Stop")
       await act(() => transcriber.emitResult({ text, isFinal }))
     },
-    expectStoredContent: (content: string) =>
-      waitFor(async () => expect(await getMemoText(database, 1)).toMatchObject({ content })),
   }
 }
 
@@ -64,12 +63,12 @@ it("inserts consecutive final results at the cursor", async () => {
 })
 
 it("ignores the selection that an unfocused input reports", async () => {
-  const { dictateText, expectStoredContent } = await openMemo()
+  const { dictateText, database } = await openMemo()
   await reportSelection(0)
 
   await dictateText("Milk", true)
 
-  await expectStoredContent("Buy today\n\nMilk")
+  await expectStoredContent(database, "Buy today\n\nMilk")
 })
 
 it.each([
@@ -78,32 +77,32 @@ it.each([
   ["opening the recorder", () => pressControl("Record audio")],
   ["entering the background", () => setAppState("background").then(() => setAppState("active"))],
 ])("ends on %s and keeps the partial text", async (_, endDictation) => {
-  const { dictateText, expectStoredContent, transcriber } = await openMemo()
+  const { dictateText, database, transcriber } = await openMemo()
   await dictateText("Milk")
 
   await endDictation()
 
-  await expectStoredContent("Buy today\n\nMilk")
+  await expectStoredContent(database, "Buy today\n\nMilk")
   expect(transcriber.isActive()).toBe(false)
 })
 
 it("keeps the partial text when the final result is empty", async () => {
-  const { dictateText, expectStoredContent } = await openMemo()
+  const { dictateText, database } = await openMemo()
   await dictateText("Milk")
 
   await dictateText("", true)
 
-  await expectStoredContent("Buy today\n\nMilk")
+  await expectStoredContent(database, "Buy today\n\nMilk")
 })
 
 it("names an interruption and keeps the partial text", async () => {
-  const { dictateText, expectStoredContent, transcriber } = await openMemo()
+  const { dictateText, database, transcriber } = await openMemo()
   await dictateText("Milk")
 
   await act(() => transcriber.endTranscription("interrupted"))
 
   await expectText(/A call or another app interrupted/)
-  await expectStoredContent("Buy today\n\nMilk")
+  await expectStoredContent(database, "Buy today\n\nMilk")
 })
 
 it("disables the button and explains why after a refusal", async () => {

@@ -1,12 +1,12 @@
-import { act, fireEvent, waitFor } from "@testing-library/react-native"
+import { act, fireEvent } from "@testing-library/react-native"
 import { expect, it } from "vitest"
 
-import { getMemoText } from "@/lib/memos/memoRepository"
 import type { SpeechAvailability } from "@/lib/services/transcriber"
 
 import { insertAttachment } from "../attachmentBuilders"
 import { expectText, findField, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
+import { expectStoredContent } from "../storedContent"
 
 async function openMemo(availability: SpeechAvailability = "available") {
   const { database, services } = await renderApp({
@@ -17,9 +17,8 @@ async function openMemo(availability: SpeechAvailability = "available") {
   services.transcriber.getAvailability.mockResolvedValue(availability)
   await pressControl(/^Interview/)
   return {
+    database,
     transcriber: services.transcriber,
-    expectStoredContent: (content: string) =>
-      waitFor(async () => expect(await getMemoText(database, 1)).toMatchObject({ content })),
   }
 }
 
@@ -29,7 +28,7 @@ async function startTranscription() {
 }
 
 it("inserts the transcript of a recording where the cursor was left", async () => {
-  const { transcriber, expectStoredContent } = await openMemo()
+  const { transcriber, database } = await openMemo()
   const field = await findField("Content")
   await fireEvent(field, "selectionChange", { nativeEvent: { selection: { start: 9, end: 9 } } })
   await fireEvent(field, "focus")
@@ -42,19 +41,19 @@ it("inserts the transcript of a recording where the cursor was left", async () =
   })
 
   await expectText("Added to Content")
-  await expectStoredContent("She said: Hello. End.")
+  await expectStoredContent(database, "She said: Hello. End.")
   expect(transcriber.startTranscription.mock.lastCall?.[0].audioFile?.uri).toMatch(/^file:.*\.m4a$/)
 })
 
 it("keeps the partial text of a cancelled transcription", async () => {
-  const { transcriber, expectStoredContent } = await openMemo()
+  const { transcriber, database } = await openMemo()
   await startTranscription()
   await act(() => transcriber.emitResult({ text: "Half a", isFinal: false }))
 
   await pressControl("Stop")
 
   await expectText(/^Stopped early/)
-  await expectStoredContent("She said: End.\n\nHalf a")
+  await expectStoredContent(database, "She said: End.\n\nHalf a")
 })
 
 it("says so when a recording has no speech", async () => {
