@@ -16,11 +16,9 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
+import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import { DEFAULT_BRUSH, getStrokeStyle } from "@/lib/drawing/brush"
 import { addStroke, EMPTY_DRAWING, redoStroke, undoStroke } from "@/lib/drawing/drawing"
-
-/** Below this width, the controls fit only without the title and with narrow margins. */
-const NARROW_WIDTH = 350
 
 export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">) {
   const { t } = useTranslation()
@@ -32,7 +30,7 @@ export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">)
   const hasStrokes = drawing.strokes.length > 0
   const isSaved = saveDrawing.data === true
   const isLandscape = frame.width > frame.height
-  const isNarrow = frame.width < NARROW_WIDTH
+  const isNarrow = useIsNarrowWindow()
 
   useDiscardConfirmation(hasStrokes && !isSaved, {
     title: t("drawing.discardTitle"),

@@ -1,28 +1,30 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { ScrollView, View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 
 import type { RootScreenProps } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { useDiscardConfirmation } from "@/components/navigation/useDiscardConfirmation"
-import { BlockList } from "@/components/pdf/BlockList"
+import { BlockSection } from "@/components/pdf/BlockSection"
 import { DocumentSettings } from "@/components/pdf/DocumentSettings"
 import { GenerateBar } from "@/components/pdf/GenerateBar"
-import { NoBlocksState } from "@/components/pdf/NoBlocksState"
 import { PdfMemoSheet } from "@/components/pdf/PdfMemoSheet"
 import { useIsPdfShared } from "@/components/pdf/pdfSharing"
 import { usePdfDocument } from "@/components/pdf/usePdfDocument"
 import { Screen } from "@/components/ui/Screen"
 import { useSheet } from "@/components/ui/Sheet"
-import { Skeleton } from "@/components/ui/Skeleton"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 
 export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
   const { t } = useTranslation()
   const scrollableRef = useAnimatedRef<Animated.ScrollView>()
   const [pickerSheet, openPicker] = useSheet()
   const state = usePdfDocument(route.params.memoKeys)
-  const { blocks } = state.pdfDocument
   const isShared = useIsPdfShared(state.pdfDocument)
+  const isTablet = useIsTablet()
+  const isSideBySide = useIsShortWindow() || isTablet
+  const settings = <DocumentSettings state={state} onOpenPicker={openPicker} />
 
   useDiscardConfirmation(state.isCustomized && !isShared, {
     title: t("pdf.discardTitle"),
@@ -31,27 +33,31 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
   })
 
   return (
-    <Screen bottomBar={<GenerateBar pdfDocument={state.pdfDocument} />}>
+    <Screen isWide bottomBar={<GenerateBar pdfDocument={state.pdfDocument} />}>
       <ScreenHeader title={t("more.makePdf")} tipsScreenId="pdfBuilder" />
-      <Animated.ScrollView
-        ref={scrollableRef}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: 16 }}
-      >
-        <DocumentSettings state={state} onOpenPicker={openPicker} />
-        {blocks.length > 0 && (
-          <BlockList blocks={blocks} dispatch={state.dispatch} scrollableRef={scrollableRef} />
+      <View className="flex-1 flex-row">
+        {isSideBySide && (
+          <View className="w-2/5 max-w-100 min-w-65">
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="pt-11 pb-4 pl-4"
+            >
+              {settings}
+            </ScrollView>
+          </View>
         )}
-        {blocks.length === 0 &&
-          (state.isLoading ? (
-            <View className="-mx-4">
-              <Skeleton />
-            </View>
-          ) : (
-            <NoBlocksState onOpenPicker={openPicker} />
-          ))}
-      </Animated.ScrollView>
+        <Animated.ScrollView
+          ref={scrollableRef}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: 16 }}
+        >
+          {!isSideBySide && settings}
+          <BlockSection state={state} scrollableRef={scrollableRef} onOpenPicker={openPicker} />
+        </Animated.ScrollView>
+      </View>
       <PdfMemoSheet {...pickerSheet} state={state} />
     </Screen>
   )

@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import type { Attachment } from "@/lib/attachments/attachmentRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { formatDuration } from "@/lib/i18n/units"
@@ -14,16 +15,18 @@ import { useThemeColors } from "@/lib/theme/useThemeColors"
 import { ATTACHMENT_APPEARANCES, getAspectRatio, getThumbnailPath } from "./attachmentAppearance"
 import { Thumbnail } from "./Thumbnail"
 
-const TILE_SIZE = 112
+const PHONE_TILE_SIZE = 112
+const TABLET_TILE_SIZE = 148
 const MIN_ASPECT_RATIO = 0.75
 const MAX_ASPECT_RATIO = 1.2
 /** An icon and two lines must fit the tile. The viewer shows the same text at any size. */
-const MAX_TEXT_SCALE = 1.6
+const MAX_FONT_SCALE = 1.6
 
 interface TileContentProps {
   attachment: Attachment
   /** The duration, or else the file size. */
   detail: string
+  size: number
 }
 
 function TileDetail({ attachment, detail, color }: TileContentProps & { color: ColorToken }) {
@@ -35,7 +38,7 @@ function TileDetail({ attachment, detail, color }: TileContentProps & { color: C
         variant="caption"
         weight={isPlayable ? "semibold" : "normal"}
         color={color}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {detail}
       </Text>
@@ -45,10 +48,10 @@ function TileDetail({ attachment, detail, color }: TileContentProps & { color: C
 
 function ThumbnailContent({ path, ...props }: TileContentProps & { path: string }) {
   const aspectRatio = getAspectRatio(props.attachment)
-  const width = TILE_SIZE * Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio))
+  const width = props.size * Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, aspectRatio))
   return (
     <>
-      <Thumbnail path={path} width={Math.round(width)} height={TILE_SIZE} />
+      <Thumbnail path={path} width={Math.round(width)} height={props.size} />
       {props.attachment.kind === "video" && (
         <View className="absolute bottom-1.5 left-1.5 rounded-full bg-card px-2 py-0.5">
           <TileDetail {...props} color="foreground" />
@@ -65,7 +68,7 @@ function FileContent(props: TileContentProps) {
   return (
     <View
       className="items-center justify-center gap-1 rounded-control px-2"
-      style={{ width: TILE_SIZE, height: TILE_SIZE, backgroundColor }}
+      style={{ width: props.size, height: props.size, backgroundColor }}
     >
       <Icon
         icon={icon}
@@ -80,7 +83,7 @@ function FileContent(props: TileContentProps) {
           color={`${hue}-text`}
           numberOfLines={1}
           ellipsizeMode="middle"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {fileName}
         </Text>
@@ -98,6 +101,7 @@ interface AttachmentTileProps extends TouchableProps {
 export function AttachmentTile({ attachment, name, ...props }: AttachmentTileProps) {
   const { t } = useTranslation()
   const { formatByteCount } = useFormatter()
+  const size = useIsTablet() ? TABLET_TILE_SIZE : PHONE_TILE_SIZE
   const { bytes, durationMs, fileName, kind } = attachment
   const thumbnailPath = getThumbnailPath(attachment)
   const detail = durationMs === null ? formatByteCount(bytes) : formatDuration(durationMs)
@@ -107,9 +111,14 @@ export function AttachmentTile({ attachment, name, ...props }: AttachmentTilePro
   return (
     <Touchable {...props} aria-label={label}>
       {thumbnailPath ? (
-        <ThumbnailContent attachment={attachment} detail={detail} path={thumbnailPath} />
+        <ThumbnailContent
+          attachment={attachment}
+          detail={detail}
+          size={size}
+          path={thumbnailPath}
+        />
       ) : (
-        <FileContent attachment={attachment} detail={detail} />
+        <FileContent attachment={attachment} detail={detail} size={size} />
       )}
     </Touchable>
   )

@@ -9,6 +9,8 @@ import { Text } from "@/components/ui/Text"
 import type { Template } from "@/lib/database/schema"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
+import { useToolbarPlacement } from "./toolbarPlacement"
+
 /** The narrowest header, at 100% text size, that fits the template's name. */
 const MIN_WIDTH_FOR_TEMPLATE_NAME = 370
 /** How many characters of the name and the save status fit in that width. */
@@ -24,8 +26,9 @@ export function TemplatePill({ template }: { template: Template }) {
   const name = t(`memos.templates.${template}.shortName`)
   const characterCount = name.length + t("editor.saveStatuses.saved").length
   const extraWidth = Math.max(0, characterCount - MAX_CHARACTER_COUNT) * CHARACTER_WIDTH
+  const isToolbarInHeader = useToolbarPlacement() === "header"
 
-  if (width / fontScale < MIN_WIDTH_FOR_TEMPLATE_NAME + extraWidth) {
+  if (isToolbarInHeader || width / fontScale < MIN_WIDTH_FOR_TEMPLATE_NAME + extraWidth) {
     return (
       <View accessible role="img" aria-label={name}>
         <IconTile isRound icon={icon} hue={hue} size={34} />

@@ -45,7 +45,7 @@ export function MemoPicker({
     <SheetBody
       title={title}
       titleAction={<TipsButton screenId={tipsScreenId} />}
-      header={<SearchField label={t("compare.picker.search")} onChangeText={setQuery} />}
+      searchField={<SearchField label={t("compare.picker.search")} onChangeText={setQuery} />}
       footer={footer}
     >
       <QueryBoundary query={listQuery}>

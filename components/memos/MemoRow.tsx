@@ -9,6 +9,7 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { IconTile } from "@/components/ui/IconTile"
 import { Touchable } from "@/components/ui/Touchable"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 import { getDisplayExcerpt, getDisplayTitle } from "@/lib/memos/memoTitle"
 import { parseSearchTerms } from "@/lib/search/normalization"
@@ -37,6 +38,7 @@ export function MemoRow({
 }: MemoRowProps) {
   const { t } = useTranslation()
   const isLargeText = useIsLargeText()
+  const isNarrowWindow = useIsNarrowWindow()
   const terms = parseSearchTerms(query)
   const title = getDisplayTitle(memo, t)
   const passage = memo.passage?.text === title ? null : memo.passage
@@ -64,7 +66,7 @@ export function MemoRow({
               text={title}
               terms={terms}
               weight="semibold"
-              numberOfLines={isLargeText ? 2 : 1}
+              numberOfLines={isLargeText || isNarrowWindow ? 2 : 1}
               className="-mt-0.5"
             />
             {excerpt !== "" && (

@@ -71,7 +71,7 @@ function CurrencyPicker(props: CurrencyPickerProps) {
   return (
     <SheetBody
       title={t("money.currency")}
-      header={<SearchField label={t("money.searchCurrencies")} onChangeText={setQuery} />}
+      searchField={<SearchField label={t("money.searchCurrencies")} onChangeText={setQuery} />}
     >
       <CurrencyGroup {...props} title={t("money.recentCurrencies")} codes={recentMatches} />
       <CurrencyGroup

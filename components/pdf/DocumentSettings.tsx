@@ -26,6 +26,7 @@ export function DocumentSettings({ state, onOpenPicker }: DocumentSettingsProps)
           isBorderless
           label={t("editor.title")}
           placeholder={state.defaultTitle}
+          initialText={state.typedTitle}
           characterLimit={MAX_TITLE_LENGTH}
           enterKeyHint="done"
           onChangeText={state.setTitle}

@@ -3,13 +3,14 @@ import Share from "lucide-react-native/icons/share"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
 import { ButtonRow } from "@/components/ui/ButtonRow"
 import { ProgressDialog } from "@/components/ui/ProgressDialog"
+import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import { getErrorMessage } from "@/lib/errors/errorMessage"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { JobContext } from "@/lib/jobs/job"
@@ -21,16 +22,13 @@ import { useServices } from "@/lib/services/servicesContext"
 
 import { useSharePdf } from "./pdfSharing"
 
-/** In a narrower window, the buttons fit in one row only without their icons. */
-const MIN_WIDTH_WITH_ICONS = 360
-
 export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
   const { t } = useTranslation()
   const services = useServices()
   const { locale, formatDate } = useFormatter()
   const navigation = useRootNavigation()
   const insets = useSafeAreaInsets()
-  const hasIcons = useSafeAreaFrame().width >= MIN_WIDTH_WITH_ICONS
+  const hasIcons = !useIsNarrowWindow()
   const sharePdf = useSharePdf()
 
   async function exportDocument(

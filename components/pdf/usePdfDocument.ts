@@ -10,6 +10,7 @@ import { useListPdfBlocks } from "@/lib/pdf/pdfQueries"
 
 export interface PdfDocumentState {
   pdfDocument: PdfDocument
+  typedTitle: string
   defaultTitle: string
   memoKeys: number[]
   isLoading: boolean
@@ -38,6 +39,7 @@ export function usePdfDocument(initialMemoKeys: number[]): PdfDocumentState {
   const defaultTitle = getDefaultTitle(blocks, formatDate, t)
   return {
     pdfDocument: { title: typedTitle.trim() || defaultTitle, pageSize, blocks },
+    typedTitle,
     defaultTitle,
     memoKeys,
     isLoading: status === "idle" ? initialMemoKeys.length > 0 : status === "pending",

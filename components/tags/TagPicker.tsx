@@ -86,7 +86,7 @@ export function TagPicker({ memoKeys, onChange, onDone }: TagPickerProps) {
     <SheetBody
       title={t("tags.title")}
       titleAction={<TipsButton screenId="tagPicker" />}
-      header={
+      searchField={
         <SearchField
           key={resetCount}
           label={t("tags.findOrCreate")}

@@ -13,10 +13,15 @@ const SHORTCUTS = [
   { action: "receipt", icon: ReceiptText },
 ] as const
 
-export function CaptureShortcuts({ onSelect }: { onSelect: (action: CaptureAction) => void }) {
+interface CaptureShortcutsProps {
+  isVertical: boolean
+  onSelect: (action: CaptureAction) => void
+}
+
+export function CaptureShortcuts({ isVertical, onSelect }: CaptureShortcutsProps) {
   const { t } = useTranslation()
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={isVertical ? "min-w-1/3 gap-2" : "flex-row flex-wrap gap-2"}>
       {SHORTCUTS.map(({ action, icon }) => (
         <Button
           key={action}

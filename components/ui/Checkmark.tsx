@@ -1,12 +1,15 @@
 import Check from "lucide-react-native/icons/check"
 import Minus from "lucide-react-native/icons/minus"
+import { useEffect } from "react"
 import { View } from "react-native"
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
 
 import { SPRING_CONFIG } from "@/lib/theme/motion"
 
 import { mergeClassNames } from "./classNames"
 import { Icon } from "./Icon"
+
+const UNMARKED_SCALE = 0.3
 
 export type CheckState = boolean | "mixed"
 
@@ -19,9 +22,12 @@ interface CheckmarkProps {
 /** The drawing of a checkbox. The enclosing row carries the role and the state. */
 export function Checkmark({ state, isRound, isDimmed }: CheckmarkProps) {
   const isMarked = state !== false
-  const markStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(isMarked ? 1 : 0.3, SPRING_CONFIG) }],
-  }))
+  const targetScale = isMarked ? 1 : UNMARKED_SCALE
+  const scale = useSharedValue(targetScale)
+  const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
+
+  useEffect(() => scale.set(withSpring(targetScale, SPRING_CONFIG)), [scale, targetScale])
+
   return (
     <View
       className={mergeClassNames(

@@ -5,9 +5,8 @@ import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { mergeClassNames } from "./classNames"
-import { MAX_HEADER_FONT_SCALE } from "./fontScale"
 import { SheetContext } from "./sheetContext"
-import { Text } from "./Text"
+import { SheetTitleBar } from "./SheetTitleBar"
 
 /** With less height above the keyboard, a pinned footer would cover the focused field. */
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 400
@@ -19,6 +18,8 @@ interface SheetBodyProps extends PropsWithChildren {
   title: string
   /** Shown beside the title, usually a `TipsButton`. */
   titleAction?: ReactNode
+  /** Stays below the title, or beside it in a short window. */
+  searchField?: ReactNode
   /** Stays below the title while the content scrolls. */
   header?: ReactNode
   /** Stays at the bottom while the content scrolls. */
@@ -30,6 +31,7 @@ interface SheetBodyProps extends PropsWithChildren {
 export function SheetBody({
   title,
   titleAction,
+  searchField,
   header,
   footer,
   hasUnsavedInput = false,
@@ -56,18 +58,7 @@ export function SheetBody({
         className="absolute inset-x-0 top-0 z-10 gap-2 rounded-t-card bg-card px-4 pb-2"
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
       >
-        <View className="-mr-2 min-h-11 flex-row items-center pl-1">
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            className="flex-1"
-          >
-            {title}
-          </Text>
-          {titleAction}
-        </View>
+        <SheetTitleBar title={title} action={titleAction} searchField={searchField} />
         {header}
       </View>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

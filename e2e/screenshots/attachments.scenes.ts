@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test"
+import { expect, type Locator } from "@playwright/test"
 
 import { createFile, createVideoFile, pickFiles, suspendFileWrites } from "../attachmentFiles"
 import { getControl, pressButtons, pressControl, setStandInState } from "../preview"
@@ -6,9 +6,14 @@ import { defineScene } from "./scene"
 
 const MODEL_FILE = createFile("Cedar shelf.usdz", `PK\x03\x04${"\0".repeat(26)}shelf.usdc`)
 
+/** At the bottom edge, the editor's toolbar would cover the element. */
+function scrollToCenter(locator: Locator) {
+  return locator.evaluate(element => element.scrollIntoView({ block: "center" }))
+}
+
 defineScene("attachment viewer", { isMain: true }, async (page, captureScreenshot) => {
   await pressControl(page, /^Fushimi Inari/)
-  await getControl(page, "Photo, 1 of 4").scrollIntoViewIfNeeded()
+  await scrollToCenter(getControl(page, "Photo, 1 of 4"))
   await captureScreenshot("attachment-strip")
   await pressControl(page, "Photo, 1 of 4")
   await captureScreenshot("viewer-photo")
@@ -73,7 +78,7 @@ defineScene("interrupted write", { isMain: true }, async (page, captureScreensho
   await expect(getControl(page, /^Fushimi Inari/)).toBeVisible()
   await captureScreenshot("attachment-failed-row")
   await pressControl(page, /^Fushimi Inari/)
-  await getControl(page, "Retry").scrollIntoViewIfNeeded()
+  await scrollToCenter(getControl(page, "Retry"))
   await captureScreenshot("attachment-failed")
   await pressControl(page, "Retry")
   await captureScreenshot("attachment-source-missing")

@@ -16,19 +16,21 @@ import {
 import { Thumbnail } from "../Thumbnail"
 import type { AttachmentSelection } from "./ViewerPager"
 
-const THUMBNAIL_SIZE = 48
 const CELL_SIZE = 56
+const COMPACT_CELL_SIZE = 44
+/** The selection ring and its gap, on both sides. */
+const CELL_PADDING = 8
 const SIDE_PADDING = 12
 
-function FilmstripThumbnail({ attachment }: { attachment: Attachment }) {
+function FilmstripThumbnail({ attachment, size }: { attachment: Attachment; size: number }) {
   const { icon, hue } = ATTACHMENT_APPEARANCES[attachment.kind]
   const backgroundColor = useThemeColors()[`${hue}-tint`]
   const path = getThumbnailPath(attachment)
-  if (path) return <Thumbnail path={path} width={THUMBNAIL_SIZE} />
+  if (path) return <Thumbnail path={path} width={size} />
   return (
     <View
       className="items-center justify-center rounded-control"
-      style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, backgroundColor }}
+      style={{ width: size, height: size, backgroundColor }}
     >
       <Icon icon={icon} color={`${hue}-text`} />
     </View>
@@ -44,14 +46,15 @@ export function Filmstrip({
   const { t } = useTranslation()
   const scrollRef = useRef<ScrollViewInstance>(null)
   const [width, setWidth] = useState(0)
+  const cellSize = isCompact ? COMPACT_CELL_SIZE : CELL_SIZE
 
   useEffect(() => {
-    const cellCenter = SIDE_PADDING + (index + 0.5) * CELL_SIZE
+    const cellCenter = SIDE_PADDING + (index + 0.5) * cellSize
     if (width > 0) scrollRef.current?.scrollTo({ x: Math.max(0, cellCenter - width / 2) })
-  }, [index, width])
+  }, [index, cellSize, width])
 
   return (
-    <View className={isCompact ? "-my-1.5 max-w-2/3" : "py-3"}>
+    <View className={isCompact ? "max-w-2/3" : "py-3"}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -70,9 +73,9 @@ export function Filmstrip({
               "items-center justify-center rounded-2xl border-2",
               cellIndex === index ? "border-foreground" : "border-transparent",
             )}
-            style={{ width: CELL_SIZE, height: CELL_SIZE }}
+            style={{ width: cellSize, height: cellSize }}
           >
-            <FilmstripThumbnail attachment={attachment} />
+            <FilmstripThumbnail attachment={attachment} size={cellSize - CELL_PADDING} />
           </Touchable>
         ))}
       </ScrollView>

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { MAX_HEADER_FONT_SCALE } from "./fontScale"
+import { Text } from "./Text"
+import { useIsShortWindow } from "./useIsShortWindow"
+
+interface SheetTitleBarProps {
+  title: string
+  action: ReactNode
+  searchField: ReactNode
+}
+
+export function SheetTitleBar({ title, action, searchField }: SheetTitleBarProps) {
+  const isSingleRow = useIsShortWindow()
+  // The keys keep the field mounted, with its text, when a rotation reorders the slots.
+  const slots = [
+    <View key="action" className="-mr-2 min-h-11 flex-row items-center">
+      {action}
+    </View>,
+    searchField ? (
+      <View key="searchField" className={isSingleRow ? "flex-1" : "w-full"}>
+        {searchField}
+      </View>
+    ) : null,
+  ]
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        className="min-w-1/3 flex-1 pl-1"
+      >
+        {title}
+      </Text>
+      {isSingleRow ? slots.toReversed() : slots}
+    </View>
+  )
+}
