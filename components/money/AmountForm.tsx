@@ -8,21 +8,15 @@ import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
 import { DeleteButton } from "@/components/ui/DeleteButton"
 import { FieldError } from "@/components/ui/FieldError"
-import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { SheetBody } from "@/components/ui/SheetBody"
-import { TextField } from "@/components/ui/TextField"
 import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
-import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
 import type { Memo } from "@/lib/memos/memoRepository"
-import { toDecimalText, type Money } from "@/lib/money/amounts"
+import type { Money } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useDeleteMoneyEntry, useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
 
-import { AmountDisplay } from "./AmountDisplay"
-import { AmountSuggestions } from "./AmountSuggestions"
-import { CategoryChips } from "./CategoryChips"
-import { EntryDateChip } from "./EntryDateChip"
+import { AmountFields } from "./AmountFields"
 import { Keypad } from "./Keypad"
 import { useAmountForm } from "./useAmountForm"
 
@@ -93,45 +87,16 @@ export function AmountForm({
     >
       {notice}
       <View className={isSideBySide ? "flex-row items-center gap-x-4" : undefined} style={gapStyle}>
-        <View className={isSideBySide ? "flex-1" : undefined} style={gapStyle}>
-          <SegmentedControl
-            label={t("money.direction")}
-            segments={DIRECTIONS.map(value => ({ value, label: t(`money.directions.${value}`) }))}
-            value={values.direction}
-            onChange={direction => updateValues({ direction })}
+        <View
+          className={isSideBySide ? "-ml-4 flex-1 overflow-hidden pl-4" : undefined}
+          style={gapStyle}
+        >
+          <AmountFields
+            values={values}
+            defaultDate={memo.eventDate}
+            suggestions={suggestions}
+            onChange={updateValues}
           />
-          <AmountDisplay
-            decimalText={values.decimalText}
-            currency={values.currency}
-            onChangeCurrency={currency => updateValues({ currency })}
-          />
-          <AmountSuggestions
-            decimalTexts={suggestions
-              .map(toDecimalText)
-              .filter(text => text !== values.decimalText)}
-            currency={values.currency}
-            onSelect={decimalText => updateValues({ decimalText })}
-          />
-          <CategoryChips
-            direction={values.direction}
-            category={values.category}
-            onChange={category => updateValues({ category })}
-          />
-          <View className="flex-row items-start gap-2">
-            <EntryDateChip
-              date={values.customDate ?? memo.eventDate}
-              onChange={customDate => updateValues({ customDate })}
-            />
-            <TextField
-              label={t("money.note")}
-              placeholder={t("money.notePlaceholder")}
-              initialText={values.note}
-              characterLimit={MAX_NOTE_LENGTH}
-              enterKeyHint="done"
-              onChangeText={note => updateValues({ note })}
-              className="flex-1"
-            />
-          </View>
         </View>
         {!isKeyboardVisible && (
           <View className={isSideBySide ? "w-2/5" : undefined}>

@@ -6,7 +6,7 @@ import { parseAmount, toDecimalText } from "@/lib/money/amounts"
 import { applyKeypadKey, type KeypadKey } from "@/lib/money/keypad"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
 
-type AmountFormValues = Omit<MoneyEntryFields, "amountMinor"> & { decimalText: string }
+export type AmountFormValues = Omit<MoneyEntryFields, "amountMinor"> & { decimalText: string }
 
 interface AmountFormState {
   values: AmountFormValues

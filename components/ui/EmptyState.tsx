@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { CardFanIllustration } from "./CardFanIllustration"
 import { mergeClassNames } from "./classNames"
+import { IconTile } from "./IconTile"
 import { Text } from "./Text"
 import { useIsShortWindow } from "./useIsShortWindow"
 
