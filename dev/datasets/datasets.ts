@@ -18,6 +18,7 @@ const SEED_FUNCTIONS = {
 const DATASET_NAMES = ["sample", "empty", "large", "edgeCases"] as const
 
 type DatasetName = (typeof DATASET_NAMES)[number]
+type SeededDatasetName = keyof typeof SEED_FUNCTIONS
 
 export function parseDatasetName(parameter: string | null): DatasetName {
   return DATASET_NAMES.find(name => name === parameter) ?? "sample"
@@ -26,7 +27,7 @@ export function parseDatasetName(parameter: string | null): DatasetName {
 async function seedOnce(
   transaction: Database,
   services: Services,
-  datasetName: keyof typeof SEED_FUNCTIONS,
+  datasetName: SeededDatasetName,
 ): Promise<void> {
   // Settings exist from the first start on, even after every memo has been deleted.
   if ((await transaction.$count(settings)) > 0) return
@@ -35,22 +36,25 @@ async function seedOnce(
   await SEED_FUNCTIONS[datasetName](transaction, services)
 }
 
+async function openSeededConnection(
+  services: Services,
+  datasetName: SeededDatasetName,
+): Promise<SqlConnection> {
+  const connection = await services.openSqlConnection()
+  const database = await openDatabase({
+    ...services,
+    openSqlConnection: () => Promise.resolve(connection),
+  })
+  await database.runTransaction(transaction => seedOnce(transaction, services, datasetName))
+  return connection
+}
+
 /** Returns `services` with a connection whose database holds the dataset. */
 export async function seedDataset(services: Services, datasetName: DatasetName): Promise<Services> {
   if (datasetName === "empty") return services
 
-  async function openSeededConnection(): Promise<SqlConnection> {
-    const connection = await services.openSqlConnection()
-    const database = await openDatabase({
-      ...services,
-      openSqlConnection: () => Promise.resolve(connection),
-    })
-    await database.runTransaction(transaction => seedOnce(transaction, services, datasetName))
-    return connection
-  }
-
   // Seeding can outlast the app's timeout for opening, so it ends first. The app shows a failure.
-  const seededConnection = openSeededConnection()
+  const seededConnection = openSeededConnection(services, datasetName)
   await Promise.allSettled([seededConnection])
   return { ...services, openSqlConnection: () => seededConnection }
 }
