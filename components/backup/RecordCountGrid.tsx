@@ -7,14 +7,14 @@ import { useFormatter } from "@/lib/i18n/formatterContext"
 
 export function RecordCountGrid({ counts }: { counts: RecordCounts }) {
   const { t } = useTranslation()
-  const { formatInteger } = useFormatter()
+  const { formatNumber } = useFormatter()
   return (
     <Card className="flex-row flex-wrap gap-y-3 py-3.5 pl-4">
       {COUNTED_RECORDS.map(name => (
         <Statistic
           key={name}
           label={t(`backup.counts.${name}`)}
-          value={formatInteger(counts[name])}
+          value={formatNumber(counts[name])}
           className="min-w-[33%] pr-1"
         />
       ))}

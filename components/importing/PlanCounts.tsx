@@ -9,8 +9,8 @@ import type { ImportPlan } from "@/lib/importing/importPlan"
 
 export function PlanCounts({ plan }: { plan: ImportPlan }) {
   const { t } = useTranslation()
-  const { formatInteger, formatMoney } = useFormatter()
-  const formatCount = (count: number): string => (count > 0 ? formatInteger(count) : "")
+  const { formatNumber, formatMoney } = useFormatter()
+  const formatCount = (count: number): string => (count > 0 ? formatNumber(count) : "")
   const rows = [
     { title: t("importing.summary.memos"), value: formatCount(plan.memoCount) },
     { title: t("importing.summary.attachments"), value: formatCount(plan.attachmentCount) },

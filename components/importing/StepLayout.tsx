@@ -18,7 +18,7 @@ interface StepLayoutProps extends PropsWithChildren {
 
 export function StepLayout({ skipped, mainAction, children }: StepLayoutProps) {
   const insets = useSafeAreaInsets()
-  const { formatInteger } = useFormatter()
+  const { formatNumber } = useFormatter()
   const items = skipped?.items ?? []
   return (
     <>
@@ -30,9 +30,7 @@ export function StepLayout({ skipped, mainAction, children }: StepLayoutProps) {
         renderItem={({ item, index }) => (
           <GroupedListItem
             header={
-              skipped && (
-                <SectionHeader title={skipped.title} detail={formatInteger(items.length)} />
-              )
+              skipped && <SectionHeader title={skipped.title} detail={formatNumber(items.length)} />
             }
             isFirstInGroup={index === 0}
             isLastInGroup={index === items.length - 1}

@@ -80,7 +80,7 @@ function SelectedValue({ bar, positionRatio }: { bar: ChartBar; positionRatio: n
 }
 
 export function BarChart({ bars, currency, hue, caption, summary }: BarChartProps) {
-  const { formatInteger } = useFormatter()
+  const { formatNumber } = useFormatter()
   // Selecting by label drops the selection when the period or its amounts change.
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null)
   const selectedBar = bars.find(bar => bar.label === selectedLabel)
@@ -133,7 +133,7 @@ export function BarChart({ bars, currency, hue, caption, summary }: BarChartProp
         </View>
         <View aria-hidden className="-mt-2 mb-4 flex-col-reverse items-end justify-between">
           {axis.ticks.map(tick => (
-            <AxisLabel key={tick} text={formatInteger(tick)} />
+            <AxisLabel key={tick} text={formatNumber(tick)} />
           ))}
         </View>
       </View>

@@ -38,7 +38,7 @@ function Pin({ marker }: { marker: MapMarker }) {
 }
 
 function ClusterBadge({ marker: { memoCount, isSelected } }: { marker: MapMarker }) {
-  const { formatInteger } = useFormatter()
+  const { formatNumber } = useFormatter()
   return (
     <View className="rounded-full bg-foreground/20 p-1">
       <View
@@ -53,7 +53,7 @@ function ClusterBadge({ marker: { memoCount, isSelected } }: { marker: MapMarker
           color={isSelected ? "on-brand" : "card"}
           maxFontSizeMultiplier={1.2}
         >
-          {formatInteger(memoCount)}
+          {formatNumber(memoCount)}
         </Text>
       </View>
     </View>
