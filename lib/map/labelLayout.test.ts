@@ -1,7 +1,7 @@
 import { expect, it } from "vitest"
 
 import { createPointBounds, padBounds } from "./bounds"
-import { fitCamera } from "./camera"
+import { fitCamera, getCoordinatesAt } from "./camera"
 import { CITIES, getCityName } from "./cities"
 import { layOutLabels } from "./labelLayout"
 
@@ -24,15 +24,20 @@ it("has a Japanese name for every city", () => {
 })
 
 it("moves a city's name out from under a cluster", () => {
-  const labels = layOutLabels([{ ...LISBON, memoCount: 3, caption: null }], CAMERA, SIZE, "en")
+  const labels = layOutLabels(
+    [{ ...LISBON, memoCount: 3, caption: null, isSelected: false }],
+    CAMERA,
+    SIZE,
+    "en",
+  )
 
   expect(labels[0]).toMatchObject({ text: "Lisbon", offsetY: 32 })
 })
 
 it("moves a caption above its pin where it would overlap another", () => {
   const markers = [
-    { lat: 37, lng: -11, memoCount: 1, caption: "Whale watching" },
-    { lat: 37, lng: -10.2, memoCount: 1, caption: "Second sighting" },
+    { lat: 37, lng: -11, memoCount: 1, caption: "Whale watching", isSelected: false },
+    { lat: 37, lng: -10.2, memoCount: 1, caption: "Second sighting", isSelected: false },
   ]
 
   const captions = layOutLabels(markers, CAMERA, SIZE, "en").filter(
@@ -40,4 +45,16 @@ it("moves a caption above its pin where it would overlap another", () => {
   )
 
   expect(captions).toMatchObject([{ offsetY: 10 }, { offsetY: -50 }])
+})
+
+it.each([
+  [false, 10],
+  [true, -50],
+])("with isSelected %s on the pin below, offsets a caption by %d", (isSelected, offsetY) => {
+  const markers = [
+    { ...getCoordinatesAt({ x: 60, y: 400 }, CAMERA, SIZE), caption: "Buoy", isSelected: false },
+    { ...getCoordinatesAt({ x: 60, y: 465 }, CAMERA, SIZE), caption: null, isSelected },
+  ].map(marker => ({ ...marker, memoCount: 1 }))
+
+  expect(layOutLabels(markers, CAMERA, SIZE, "en")[0]).toMatchObject({ text: "Buoy", offsetY })
 })

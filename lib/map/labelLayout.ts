@@ -15,6 +15,7 @@ const LINE_HEIGHT = 16
 const CHARACTER_WIDTH = 7
 const LABEL_GAP = 6
 const MARKER_RADIUS = 20
+const SELECTED_PIN_RADIUS = 27
 const WIDE_CHARACTER_PATTERN = /[\u{2e80}-\u{10ffff}]/gu
 
 /** Vertical distances from a label's anchor, in order of preference. */
@@ -24,7 +25,7 @@ const COVERED_CITY_OFFSETS = [18, 32]
 
 export type LabelKind = keyof typeof OFFSETS_BY_KIND
 
-type LabeledMarker = Pick<MapMarker, "lat" | "lng" | "memoCount" | "caption">
+type LabeledMarker = Pick<MapMarker, "lat" | "lng" | "memoCount" | "caption" | "isSelected">
 
 interface LabelCandidate {
   kind: LabelKind
@@ -55,6 +56,14 @@ function truncateCaption(caption: string): string {
 
 function createBox({ x, y }: Point, width: number, height: number): Rectangle {
   return { left: x - width / 2, right: x + width / 2, top: y - height / 2, bottom: y + height / 2 }
+}
+
+/** A cluster is centered on its coordinates, and a pin has its tip there. */
+function getMarkerBox(marker: LabeledMarker, camera: Camera, size: Size): Rectangle {
+  const { x, y } = toScreenPoint(projectCoordinates(marker), camera, size)
+  if (marker.memoCount > 1) return createBox({ x, y }, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)
+  const radius = marker.isSelected ? SELECTED_PIN_RADIUS : MARKER_RADIUS
+  return createBox({ x, y: y - radius }, 2 * radius, 2 * radius)
 }
 
 function overlapsAny(box: Rectangle, otherBoxes: Rectangle[]): boolean {
@@ -102,12 +111,7 @@ export function layOutLabels(
   language: Language,
 ): MapLabel[] {
   const canvas = { left: 0, top: 0, right: size.width, bottom: size.height }
-  const markerBoxes = markers.map(marker => {
-    const { x, y } = toScreenPoint(projectCoordinates(marker), camera, size)
-    // A pin stands on its coordinates, and a cluster is centered on them.
-    const center = { x, y: marker.memoCount > 1 ? y : y - MARKER_RADIUS }
-    return createBox(center, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)
-  })
+  const markerBoxes = markers.map(marker => getMarkerBox(marker, camera, size))
 
   const labels: MapLabel[] = []
   const labelBoxes: Rectangle[] = []
