@@ -16,16 +16,37 @@ export type RecognitionServices = Pick<Services, "fileStore" | "textRecognizer">
 // One image at a time bounds the memory in use, and keeps an image from being recognized twice.
 const queuesByDatabase = new WeakMap<Database, EnqueueTask>()
 
-/** Prefers the full-size original, because small print is unreadable in the stored image. */
-async function findImageUri(
+const TRANSPARENT_FORMAT_PATTERN = /\.(png|webp|gif)$/
+
+/** The original comes first, because small print is unreadable in the stored image. */
+async function listImageUris(
   { fileStore }: RecognitionServices,
   attachment: Attachment,
-): Promise<string | null> {
+): Promise<string[]> {
+  const uris: string[] = []
   for (const path of [attachment.originalUri, attachment.fileUri]) {
     const uri = path && resolveStoredPath(fileStore, path)
-    if (uri && (await fileStore.getFileSize(uri)) !== null) return uri
+    if (uri && (await fileStore.getFileSize(uri)) !== null) uris.push(uri)
   }
-  return null
+  return uris
+}
+
+async function recognizeAttachment(
+  services: RecognitionServices,
+  attachment: Attachment,
+): Promise<RecognizedLine[] | null> {
+  const heightToWidthRatio = (attachment.height ?? 1) / (attachment.width ?? 1)
+  const recognizeFile = (uri: string): Promise<RecognizedLine[]> =>
+    recognizeImage(services.textRecognizer, uri, heightToWidthRatio).catch((error: unknown) => {
+      throw new ValidationError("textRecognitionFailed", `uri ${uri}: ${String(error)}`)
+    })
+
+  const [imageUri, flattenedUri] = await listImageUris(services, attachment)
+  if (!imageUri) return null
+  const lines = await recognizeFile(imageUri)
+  // A recognizer may read transparent pixels as black. The stored image has them as white.
+  const mayHideText = lines.length === 0 && TRANSPARENT_FORMAT_PATTERN.test(imageUri)
+  return mayHideText && flattenedUri ? recognizeFile(flattenedUri) : lines
 }
 
 async function ensureLines(
@@ -39,16 +60,10 @@ async function ensureLines(
     .where(eq(attachments.id, attachmentId))
   if (attachment?.recognizedLines) return attachment.recognizedLines
 
-  const imageUri = attachment && (await findImageUri(services, attachment))
-  if (!imageUri) {
+  const lines = attachment && (await recognizeAttachment(services, attachment))
+  if (!lines) {
     throw new ValidationError("textSourceMissing", `attachmentId ${attachmentId} has no file`)
   }
-  const heightToWidthRatio = (attachment.height ?? 1) / (attachment.width ?? 1)
-  const lines = await recognizeImage(services.textRecognizer, imageUri, heightToWidthRatio).catch(
-    (error: unknown) => {
-      throw new ValidationError("textRecognitionFailed", `imageUri ${imageUri}: ${String(error)}`)
-    },
-  )
   await storeRecognizedLines(database, attachmentId, lines)
   return lines
 }

@@ -1,11 +1,13 @@
 import { beforeEach, expect, it, onTestFinished, vi } from "vitest"
 
 import { listAttachments } from "@/lib/attachments/attachmentRepository"
+import { importAttachments } from "@/lib/attachments/importAttachments"
 import type { TextRecognizer } from "@/lib/services/textRecognizer"
-import { insertAttachment } from "@/test/attachmentBuilders"
+import { createImageBytes, insertAttachment, writeSourceFile } from "@/test/attachmentBuilders"
 import { insertMemo, listTitles } from "@/test/builders"
 import { createTestDatabase } from "@/test/database"
 import { createFakeFileServices } from "@/test/fakes/fileServices"
+import { createNodeImportServices } from "@/test/node/mediaProcessing"
 import { buildPageLines } from "@/test/recognizedLines"
 
 import { getAttachmentLines } from "./attachmentText"
@@ -29,6 +31,7 @@ async function createLibrary() {
   const memoKey = (await insertMemo(database, { title: "Lunch" })).key
   return {
     database,
+    memoKey,
     recognizeText,
     services: { fileStore, textRecognizer: { recognizeText } },
     insertPhoto: () => insertAttachment(database, fileStore, { memoKey, keepsOriginal: true }),
@@ -62,7 +65,7 @@ it("continues with the next photo after a failure", async () => {
   ])
 })
 
-it("gives up on a photo during which every launch ended", async () => {
+it("stops retrying a photo whose every attempt was interrupted", async () => {
   const { database, services, recognizeText, insertPhoto, listPhotos } = await createLibrary()
   await insertPhoto()
   recognizeText.mockReturnValue(new Promise(() => undefined))
@@ -99,3 +102,28 @@ it("reads the stored image when the original is missing", async () => {
 
   expect(recognizeText).toHaveBeenCalledWith(expect.stringContaining(fileUri))
 })
+
+it.each([
+  { format: "png", expectedLines: LINES },
+  { format: "jpeg", expectedLines: [] },
+] as const)(
+  "reads the stored image after an empty result only if the original can be transparent ($format)",
+  async ({ format, expectedLines }) => {
+    const { database, memoKey, services, recognizeText, listPhotos } = await createLibrary()
+    const { fileStore } = services
+    const source = await writeSourceFile(
+      fileStore,
+      "source",
+      await createImageBytes(64, 48, format),
+    )
+    await importAttachments(database, createNodeImportServices(fileStore), {
+      memoKey,
+      sources: [source],
+    })
+    recognizeText.mockImplementation(async uri => (uri.includes("/originals/") ? [] : LINES))
+
+    await recognizePendingPhotos(database, services)
+
+    expect(await listPhotos()).toMatchObject([{ recognizedLines: expectedLines }])
+  },
+)
