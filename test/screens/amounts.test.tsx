@@ -34,6 +34,17 @@ it("records an expense in three taps plus its digits", async () => {
   ])
 })
 
+it("keeps the empty expense row of a new Income/Expense memo as a draft", async () => {
+  const { database } = await renderApp()
+
+  await pressButtons(...NEW_EXPENSE_BUTTONS)
+  await findControl("Add expense")
+  await pressButtons("Close")
+
+  expect(await findControl(/^Expense, Tap to enter the amount/)).toBeOnTheScreen()
+  await expectStoredEntries(database, [])
+})
+
 it("stores the direction, category and note", async () => {
   const { database } = await renderApp()
   await pressButtons(...NEW_EXPENSE_BUTTONS, "5")

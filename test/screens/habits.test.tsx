@@ -112,6 +112,24 @@ describe("Cycle memo", () => {
     await expectText(/^Next: Tomorrow, 8:00/)
   })
 
+  it("stays done when Done for today is pressed twice", async () => {
+    const { database } = await renderWithHabit({ doneDates: ["2027-04-14"] })
+    await pressButtons(/^Stretch/)
+
+    await pressControl("Done for today", "checkbox")
+    await pressButtons("Back")
+
+    await expectDoneDates(database, ["2027-04-14"])
+  })
+
+  it("clears today's completion on Undo", async () => {
+    const { database } = await renderWithHabit({ doneDates: ["2027-04-14"] })
+
+    await pressButtons(/^Stretch/, "Undo, Done for today")
+
+    await expectDoneDates(database, [])
+  })
+
   it("corrects a past day in the history", async () => {
     await renderWithHabit({ doneDates: ["2027-04-10", "2027-04-11", "2027-04-13"] })
     await pressButtons(/^Stretch/)
@@ -191,6 +209,28 @@ describe("notification response", () => {
     await renderApp({ services })
 
     await expectOpenMemo("Stretch")
+  })
+
+  it("schedules no catch-up for a tap that launched the app with inexact alarms", async () => {
+    const { services } = await renderWithHabit()
+    const { clock, scheduler } = services
+    await waitFor(() => expect(scheduler.getPendingRequests()).not.toEqual([]))
+    await screen.unmount()
+    scheduler.state.permissions.exactAlarms = "denied"
+    clock.setTime("2027-04-14T20:05")
+    scheduler.scheduleNotification.mockClear()
+
+    scheduler.emitResponse({
+      action: "open",
+      notification: scheduler.deliverDueNotifications()[0]!,
+    })
+    await renderApp({ services })
+
+    await expectOpenMemo("Stretch")
+    await waitFor(() => {
+      expect(scheduler.scheduleNotification).toHaveBeenCalled()
+      expect(scheduler.getPendingRequests()).toMatchObject([{ trigger: { type: "daily" } }])
+    })
   })
 
   it("pushes one editor above another memo's editor", async () => {
