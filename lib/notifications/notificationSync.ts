@@ -60,7 +60,7 @@ async function dismissObsoleteNotifications(scheduler: Scheduler, input: SyncInp
 }
 
 /**
- * Returns the function that brings the pending notifications in line with the database. A call
+ * Returns the function that synchronizes the pending notifications with the database. A call
  * whose input has not changed only reads, so it may follow every commit.
  */
 export function createNotificationSync(

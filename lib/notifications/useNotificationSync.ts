@@ -18,7 +18,7 @@ import { useNotificationPermissions } from "./permissionQueries"
 export const schedulingProblemsAtom = atom<SchedulingProblems>({})
 
 /** After a sync that failed as a whole, no schedule is known to be pending. */
-async function listAllAsFailed(database: Database): Promise<SchedulingProblems> {
+async function listSchedulesAsFailed(database: Database): Promise<SchedulingProblems> {
   const now = database.clock.getCurrentTime()
   const json = await readRemindersJson(database, { date: toIsoDate(now), fromTime: now })
   return Object.fromEntries(parseReminders(json).map(({ scheduleId }) => [scheduleId, "failed"]))
@@ -44,7 +44,7 @@ export function useNotificationSync(): (notification: DeliveredNotification) => 
 
   function reportFailure(error: unknown): void {
     logError(error)
-    listAllAsFailed(database).then(setProblems, logError)
+    listSchedulesAsFailed(database).then(setProblems, logError)
   }
 
   function requestSync(): void {

@@ -30,7 +30,7 @@ async function recognizePhoto(
   await getAttachmentLines(database, services, id)
 }
 
-/** Recognizes each waiting photo that is not in `failedIds`, and adds those that fail to it. */
+/** Recognizes each pending photo that is not in `failedIds`, and adds those that fail to it. */
 export async function recognizePendingPhotos(
   database: Database,
   services: RecognitionServices,
@@ -52,7 +52,7 @@ export async function recognizePendingPhotos(
   }
 }
 
-/** Works now and after each commit, trying a photo once per launch. Returns the stop function. */
+/** Runs now and after each commit, trying a photo once per launch. Returns the stop function. */
 export function startBackgroundRecognition(
   database: Database,
   services: RecognitionServices,

@@ -5,7 +5,7 @@ import type { TextRecognizer } from "@/lib/services/textRecognizer"
 import { recognizeImage } from "./imageRecognition"
 import { listRowTexts } from "./textRows"
 
-/** Sees evenly spaced lines, and misreads those that the edge of the tile cuts. */
+/** Returns evenly spaced lines, and misreads those that the edge of the tile cuts. */
 function createPageRecognizer(texts: string[]): TextRecognizer {
   return {
     recognizeText: async (_uri, tile = { y: 0, height: 1 }) =>

@@ -21,7 +21,7 @@ export interface RecorderState {
 export interface RecorderSession {
   startRecording: () => Promise<void>
   saveRecording: () => Promise<void>
-  /** Saves a running recording, and stays open to say so. */
+  /** Saves a running recording, and sets the status to "interrupted". */
   interruptRecording: () => Promise<void>
   discardRecording: () => Promise<void>
 }

@@ -8,7 +8,7 @@ import { createFakeAudioRecorder } from "@/test/fakes/audioRecorder"
 import { createRecorderSession } from "./recorderSession"
 import { recoverRecordings } from "./recordingRecovery"
 
-/** Starts a recording. A test plays a crash by not ending the session. */
+/** Starts a recording. A test simulates a crash by not ending the session. */
 async function startRecording() {
   const fixture = await createAttachmentFixture()
   const { database, services, fileStore, memoKey, importSources } = fixture

@@ -165,7 +165,7 @@ describe("startTranscription", () => {
     expect(await outcome).toBe("failed")
   })
 
-  it("aborts when a stop gets no answer", async () => {
+  it("aborts when no end event follows a stop", async () => {
     const { stopTranscription } = await startTranscription()
 
     stopTranscription()

@@ -34,17 +34,22 @@ function toTriggerInput(
   }
 }
 
-function toSummary({
+function toNotificationSummary({
   identifier,
   content,
 }: Notifications.NotificationRequest): NotificationSummary {
   return { id: identifier, title: content.title ?? "", body: content.body ?? "" }
 }
 
-/** Returns null for a notification that is no reminder, such as Android's group summary. */
-function toDelivered({ request, date }: Notifications.Notification): DeliveredNotification | null {
+/** Returns null for a notification without a `memoId`, such as Android's group summary. */
+function toDeliveredNotification({
+  request,
+  date,
+}: Notifications.Notification): DeliveredNotification | null {
   const memoId = request.content.data?.memoId
-  return typeof memoId === "string" ? { ...toSummary(request), memoId, deliveredAt: date } : null
+  return typeof memoId === "string"
+    ? { ...toNotificationSummary(request), memoId, deliveredAt: date }
+    : null
 }
 
 async function setLabels({ channelName, doneAction }: SchedulerLabels): Promise<void> {
@@ -99,7 +104,7 @@ function addResponseListener(listener: (response: NotificationResponse) => void)
   function handleResponse(response: Notifications.NotificationResponse): void {
     // Otherwise the next listener would receive this response again.
     Notifications.clearLastNotificationResponse()
-    const notification = toDelivered(response.notification)
+    const notification = toDeliveredNotification(response.notification)
     const action = response.actionIdentifier === DONE_ACTION_ID ? "done" : "open"
     if (notification) listener({ action, notification })
   }
@@ -123,12 +128,12 @@ export function createScheduler(): Scheduler {
       await Notifications.requestExactAlarmPermissionsAsync()
     },
     listPendingNotifications: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(toSummary),
+      (await Notifications.getAllScheduledNotificationsAsync()).map(toNotificationSummary),
     scheduleNotification,
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     listDeliveredNotifications: async () =>
       (await Notifications.getPresentedNotificationsAsync()).flatMap(
-        notification => toDelivered(notification) ?? [],
+        notification => toDeliveredNotification(notification) ?? [],
       ),
     dismissNotification: Notifications.dismissNotificationAsync,
     addResponseListener,

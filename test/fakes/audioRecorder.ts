@@ -29,7 +29,7 @@ export function createFakeAudioRecorder(fileStore: FileStore) {
   }
 
   return {
-    /** Plays the passing of time, or a pause or an end that the system causes. */
+    /** Simulates elapsed time, or a pause or an end that the system causes. */
     setStatus,
     requestPermission: vi.fn(async () => true),
     startRecording: vi.fn(startRecording),
