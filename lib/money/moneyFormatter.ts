@@ -5,7 +5,6 @@ import { toDecimalText, type Money } from "./amounts"
 const MINUS_SIGN = "−"
 
 export interface MoneyFormatter {
-  formatInteger: (value: number) => string
   /** Formats decimal text with a point, complete or as far as it is typed ("18."). */
   formatDecimalText: (decimalText: string, currency: string) => string
   /** Shows a sign on negative amounts only. */
@@ -15,7 +14,7 @@ export interface MoneyFormatter {
 }
 
 export function createMoneyFormatter(locale: string, separators: NumberSeparators): MoneyFormatter {
-  const { formatNumber, localizeDecimalText } = createNumberFormatter(locale, separators)
+  const { localizeDecimalText } = createNumberFormatter(locale, separators)
   const patternsByCurrency = new Map<string, string>()
 
   /** Returns one unit of `currency`, such as "$1". Hermes on iOS has no `formatToParts`. */
@@ -42,7 +41,6 @@ export function createMoneyFormatter(locale: string, separators: NumberSeparator
   }
 
   return {
-    formatInteger: formatNumber,
     formatDecimalText,
     formatMoney,
     formatSignedMoney: money => (money.amountMinor > 0 ? "+" : "") + formatMoney(money),
