@@ -34,6 +34,7 @@ const DERIVED_COLUMNS: Partial<Record<string, string[]>> = {
   memo_search_texts: ["memoKey", "indexedText"],
   memos: ["key", "contentExcerpt"],
   money_entries: ["key", "normalizedCategory"],
+  search_words: ["key", "word", "referenceCount"],
   tags: ["name", "normalizedName", "parentId"],
 }
 

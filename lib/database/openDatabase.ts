@@ -9,6 +9,9 @@ import bundledMigrations from "./migrations/migrations"
 
 type Migrations = Parameters<typeof migrate>[1]
 
+/** The default of 2 MB holds less than the list index of a large library. */
+const PAGE_CACHE_KIBIBYTES = 32_768
+
 export class NewerSchemaError extends Error {
   override name = "NewerSchemaError"
 }
@@ -44,6 +47,7 @@ export async function openDatabase(
     await assertSchemaIsKnown(connection, migrations)
     await connection.executeQuery("pragma journal_mode = WAL", [])
     await connection.executeQuery("pragma synchronous = FULL", [])
+    await connection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIBIBYTES}`, [])
 
     const database = createDatabase(connection, services)
     // With foreign keys on, a migration that rebuilds a table would delete its child rows.

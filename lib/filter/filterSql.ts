@@ -5,11 +5,7 @@ import type { Database } from "@/lib/database/database"
 import { memos } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
 import { parseSearchTerms } from "@/lib/search/normalization"
-import {
-  containsAllTerms,
-  selectShortTermCandidates,
-  selectTrigramCandidates,
-} from "@/lib/search/searchSql"
+import { resolveSearch } from "@/lib/search/searchSql"
 
 import type { DateRange, MemoFilter } from "./memoFilter"
 
@@ -69,7 +65,7 @@ export async function resolveMemoFilter(
   database: Database,
   filter: MemoFilter,
 ): Promise<ResolvedFilter> {
-  const terms = parseSearchTerms(filter.query)
+  const search = await resolveSearch(database, parseSearchTerms(filter.query))
   const exactCondition = and(
     filter.templates.length > 0 ? inArray(memos.template, filter.templates) : undefined,
     isInDateRange(memos.eventDate, filter.dateRange),
@@ -77,14 +73,12 @@ export async function resolveMemoFilter(
       ? sql`exists (select 1 from money_entries where memo_key = memos.key)`
       : undefined,
     filter.tagIds.length > 0 ? hasAnyTag(filter.tagIds) : undefined,
-    terms.length > 0 ? containsAllTerms(terms) : undefined,
+    search.condition,
   )
 
-  const trigramCandidates = selectTrigramCandidates(terms)
   const candidateKeys = await findFewCandidates(database, [
-    trigramCandidates,
+    search.candidates,
     selectTaggedCandidates(filter.tagIds),
-    ...selectShortTermCandidates(terms),
   ])
   if (candidateKeys) {
     return {
@@ -93,7 +87,7 @@ export async function resolveMemoFilter(
       hasNoCandidates: candidateKeys.length === 0,
     }
   }
-  const isCandidate = trigramCandidates ? sql`+memos.key in (${trigramCandidates})` : undefined
+  const isCandidate = search.candidates ? sql`+memos.key in (${search.candidates})` : undefined
   return {
     condition: and(isCandidate, exactCondition),
     hasFewCandidates: false,

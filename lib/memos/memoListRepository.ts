@@ -8,7 +8,7 @@ import { resolveMemoFilter } from "@/lib/filter/filterSql"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { parseSearchTerms } from "@/lib/search/normalization"
 import { findPassage } from "@/lib/search/passage"
-import { readSearchableFields } from "@/lib/search/searchIndex"
+import { readSearchableFields } from "@/lib/search/searchableFields"
 
 import { listMemoSummaries, type MemoSummary } from "./memoSummary"
 

@@ -1,6 +1,7 @@
-import { and, eq } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
+import { definePreparedQuery } from "@/lib/database/preparedQuery"
 import { MAX_TITLE_LENGTH, memoContents, memos, moneyEntries } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
 import { createEventTime, type EventTime } from "@/lib/dates/eventTime"
@@ -61,12 +62,21 @@ export async function getMemo(database: Database, memoKey: number): Promise<Memo
   return memo
 }
 
-export async function getMemoText(database: Database, memoKey: number): Promise<MemoText> {
-  const [text] = await database
+const getTextQuery = definePreparedQuery(database =>
+  database
     .select({ title: memos.title, content: memoContents.content })
     .from(memos)
     .innerJoin(memoContents, eq(memoContents.memoKey, memos.key))
-    .where(eq(memos.key, memoKey))
+    .where(eq(memos.key, sql.placeholder("memoKey")))
+    .prepare(),
+)
+
+export async function findMemoText(database: Database, memoKey: number): Promise<MemoText | null> {
+  return (await getTextQuery(database).get({ memoKey })) ?? null
+}
+
+export async function getMemoText(database: Database, memoKey: number): Promise<MemoText> {
+  const text = await findMemoText(database, memoKey)
   if (!text) throw createMemoNotFoundError(memoKey)
   return text
 }
@@ -78,22 +88,19 @@ export async function updateMemoText(
   { title, content }: Partial<MemoText>,
 ): Promise<void> {
   assertMaxLength("title", title ?? "", MAX_TITLE_LENGTH)
+  const excerpt = content === undefined ? null : createExcerpt(content)
   await database.runTransaction(async transaction => {
-    const updatedRows = await transaction
-      .update(memos)
-      .set({
-        title,
-        contentExcerpt: content === undefined ? undefined : createExcerpt(content),
-        updatedAt: database.clock.getCurrentTime(),
-      })
-      .where(eq(memos.key, memoKey))
-      .returning({ key: memos.key })
+    // This runs while the user types, and plain SQL costs less than the query builder.
+    const updatedRows = await transaction.values(sql`update memos
+      set title = coalesce(${title ?? null}, title),
+        content_excerpt = coalesce(${excerpt}, content_excerpt),
+        updated_at = ${database.clock.getCurrentTime()}
+      where key = ${memoKey} returning key`)
     if (updatedRows.length === 0) throw createMemoNotFoundError(memoKey)
     if (content !== undefined) {
-      await transaction
-        .update(memoContents)
-        .set({ content })
-        .where(eq(memoContents.memoKey, memoKey))
+      await transaction.run(
+        sql`update memo_contents set content = ${content} where memo_key = ${memoKey}`,
+      )
     }
     await reindexMemos(transaction, [memoKey])
   })

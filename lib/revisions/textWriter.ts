@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/database"
-import { findMemo, getMemoText, updateMemoText, type MemoText } from "@/lib/memos/memoRepository"
+import { findMemoText, updateMemoText, type MemoText } from "@/lib/memos/memoRepository"
 
 import { removesMostContent } from "./contentChange"
 import { saveRevision } from "./revisionRepository"
@@ -22,9 +22,10 @@ export function createTextWriter(
     const isNewVisit = now - contentChangedAt >= VISIT_TIMEOUT_MS
 
     const hasChangedContent = await database.runTransaction(async transaction => {
+      const storedText = await findMemoText(transaction, memoKey)
       // An autosave can be pending when the user deletes the memo.
-      if (!(await findMemo(transaction, memoKey))) return false
-      const { content } = await getMemoText(transaction, memoKey)
+      if (!storedText) return false
+      const { content } = storedText
       await updateMemoText(transaction, memoKey, changes)
       if (changes.content === undefined || changes.content === content) return false
       if (isNewVisit || removesMostContent(content, changes.content)) {

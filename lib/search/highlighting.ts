@@ -1,3 +1,5 @@
+import { findLargestLength } from "@/lib/text/binarySearch"
+
 import { normalizeSearchText } from "./normalization"
 
 export interface TextSegment {
@@ -12,15 +14,7 @@ export function findSourceOffset(text: string, normalizedOffset: number): number
 
   // Normalization keeps the length of most text.
   if (isAtOrBefore(normalizedOffset) && !isAtOrBefore(normalizedOffset + 1)) return normalizedOffset
-
-  let lowerBound = 0
-  let upperBound = text.length
-  while (lowerBound < upperBound) {
-    const middle = Math.ceil((lowerBound + upperBound) / 2)
-    if (isAtOrBefore(middle)) lowerBound = middle
-    else upperBound = middle - 1
-  }
-  return lowerBound
+  return findLargestLength(text.length, isAtOrBefore)
 }
 
 function createMatchMask(text: string, terms: string[]): boolean[] {

@@ -20,15 +20,12 @@ const REPLACEMENTS: Record<string, string> = {
   "‐": "-",
   "–": "-",
   "—": "-",
-  // SQLite's text functions stop at U+0000.
-  "\0": " ",
 }
 
 const REPLACEABLE_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g")
 const ACCENT_OR_VARIATION_SELECTOR_PATTERN = /[\u0300-\u036f]|\ufe0e|\ufe0f/g
-
-/** Symbols, kana, Han, Hangul, and the supplementary planes, which hold emoji and rare Han. */
-const STANDALONE_RUN_PATTERN = /[\u2600-\u27bf\u3040-\u9fff\uac00-\ud7af\u{10000}-\u{3ffff}]+/gu
+/** Control characters, lone surrogates, and the whitespace that NFKD does not turn into a space. */
+const SEPARATOR_PATTERN = /[\p{Cc}\p{Cs}\u1680\u2028\u2029\ufeff]/gu
 
 /** Removes differences of case, accents and width. Kana voicing and Hangul syllables survive. */
 export function normalizeSearchText(text: string): string {
@@ -40,14 +37,15 @@ export function normalizeSearchText(text: string): string {
     .normalize("NFC")
 }
 
-/** Surrounds each CJK character and emoji with spaces, which makes a single one a whole trigram. */
-export function padStandaloneCharacters(normalizedText: string): string {
-  return normalizedText.replace(STANDALONE_RUN_PATTERN, run => ` ${[...run].join("  ")} `)
+/** Leaves the space as the only separator, so that SQLite and JavaScript find the same words. */
+export function normalizeSeparators(normalizedText: string): string {
+  return normalizedText.replace(SEPARATOR_PATTERN, " ")
 }
 
 /** Splits `query` into distinct normalized terms, all of which a memo must contain. */
 export function parseSearchTerms(query: string): string[] {
-  return [...new Set(normalizeSearchText(query).split(/\s+/))].filter(term => term !== "")
+  const terms = normalizeSeparators(normalizeSearchText(query)).split(" ")
+  return [...new Set(terms)].filter(term => term !== "")
 }
 
 /** Applies the rules of search to a text in memory, such as a name in a picker. */

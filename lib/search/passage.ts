@@ -2,7 +2,7 @@ import { takeCharacters } from "@/lib/text/characters"
 
 import { findSourceOffset } from "./highlighting"
 import { normalizeSearchText } from "./normalization"
-import type { SearchableFields } from "./searchIndex"
+import type { SearchableFields } from "./searchableFields"
 
 /** The title is left out because a row always shows it. */
 const PASSAGE_FIELDS = ["content", "placeLabel", "moneyText", "recognizedText"] as const
@@ -12,14 +12,21 @@ const TRAILING_CHARACTER_COUNT = 140
 const CHUNK_LENGTH = 500
 /** With combining marks, a match is longer in the source than in its normalized form. */
 const MAX_SOURCE_LENGTH_RATIO = 4
+const PATTERN_SYNTAX_PATTERN = /[$()*+.?[\\\]^{|}]/g
 
 export interface Passage {
   field: (typeof PASSAGE_FIELDS)[number]
   text: string
 }
 
+/** Most matches differ from their term in case at most, and need no normalization. */
+function findLiteralMatchOffset(text: string, terms: string[]): number | null {
+  const escapedTerms = terms.map(term => term.replace(PATTERN_SYNTAX_PATTERN, "\\$&"))
+  return new RegExp(escapedTerms.join("|"), "i").exec(text)?.index ?? null
+}
+
 /** Normalizes `text` in chunks, so that the cost ends at the first match. */
-function findFirstMatchOffset(text: string, terms: string[]): number | null {
+function findNormalizedMatchOffset(text: string, terms: string[]): number | null {
   const overlapLength = MAX_SOURCE_LENGTH_RATIO * Math.max(...terms.map(term => term.length))
   for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
     const chunk = text.slice(start, start + CHUNK_LENGTH + overlapLength)
@@ -47,7 +54,8 @@ function extractLeadingText(text: string, matchOffset: number): string {
 export function findPassage(fields: SearchableFields, terms: string[]): Passage | null {
   for (const field of PASSAGE_FIELDS) {
     const text = fields[field]
-    const matchOffset = findFirstMatchOffset(text, terms)
+    const matchOffset =
+      findLiteralMatchOffset(text, terms) ?? findNormalizedMatchOffset(text, terms)
     if (matchOffset === null) continue
     const passageText =
       extractLeadingText(text, matchOffset) +

@@ -1,74 +1,79 @@
-import { eq, sql } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
-import { memoContents, memos, memoSearchTexts } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
 
-import { normalizeSearchText, padStandaloneCharacters } from "./normalization"
+import { normalizeSearchText, normalizeSeparators } from "./normalization"
+import { readSearchableFields, type SearchableFields } from "./searchableFields"
+import { padStandaloneCharacters } from "./tokens"
+import { addWordDeltas, applyWordDeltas, type TextChange, type WordDeltas } from "./vocabulary"
 
 /** Bounds the text in memory, and the parameters of a statement, when many memos are reindexed. */
-const REINDEX_BATCH_SIZE = 200
-
-/** Makes each of the last two characters the start of a trigram, for one- and two-letter terms. */
-const TRAILING_PADDING = "  "
-
-export interface SearchableFields {
-  title: string
-  content: string
-  placeLabel: string
-  moneyText: string
-  recognizedText: string
-}
-
-export async function readSearchableFields(
-  database: Database,
-  memoKeys: number[],
-): Promise<Map<number, SearchableFields>> {
-  const rows = await database
-    .select({
-      memoKey: memos.key,
-      title: memos.title,
-      content: memoContents.content,
-      placeLabel: sql<string>`coalesce(${memos.placeLabel}, '')`,
-      moneyText: sql<string>`(
-        select coalesce(group_concat(category || char(10) || note, char(10)), '')
-        from money_entries where memo_key = memos.key)`,
-      recognizedText: sql<string>`(
-        select coalesce(group_concat(line.value ->> 'text', char(10)), '')
-        from attachments, json_each(recognized_lines) as line where memo_key = memos.key)`,
-    })
-    .from(memos)
-    .innerJoin(memoContents, eq(memoContents.memoKey, memos.key))
-    .where(isInList(memos.key, memoKeys))
-  return new Map(rows.map(({ memoKey, ...fields }) => [memoKey, fields]))
-}
+const BATCH_SIZE = 250
+/** Batches share most of their words, so their deltas are summed up to this many words. */
+const MAX_PENDING_WORD_COUNT = 50_000
 
 function createIndexedText(fields: SearchableFields): string {
-  const text = Object.values(fields).join("\n")
-  // No term contains a space, so a repeated word would add only work for the index.
-  const words = new Set(normalizeSearchText(text).split(" "))
-  return padStandaloneCharacters([...words].join(" ")) + TRAILING_PADDING
+  const text = Object.values(fields).join(" ")
+  return padStandaloneCharacters(normalizeSeparators(normalizeSearchText(text)))
+}
+
+async function readIndexedTexts(
+  database: Database,
+  memoKeys: number[],
+): Promise<Map<number, string>> {
+  return new Map(
+    await database.values<[number, string]>(sql`select memo_key, indexed_text
+      from memo_search_texts where ${isInList(sql`memo_key`, memoKeys)}`),
+  )
+}
+
+async function writeIndexedTexts(transaction: Database, memoKeys: number[]): Promise<TextChange[]> {
+  const previousTexts = await readIndexedTexts(transaction, memoKeys)
+  const changes = [...(await readSearchableFields(transaction, memoKeys))]
+    .map(([memoKey, fields]) => ({
+      memoKey,
+      previousText: previousTexts.get(memoKey) ?? "",
+      nextText: createIndexedText(fields),
+    }))
+    .filter(change => change.nextText !== change.previousText)
+  if (changes.length === 0) return []
+
+  const rows = changes.map(({ memoKey, nextText }) => sql`(${memoKey}, ${nextText})`)
+  await transaction.run(sql`insert into memo_search_texts values ${sql.join(rows, sql`, `)}
+    on conflict (memo_key) do update set indexed_text = excluded.indexed_text`)
+  return changes
+}
+
+/** Runs `processBatch` over `memoKeys`, and applies the changes that it returns to the vocabulary. */
+async function updateVocabulary(
+  transaction: Database,
+  memoKeys: number[],
+  processBatch: (batchKeys: number[]) => Promise<TextChange[]>,
+): Promise<void> {
+  const deltas: WordDeltas = new Map()
+  for (let start = 0; start < memoKeys.length; start += BATCH_SIZE) {
+    const changes = await processBatch(memoKeys.slice(start, start + BATCH_SIZE))
+    for (const change of changes) addWordDeltas(deltas, change)
+    if (deltas.size < MAX_PENDING_WORD_COUNT) continue
+    await applyWordDeltas(transaction, deltas)
+    deltas.clear()
+  }
+  await applyWordDeltas(transaction, deltas)
 }
 
 /** Call this in the transaction that changes any of a memo's `SearchableFields`. */
-export async function reindexMemos(transaction: Database, memoKeys: number[]): Promise<void> {
-  for (let start = 0; start < memoKeys.length; start += REINDEX_BATCH_SIZE) {
-    const batchKeys = memoKeys.slice(start, start + REINDEX_BATCH_SIZE)
-    const rows = Array.from(
-      await readSearchableFields(transaction, batchKeys),
-      ([memoKey, fields]) => ({
-        memoKey,
-        indexedText: createIndexedText(fields),
-      }),
-    )
-    if (rows.length === 0) continue
-    await transaction
-      .insert(memoSearchTexts)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: memoSearchTexts.memoKey,
-        set: { indexedText: sql`excluded.indexed_text` },
-        setWhere: sql`indexed_text <> excluded.indexed_text`,
-      })
-  }
+export function reindexMemos(transaction: Database, memoKeys: number[]): Promise<void> {
+  return updateVocabulary(transaction, memoKeys, batchKeys =>
+    writeIndexedTexts(transaction, batchKeys),
+  )
+}
+
+/** Call this before deleting memos. Foreign keys and triggers remove the rest of their index. */
+export function releaseMemoWords(transaction: Database, memoKeys: number[]): Promise<void> {
+  // A key in two batches would release its words twice, which would hide other memos from search.
+  return updateVocabulary(transaction, [...new Set(memoKeys)], async batchKeys => {
+    const texts = await readIndexedTexts(transaction, batchKeys)
+    return Array.from(texts.values(), previousText => ({ previousText, nextText: "" }))
+  })
 }

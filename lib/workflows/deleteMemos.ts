@@ -1,6 +1,7 @@
 import type { Database } from "@/lib/database/database"
 import { attachments, memos, moneyEntries, schedules } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
+import { releaseMemoWords } from "@/lib/search/searchIndex"
 
 export interface DependentCounts {
   attachmentCount: number
@@ -23,6 +24,7 @@ export async function countDependents(
 /** Deletes the memos. Foreign keys and triggers delete every row that belongs to them. */
 export function deleteMemos(database: Database, memoKeys: number[]): Promise<void> {
   return database.runTransaction(async transaction => {
+    await releaseMemoWords(transaction, memoKeys)
     await transaction.delete(memos).where(isInList(memos.key, memoKeys))
   })
 }

@@ -16,6 +16,8 @@ import { createContinuationTitle } from "@/lib/memos/memoTitle"
 import { createTextWriter } from "@/lib/revisions/textWriter"
 import { countTagLinks, setTagLinks } from "@/lib/tags/memoTagRepository"
 
+import { deleteMemos } from "./deleteMemos"
+
 // A literal, because SQLite matches a partial index against the text of the condition.
 const IS_PROVISIONAL = sql`is_provisional = 1`
 
@@ -34,7 +36,14 @@ export async function startEditingSession(database: Database, memoKey: number): 
 /** Discards the provisional memos that are empty, and makes the others permanent. */
 export function resolveProvisionalMemos(database: Database, condition?: SQL): Promise<void> {
   return database.runTransaction(async transaction => {
-    await transaction.delete(memos).where(and(IS_PROVISIONAL, condition, IS_EMPTY))
+    const emptyMemos = await transaction
+      .select({ key: memos.key })
+      .from(memos)
+      .where(and(IS_PROVISIONAL, condition, IS_EMPTY))
+    await deleteMemos(
+      transaction,
+      emptyMemos.map(memo => memo.key),
+    )
     await transaction
       .update(memos)
       .set({ isProvisional: false })

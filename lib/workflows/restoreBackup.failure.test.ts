@@ -179,7 +179,7 @@ it.each([0, 0.3, 0.6, 1])("changes nothing when cancelled at progress %f", async
 
 it("changes nothing when the disk fills up during the merge", async () => {
   const { target, uri, expectRefusal } = await createScenario()
-  target.setSqlFault(/insert into "memo_search_texts"/)
+  target.setSqlFault(/insert into memo_search_texts/)
 
   await expectRefusal(restoreDevice(target, uri), {
     cause: { message: "database or disk is full" },

@@ -18,6 +18,7 @@ import type { ReferenceRun } from "./killPlan"
 import { readLibraryState } from "./libraryState"
 import { SEARCH_WORDS } from "./operations"
 import { runStep, type Step } from "./workload"
+import { countIndexedWords, readVocabulary } from "../vocabulary"
 
 /** These keep the files or memos that they had finished. Every other step is atomic. */
 const INCREMENTAL_STEP_NAMES: Step["name"][] = [
@@ -43,6 +44,7 @@ async function verifySearch(database: Database) {
     new Set(indexedKeys.flat()).symmetricDifference(new Set(memos.map(memo => memo.key))),
     "Keys in only one of memos and the search index",
   )
+  assert.deepEqual(await readVocabulary(database), await countIndexedWords(database))
   for (const query of [...SEARCH_WORDS, "payee", "step1"]) {
     const foundKeys = new Set(await listMemoKeys(database, { ...EMPTY_FILTER, query }))
     const expectedKeys = memos

@@ -40,12 +40,6 @@ CREATE TABLE `memo_contents` (
 	FOREIGN KEY (`memo_key`) REFERENCES `memos`(`key`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE TABLE `memo_search_texts` (
-	`memo_key` integer PRIMARY KEY NOT NULL,
-	`indexed_text` text NOT NULL,
-	FOREIGN KEY (`memo_key`) REFERENCES `memos`(`key`) ON UPDATE no action ON DELETE cascade
-);
---> statement-breakpoint
 CREATE TABLE `memos` (
 	`key` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -165,6 +159,19 @@ CREATE TABLE `schedules` (
 CREATE INDEX `schedules_memo` ON `schedules` (`memo_key`);--> statement-breakpoint
 CREATE INDEX `schedules_upcoming` ON `schedules` (`repeat`,`fire_at`);--> statement-breakpoint
 CREATE INDEX `schedules_pending` ON `schedules` (`id`) WHERE notification_ids <> '[]';--> statement-breakpoint
+CREATE TABLE `memo_search_texts` (
+	`memo_key` integer PRIMARY KEY NOT NULL,
+	`indexed_text` text NOT NULL,
+	FOREIGN KEY (`memo_key`) REFERENCES `memos`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `search_words` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`word` text NOT NULL,
+	`reference_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_words_word_unique` ON `search_words` (`word`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` integer PRIMARY KEY NOT NULL,
 	`currency` text NOT NULL,
@@ -203,15 +210,29 @@ CREATE TABLE `tags` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tags_sibling_name` ON `tags` (`parent_id`,`normalized_name`);--> statement-breakpoint
 CREATE UNIQUE INDEX `tags_root_name` ON `tags` (`normalized_name`) WHERE parent_id is null;--> statement-breakpoint
+CREATE VIRTUAL TABLE `search_word_index` USING fts5(
+	word,
+	content = '',
+	columnsize = 0,
+	tokenize = 'trigram case_sensitive 1'
+);
+--> statement-breakpoint
+CREATE TRIGGER `search_words_insert` AFTER INSERT ON `search_words` BEGIN
+	INSERT INTO search_word_index (rowid, word) VALUES (new.key, new.word);
+END;
+--> statement-breakpoint
+CREATE TRIGGER `search_words_release` AFTER UPDATE ON `search_words`
+WHEN new.reference_count = 0 BEGIN
+	INSERT INTO search_word_index (search_word_index, rowid, word) VALUES ('delete', old.key, old.word);
+	DELETE FROM search_words WHERE key = old.key;
+END;
+--> statement-breakpoint
 CREATE VIRTUAL TABLE `memo_search_index` USING fts5(
 	indexed_text,
 	content = '',
 	contentless_delete = 1,
-	detail = none,
-	tokenize = 'trigram case_sensitive 1'
+	tokenize = "ascii tokenchars '!""#$%&''()*+,-./:;<=>?@[\]^_`{|}~'"
 );
---> statement-breakpoint
-CREATE VIRTUAL TABLE `memo_search_vocabulary` USING fts5vocab(memo_search_index, instance);
 --> statement-breakpoint
 CREATE TRIGGER `memo_search_texts_insert` AFTER INSERT ON `memo_search_texts` BEGIN
 	INSERT INTO memo_search_index (rowid, indexed_text) VALUES (new.memo_key, new.indexed_text);

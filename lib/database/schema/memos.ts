@@ -84,9 +84,3 @@ export const memoContents = sqliteTable("memo_contents", {
   memoKey: defineMemoKeyColumn().primaryKey(),
   content: text("content").notNull(),
 })
-
-// Triggers in the migration mirror this table into the FTS5 table `memo_search_index`.
-export const memoSearchTexts = sqliteTable("memo_search_texts", {
-  memoKey: defineMemoKeyColumn().primaryKey(),
-  indexedText: text("indexed_text").notNull(),
-})

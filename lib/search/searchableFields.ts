@@ -1,0 +1,42 @@
+import { eq, sql } from "drizzle-orm"
+
+import type { Database } from "@/lib/database/database"
+import { definePreparedQuery } from "@/lib/database/preparedQuery"
+import { memoContents, memos } from "@/lib/database/schema"
+import { isInJsonArray } from "@/lib/database/sqlLists"
+
+export interface SearchableFields {
+  title: string
+  content: string
+  placeLabel: string
+  moneyText: string
+  recognizedText: string
+}
+
+const getFieldsQuery = definePreparedQuery(database =>
+  database
+    .select({
+      memoKey: memos.key,
+      title: memos.title,
+      content: memoContents.content,
+      placeLabel: sql<string>`coalesce(${memos.placeLabel}, '')`,
+      moneyText: sql<string>`(
+        select coalesce(group_concat(category || char(10) || note, char(10)), '')
+        from money_entries where memo_key = memos.key)`,
+      recognizedText: sql<string>`(
+        select coalesce(group_concat(line.value ->> 'text', char(10)), '')
+        from attachments, json_each(recognized_lines) as line where memo_key = memos.key)`,
+    })
+    .from(memos)
+    .innerJoin(memoContents, eq(memoContents.memoKey, memos.key))
+    .where(isInJsonArray(memos.key, sql.placeholder("memoKeys")))
+    .prepare(),
+)
+
+export async function readSearchableFields(
+  database: Database,
+  memoKeys: number[],
+): Promise<Map<number, SearchableFields>> {
+  const rows = await getFieldsQuery(database).all({ memoKeys: JSON.stringify(memoKeys) })
+  return new Map(rows.map(({ memoKey, ...fields }) => [memoKey, fields]))
+}
