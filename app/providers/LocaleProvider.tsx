@@ -2,17 +2,13 @@ import { replaceEqualDeep } from "@tanstack/react-query"
 import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from "react"
 import { useTranslation } from "react-i18next"
 
-import { createDateFormatter } from "@/lib/dates/dateFormatter"
-import { formatRelativeDate } from "@/lib/dates/relativeDate"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { logError } from "@/lib/errors/logError"
 import { resolveAppLocale } from "@/lib/i18n/appLocale"
-import { FormatterContext, type Formatter } from "@/lib/i18n/formatterContext"
+import { createFormatter } from "@/lib/i18n/createFormatter"
+import { FormatterContext } from "@/lib/i18n/formatterContext"
 import { applyAppLocale } from "@/lib/i18n/i18n"
 import { writeCachedLanguage } from "@/lib/i18n/languageCache"
-import { createNumberFormatter } from "@/lib/i18n/numberFormatter"
-import { formatByteCount } from "@/lib/i18n/units"
-import { createMoneyFormatter } from "@/lib/money/moneyFormatter"
 import { useAppStateChange } from "@/lib/react/useAppStateChange"
 import { useServices } from "@/lib/services/servicesContext"
 import { useSettings } from "@/lib/settings/settingsQueries"
@@ -36,17 +32,7 @@ export function LocaleProvider({ children }: PropsWithChildren) {
     writeCachedLanguage(flagStore, languageSetting).catch(logError)
   }, [flagStore, languageSetting])
 
-  const formatter = useMemo((): Formatter => {
-    const dateFormatter = createDateFormatter(appLocale.locale, deviceLocale.uses24HourClock)
-    return {
-      ...appLocale,
-      ...dateFormatter,
-      ...createMoneyFormatter(appLocale.locale, deviceLocale),
-      ...createNumberFormatter(appLocale.locale, deviceLocale),
-      formatByteCount: byteCount => formatByteCount(byteCount, t),
-      formatRelativeDate: date => formatRelativeDate(date, { ...dateFormatter, today, t }),
-    }
-  }, [appLocale, deviceLocale, today, t])
+  const formatter = useMemo(() => createFormatter(appLocale, today, t), [appLocale, today, t])
 
   return <FormatterContext value={formatter}>{children}</FormatterContext>
 }

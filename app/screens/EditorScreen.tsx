@@ -31,7 +31,7 @@ export function EditorScreen({ route }: RootScreenProps<"Editor">) {
   }
   return (
     <Screen surface="card">
-      <ScreenHeader title="" tipsScreenId="editor" />
+      <ScreenHeader tipsScreenId="editor" />
       {memoQuery.data === null ? (
         <EmptyState
           illustration={{ center: { icon: FileX, hue: "blue" } }}

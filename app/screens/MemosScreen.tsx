@@ -2,23 +2,30 @@ import { useAtomValue } from "jotai"
 import { useDeferredValue } from "react"
 
 import { CalendarView } from "@/components/calendar/CalendarView"
+import { FilterSidebarLayout } from "@/components/filter/FilterSidebarLayout"
 import { MemoMap } from "@/components/map/MemoMap"
 import { MainList } from "@/components/memos/MainList"
 import { MemosHeader } from "@/components/memos/MemosHeader"
 import { SelectionBar } from "@/components/selection/SelectionBar"
 import { SelectionHeader } from "@/components/selection/SelectionHeader"
 import { Screen } from "@/components/ui/Screen"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
 import { memoViewAtom } from "@/lib/memos/viewState"
 
 export function MemosScreen() {
+  const isTablet = useIsTablet()
   const isSelectionMode = useAtomValue(isSelectionModeAtom)
   // The view control responds first, and the view follows.
   const view = useDeferredValue(useAtomValue(memoViewAtom))
   return (
-    <Screen isWide={view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
+    <Screen isWide={isTablet || view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
       {isSelectionMode ? <SelectionHeader /> : <MemosHeader />}
-      {view === "list" && <MainList />}
+      {view === "list" && (
+        <FilterSidebarLayout>
+          <MainList />
+        </FilterSidebarLayout>
+      )}
       {view === "calendar" && <CalendarView />}
       {view === "map" && <MemoMap />}
     </Screen>

@@ -10,11 +10,12 @@ import type { MemoDraft } from "@/lib/drafts/memoDraft"
 
 import { ContentInput } from "./ContentInput"
 import { ContentLimitBanner } from "./ContentLimitBanner"
+import { useToolbarClearance } from "./toolbarPlacement"
 import { useContentStatistics } from "./useContentStatistics"
 
 const MIN_INPUT_HEIGHT = 44
-/** The header, the toolbar, and a margin by which the page around the input can be scrolled. */
-const RESERVED_HEIGHT = 190
+/** The header, and a margin by which the page around the input can be scrolled. */
+const RESERVED_HEIGHT = 106
 
 interface ContentSectionProps {
   inputRef: Ref<TextInputInstance>
@@ -42,8 +43,9 @@ export function ContentSection({ inputRef, ...inputProps }: ContentSectionProps)
   const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
+  const toolbarClearance = useToolbarClearance()
   const visibleHeight = frame.height - insets.top - Math.max(insets.bottom, keyboardHeight)
-  const maxHeight = Math.max(MIN_INPUT_HEIGHT, visibleHeight - RESERVED_HEIGHT)
+  const maxHeight = Math.max(MIN_INPUT_HEIGHT, visibleHeight - toolbarClearance - RESERVED_HEIGHT)
 
   return (
     <View className="pt-4">

@@ -26,11 +26,12 @@ import type { Memo } from "@/lib/memos/memoRepository"
 import { AmountsSection, type EditedEntry } from "./AmountsSection"
 import { ContentSection } from "./ContentSection"
 import { EditorHeader } from "./EditorHeader"
-import { EditorToolbar, TOOLBAR_CLEARANCE } from "./EditorToolbar"
+import { EditorToolbar } from "./EditorToolbar"
 import { EventTimeChip } from "./EventTimeChip"
 import { SaveFailureBanner } from "./SaveStatus"
 import { TagChips } from "./TagChips"
 import { TitleInput } from "./TitleInput"
+import { useToolbarClearance } from "./toolbarPlacement"
 
 const INITIAL_FOCUS_BY_TEMPLATE: Record<Template, "title" | "content" | "amount"> = {
   idea: "content",
@@ -50,6 +51,7 @@ interface MemoEditorProps {
 export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const toolbarClearance = useToolbarClearance()
   const contentRef = useRef<TextInputInstance>(null)
   const initialFocus = isNew && !captureAction ? INITIAL_FOCUS_BY_TEMPLATE[memo.template] : null
   const [editedEntry, setEditedEntry] = useState<EditedEntry>(
@@ -63,10 +65,10 @@ export function MemoEditor({ memo, draft, isNew, captureAction }: MemoEditorProp
       <EditorHeader memo={memo} draft={draft} />
       <SaveFailureBanner draft={draft} />
       <KeyboardAwareScrollView
-        bottomOffset={TOOLBAR_CLEARANCE}
+        bottomOffset={toolbarClearance}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + TOOLBAR_CLEARANCE }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + toolbarClearance }}
       >
         <TitleInput
           draft={draft}
