@@ -9,4 +9,3 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-
