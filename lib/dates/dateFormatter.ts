@@ -24,7 +24,7 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: "narrow" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
-type DateStyle = keyof typeof DATE_STYLES
+export type DateStyle = keyof typeof DATE_STYLES
 
 export interface DateFormatter {
   formatDate: (date: IsoDate, style: DateStyle) => string
