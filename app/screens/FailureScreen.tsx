@@ -1,6 +1,8 @@
 import { StatusBar } from "expo-status-bar"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
@@ -19,11 +21,12 @@ interface FailureScreenProps {
 export function FailureScreen({ kind, error, onRetry }: FailureScreenProps) {
   const { t } = useTranslation()
   const { systemUi } = useServices()
+  const insets = useSafeAreaInsets()
   const isDark = useActiveScheme() === "dark"
   useEffect(() => systemUi.hideSplashScreen(), [systemUi])
 
   return (
-    <Screen>
+    <Screen bottomBar={<View style={{ height: insets.bottom }} />}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <ErrorState
         title={t(`failures.${kind}.title`)}

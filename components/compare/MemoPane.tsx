@@ -12,8 +12,7 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
-import { useMemoDraft } from "@/lib/drafts/useMemoDraft"
-import { useStoredMemo } from "@/lib/memos/memoQueries"
+import { useMemoWithDraft } from "@/lib/drafts/useMemoWithDraft"
 import type { Memo } from "@/lib/memos/memoRepository"
 import { getDisplayTitle } from "@/lib/memos/memoTitle"
 
@@ -73,16 +72,13 @@ function PaneEditor({ memo, draft, hasDismissButton, onOpenPicker }: PaneEditorP
 
 export function MemoPane({ memoKey, ...controls }: PaneControls & { memoKey: number }) {
   const { t } = useTranslation()
-  const memoQuery = useStoredMemo(memoKey)
-  const draftQuery = useMemoDraft(memoKey)
+  const query = useMemoWithDraft(memoKey)
 
   return (
-    <QueryBoundary query={memoQuery}>
-      {memo =>
-        memo ? (
-          <QueryBoundary query={draftQuery}>
-            {draft => <PaneEditor {...controls} key={memoKey} memo={memo} draft={draft} />}
-          </QueryBoundary>
+    <QueryBoundary query={query}>
+      {memoWithDraft =>
+        memoWithDraft ? (
+          <PaneEditor key={memoKey} {...controls} {...memoWithDraft} />
         ) : (
           <EmptyPane label={t("compare.chooseMemo")} onOpenPicker={controls.onOpenPicker} />
         )

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import { MAX_TITLE_FONT_SCALE } from "@/components/ui/fontScale"
 import { TextField } from "@/components/ui/TextField"
 import { MAX_TITLE_LENGTH } from "@/lib/database/schema"
 import type { MemoDraft } from "@/lib/drafts/memoDraft"
@@ -25,6 +26,7 @@ export function TitleInput({ draft, placeholder, autoFocus, onSubmit }: TitleInp
       submitBehavior="submit"
       enterKeyHint="next"
       variant="title"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       label={t("editor.title")}
       placeholder={placeholder}
       autoFocus={autoFocus && mountIndex === 0}

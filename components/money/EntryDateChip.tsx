@@ -31,7 +31,7 @@ export function EntryDateChip({ date, onChange }: EntryDateChipProps) {
       label={label}
       aria-label={`${t("money.date")}, ${label}`}
       onPress={() => void pickEntryDate()}
-      className="min-h-11 rounded-control"
+      className="min-h-11 rounded-control py-3"
     />
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 
+import { MAX_TITLE_FONT_SCALE } from "@/components/ui/fontScale"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
@@ -16,8 +17,8 @@ const KEY_ROWS: KeypadKey[][] = [
   ["decimal", "0", "backspace"],
 ]
 
-/** Below this screen height, the keys shrink to the smallest touch target. */
-const TALL_SCREEN_HEIGHT = 740
+/** In a shorter window, the keys shrink to the smallest touch target. */
+const MIN_HEIGHT_FOR_TALL_KEYS = 740
 
 interface KeypadProps {
   allowsDecimals: boolean
@@ -28,7 +29,7 @@ interface KeypadProps {
 export function Keypad({ allowsDecimals, onPressKey, onClear }: KeypadProps) {
   const { t } = useTranslation()
   const { decimalSeparator } = useFormatter().deviceLocale
-  const minHeight = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT ? 56 : 44
+  const minHeight = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_TALL_KEYS ? 56 : 44
 
   return (
     <View>
@@ -50,7 +51,11 @@ export function Keypad({ allowsDecimals, onPressKey, onClear }: KeypadProps) {
                 {isBackspace ? (
                   <Icon icon={Delete} size={24} />
                 ) : (
-                  <Text variant="title" weight="normal">
+                  <Text
+                    variant="title"
+                    weight="normal"
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                  >
                     {character}
                   </Text>
                 )}

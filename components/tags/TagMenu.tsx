@@ -14,6 +14,7 @@ import { useConfirmDeletion } from "@/components/ui/useConfirmDeletion"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { EMPTY_FILTER } from "@/lib/filter/memoFilter"
 import { useDeleteTag } from "@/lib/tags/tagQueries"
+import { MAX_TAG_DEPTH } from "@/lib/tags/tagRules"
 import { formatTagPath, type TagNode } from "@/lib/tags/tagTree"
 
 export type TagAction =
@@ -30,6 +31,7 @@ export function TagMenu({ node, onChangeAction }: TagMenuProps) {
   const confirmDeletion = useConfirmDeletion()
   const setFilter = useSetAtom(memoFilterAtom)
   const deleteTag = useDeleteTag()
+  const canHaveChildren = node.ancestors.length + 1 < MAX_TAG_DEPTH
 
   function showTaggedMemos(): void {
     onChangeAction(null)
@@ -49,11 +51,13 @@ export function TagMenu({ node, onChangeAction }: TagMenuProps) {
     <SheetBody title={formatTagPath(node)}>
       <ListGroup>
         <MenuRow icon={NotebookText} title={t("tags.showMemos")} onPress={showTaggedMemos} />
-        <MenuRow
-          icon={Plus}
-          title={t("tags.addChild")}
-          onPress={() => onChangeAction({ type: "create", parent: node })}
-        />
+        {canHaveChildren && (
+          <MenuRow
+            icon={Plus}
+            title={t("tags.addChild")}
+            onPress={() => onChangeAction({ type: "create", parent: node })}
+          />
+        )}
         <MenuRow
           icon={Pencil}
           title={t("tags.rename")}

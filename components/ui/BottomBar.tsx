@@ -23,7 +23,7 @@ export function BottomBar({ children }: PropsWithChildren) {
     >
       <View
         className={mergeClassNames(
-          "w-full flex-row px-2",
+          "w-full flex-row",
           isShortWindow ? "max-w-readable items-center" : "max-w-140 items-start",
         )}
       >
@@ -58,7 +58,7 @@ export function BottomBarItem({
       disabled={disabled}
       onPress={() => onPress()}
       className={mergeClassNames(
-        "flex-1 items-center",
+        "flex-1 items-center px-0.5",
         isShortWindow ? "min-h-11 flex-row justify-center gap-1.5" : "min-h-14 gap-0.5 pt-2",
       )}
     >

@@ -51,7 +51,8 @@ export function Button({
         weight="semibold"
         color={color}
         maxFontSizeMultiplier={maxFontScale}
-        className="shrink text-center"
+        numberOfLines={3}
+        className="min-w-0 shrink text-center"
       >
         {label}
       </Text>

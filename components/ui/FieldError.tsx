@@ -9,10 +9,8 @@ export function FieldError({ message }: { message: string | null | undefined }) 
   useAnnouncement(message)
   if (!message) return null
   return (
-    <View accessible role="alert" className="flex-row gap-1.5">
-      <View className="pt-0.5">
-        <Icon icon={CircleAlert} size={16} color="red-text" />
-      </View>
+    <View accessible role="alert" className="flex-row items-center gap-1.5">
+      <Icon icon={CircleAlert} size={16} color="red-text" />
       <Text variant="label" color="red-text" className="shrink">
         {message}
       </Text>

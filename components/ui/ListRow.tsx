@@ -17,7 +17,10 @@ interface ListRowProps extends Pick<
   /** The current value of a setting. */
   value?: string
   leading?: ReactNode
+  /** Moves below the title if both do not fit in one line. */
   trailing?: ReactNode
+  /** Always stays at the end of the row. */
+  accessory?: ReactNode
   hasChevron?: boolean
   isEmphasized?: boolean
   isDestructive?: boolean
@@ -30,6 +33,7 @@ export function ListRow({
   value,
   leading,
   trailing,
+  accessory,
   hasChevron,
   isEmphasized,
   isDestructive,
@@ -60,6 +64,7 @@ export function ListRow({
         ) : null}
         {trailing}
       </View>
+      {accessory}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </>
   )

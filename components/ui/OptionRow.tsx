@@ -20,7 +20,7 @@ export function OptionRow({ isSelected, ...props }: OptionRowProps) {
       role="radio"
       aria-checked={isSelected}
       isEmphasized={isSelected}
-      trailing={isSelected && <Icon icon={Check} size={20} strokeWidth={2.5} />}
+      accessory={isSelected && <Icon icon={Check} size={20} strokeWidth={2.5} />}
     />
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { MAX_HEADER_FONT_SCALE } from "./fontScale"
+import { MAX_TITLE_FONT_SCALE } from "./fontScale"
 import { Text } from "./Text"
 import { useIsShortWindow } from "./useIsShortWindow"
 
@@ -30,7 +30,7 @@ export function SheetTitleBar({ title, action, searchField }: SheetTitleBarProps
         role="heading"
         variant="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         className="min-w-1/3 flex-1 pl-1"
       >
         {title}

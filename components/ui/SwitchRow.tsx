@@ -14,7 +14,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps) {
       {...props}
       role="switch"
       aria-checked={isOn}
-      trailing={<Switch isOn={isOn} />}
+      accessory={<Switch isOn={isOn} />}
       onPress={() => onChange(!isOn)}
     />
   )

@@ -57,3 +57,12 @@ it("hides the children of a collapsed tag", async () => {
 
   await expectNoText("Japan")
 })
+
+it("offers no child for a tag at the deepest level", async () => {
+  await renderApp({ seedDatabase: database => insertTag(database, "A/B/C/D/Deepest") })
+
+  await pressButtons("More", "Tags", /^Deepest/)
+
+  await expectText("Rename")
+  await expectNoText("Add a tag inside")
+})
