@@ -16,6 +16,7 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import { DEFAULT_BRUSH, getStrokeStyle } from "@/lib/drawing/brush"
 import { addStroke, EMPTY_DRAWING, redoStroke, undoStroke } from "@/lib/drawing/drawing"
@@ -31,6 +32,7 @@ export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">)
   const isSaved = saveDrawing.data === true
   const isLandscape = frame.width > frame.height
   const isNarrow = useIsNarrowWindow()
+  const hasTitle = !useIsLargeText() && !isNarrow
 
   useDiscardConfirmation(hasStrokes && !isSaved, {
     title: t("drawing.discardTitle"),
@@ -45,11 +47,11 @@ export function DrawingScreen({ route, navigation }: RootScreenProps<"Drawing">)
   return (
     <Screen isWide>
       <ScreenHeader
-        title={isNarrow ? undefined : t("drawing.title")}
+        title={hasTitle ? t("drawing.title") : undefined}
         tipsScreenId="drawing"
         onClose={() => navigation.goBack()}
       >
-        {isNarrow && <View className="flex-1" />}
+        {!hasTitle && <View className="flex-1" />}
         <IconButton
           icon={Undo2}
           label={t("common.undo")}

@@ -58,7 +58,7 @@ export function AmountFields({ values, defaultDate, suggestions, onChange }: Amo
           characterLimit={MAX_NOTE_LENGTH}
           enterKeyHint="done"
           onChangeText={note => onChange({ note })}
-          className="grow basis-2/5"
+          className="grow basis-1/2"
         />
       </View>
     </>

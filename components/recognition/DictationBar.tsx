@@ -74,7 +74,7 @@ export function DictationBar({ draft, children }: PropsWithChildren<{ draft: Mem
         {isListening ? (
           <PartialText text={transcript.partialText} />
         ) : (
-          <View className="min-h-9 justify-center">{children}</View>
+          <View className="min-h-9 justify-center self-stretch">{children}</View>
         )}
         {isListening ? (
           <Chip

@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai"
 import AudioLines from "lucide-react-native/icons/audio-lines"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
@@ -5,6 +6,7 @@ import { useTranslation } from "react-i18next"
 import { useRequestConfirmation } from "@/components/ui/ConfirmDialog"
 import { IconButton } from "@/components/ui/IconButton"
 import { Sheet } from "@/components/ui/Sheet"
+import { importFailuresAtom } from "@/lib/attachments/importState"
 import { useRecorder } from "@/lib/recorder/useRecorder"
 
 import { RecorderNoticePanel } from "./RecorderNoticePanel"
@@ -19,6 +21,9 @@ export function RecorderButton({ memoKey, startsOnMount }: RecorderButtonProps) 
   const { t } = useTranslation()
   const requestConfirmation = useRequestConfirmation()
   const [{ status, recording }, session] = useRecorder(memoKey)
+  const hasImportFailure = useAtomValue(importFailuresAtom).length > 0
+  // The sheet must not cover the dialog that gives the reason for a failed save.
+  const isOpen = status !== "closed" && !(status === "saveFailed" && hasImportFailure)
 
   useEffect(() => {
     if (startsOnMount) void session.startRecording()
@@ -42,7 +47,7 @@ export function RecorderButton({ memoKey, startsOnMount }: RecorderButtonProps) 
         label={t("recorder.add")}
         onPress={() => void session.startRecording()}
       />
-      <Sheet isOpen={status !== "closed"} onClose={() => void session.saveRecording()}>
+      <Sheet isOpen={isOpen} onClose={() => void session.saveRecording()}>
         {status === "active" || status === "closed" ? (
           <RecordingPanel {...panelProps} recording={recording ?? null} />
         ) : (

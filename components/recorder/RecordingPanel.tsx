@@ -8,9 +8,11 @@ import { View } from "react-native"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
 import { ButtonRow } from "@/components/ui/ButtonRow"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { logError } from "@/lib/errors/logError"
 import { formatDuration } from "@/lib/i18n/units"
 import type { RecorderSession } from "@/lib/recorder/recorderSession"
@@ -32,6 +34,8 @@ export function RecordingPanel({ recording, session, onDiscard }: RecordingPanel
     recording,
     () => void session.interruptRecording(),
   )
+  // Fixed widths keep Save from moving under the finger when the other label changes.
+  const buttonClassName = useIsLargeText() ? "w-full" : "grow basis-2/5"
   const stateLabel = t(isPaused ? "recorder.paused" : "recorder.recording")
 
   function togglePause(): void {
@@ -68,14 +72,14 @@ export function RecordingPanel({ recording, session, onDiscard }: RecordingPanel
             label={t(isPaused ? "recorder.resume" : "recorder.pause")}
             disabled={!recording}
             onPress={togglePause}
-            className="min-w-2/5 grow"
+            className={mergeClassNames(buttonClassName, "px-2")}
           />
           <Button
             icon={Check}
             label={t("common.save")}
             disabled={!recording}
             onPress={() => void session.saveRecording()}
-            className="min-w-1/2 grow"
+            className={buttonClassName}
           />
         </ButtonRow>
       }

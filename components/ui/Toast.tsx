@@ -63,7 +63,8 @@ export function ToastHost() {
       <Animated.View key={message} entering={ENTERING_ANIMATION}>
         <View
           role="status"
-          className="min-h-12 flex-row items-center rounded-control bg-foreground shadow-lg"
+          // The border sets it off from the viewer, which is dark in the light theme too.
+          className="min-h-12 flex-row items-center rounded-control border border-secondary bg-foreground shadow-lg dark:border-foreground"
         >
           <Text variant="label" color="card" className="flex-1 px-4 py-3">
             {message}

@@ -118,3 +118,16 @@ it("explains that three selected memos cannot be compared", async () => {
 
   await expectText("Select one or two memos to compare.")
 })
+
+it("loads a pane with one Retry after its reads failed", async () => {
+  const { services } = await renderApp({ memos })
+  await longPressControl(/^Alpha/)
+  services.setSqlFault(/^select/)
+  await pressControl("Compare")
+  await expectText("This couldn’t be loaded")
+  services.setSqlFault(null)
+
+  await pressControl("Retry")
+
+  expect(await findField("Content of Alpha")).toBeOnTheScreen()
+})
