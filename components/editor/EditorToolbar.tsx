@@ -11,7 +11,6 @@ const SCREEN_MARGIN = 16
 const MAX_FLOATING_WIDTH = 420
 /** Between the template's icon and the save status of `EditorHeader`. */
 const HEADER_POSITION = { top: 2, left: 96, right: 190 }
-export const TOOLBAR_CLEARANCE = 84
 
 const CLASS_NAMES: Record<ToolbarPlacement, string> = {
   floating: "rounded-card border border-border bg-card shadow-lg dark:bg-field",
