@@ -12,6 +12,7 @@ import { PdfMemoSheet } from "@/components/pdf/PdfMemoSheet"
 import { useIsPdfShared } from "@/components/pdf/pdfSharing"
 import { usePdfDocument } from "@/components/pdf/usePdfDocument"
 import { Screen } from "@/components/ui/Screen"
+import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useSheet } from "@/components/ui/Sheet"
 import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { useIsTablet } from "@/components/ui/useIsTablet"
@@ -33,7 +34,7 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
   })
 
   return (
-    <Screen isWide bottomBar={<GenerateBar pdfDocument={state.pdfDocument} />}>
+    <Screen isWide={isTablet} bottomBar={<GenerateBar pdfDocument={state.pdfDocument} />}>
       <ScreenHeader title={t("more.makePdf")} tipsScreenId="pdfBuilder" />
       <View className="flex-1 flex-row">
         {isSideBySide && (
@@ -41,8 +42,9 @@ export function PdfBuilderScreen({ route }: RootScreenProps<"PdfBuilder">) {
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="pt-11 pb-4 pl-4"
+              contentContainerClassName="pb-4 pl-4"
             >
+              <SectionHeader title={t("pdf.shortName")} />
               {settings}
             </ScrollView>
           </View>

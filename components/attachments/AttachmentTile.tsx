@@ -16,7 +16,7 @@ import { ATTACHMENT_APPEARANCES, getAspectRatio, getThumbnailPath } from "./atta
 import { Thumbnail } from "./Thumbnail"
 
 const PHONE_TILE_SIZE = 112
-const TABLET_TILE_SIZE = 148
+const TABLET_TILE_SIZE = 144
 const MIN_ASPECT_RATIO = 0.75
 const MAX_ASPECT_RATIO = 1.2
 /** An icon and two lines must fit the tile. The viewer shows the same text at any size. */

@@ -7,34 +7,40 @@ import { mergeClassNames } from "@/components/ui/classNames"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useIsTablet } from "@/components/ui/useIsTablet"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
+import { useTagTree } from "@/lib/tags/tagQueries"
 
 import { FilterFields } from "./FilterFields"
+import { FilterPills } from "./FilterPills"
 
-function FilterSidebar() {
+function FilterSidebar({ isDisabled }: { isDisabled: boolean }) {
   const { t } = useTranslation()
-  // A new filter could hide selected memos, which a bulk action would then change unseen.
-  const isDisabled = useAtomValue(isSelectionModeAtom)
+  const hasTags = Boolean(useTagTree().data?.roots.length)
   return (
     <View
       aria-hidden={isDisabled}
       className={mergeClassNames("w-1/3 min-w-75", isDisabled && "opacity-40")}
       style={{ pointerEvents: isDisabled ? "none" : "auto" }}
     >
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pb-4 pl-4">
-        <SectionHeader title={t("filter.title")} />
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pt-3 pb-4 pl-4">
+        {hasTags && <SectionHeader title={t("tags.title")} className="pt-1" />}
         <FilterFields />
       </ScrollView>
     </View>
   )
 }
 
-/** Shows the shared filter beside `children` on a tablet. */
+/** Shows the shared filter as pills above `children`, and on a tablet also as a sidebar. */
 export function FilterSidebarLayout({ children }: PropsWithChildren) {
   const isTablet = useIsTablet()
+  // A new filter could hide selected memos, which a bulk action would then change unseen.
+  const isSelectionMode = useAtomValue(isSelectionModeAtom)
   return (
     <View className="flex-1 flex-row">
-      {isTablet && <FilterSidebar />}
-      <View className="flex-1">{children}</View>
+      {isTablet && <FilterSidebar isDisabled={isSelectionMode} />}
+      <View className="flex-1">
+        {!isSelectionMode && <FilterPills />}
+        {children}
+      </View>
     </View>
   )
 }

@@ -70,8 +70,8 @@ export function MemosHeader() {
         />
       </ScreenHeader>
       {!isSingleRow && searchRow}
-      {/* The map floats the pills over its own surface. */}
-      {view !== "map" && <FilterPills />}
+      {/* The list and the map position the pills themselves. */}
+      {view === "calendar" && <FilterPills />}
     </>
   )
 }

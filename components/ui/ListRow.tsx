@@ -44,7 +44,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <View className={subtitle ? "flex-1 py-0.5" : "shrink"}>
+        <View className={subtitle ? "grow basis-1/2 py-0.5" : "shrink"}>
           <Text
             weight={isEmphasized ? "semibold" : "normal"}
             color={isDestructive ? "red-text" : "foreground"}

@@ -12,12 +12,14 @@ import { hasOpenOverlayAtom } from "./Overlay"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 import { useAnnouncement } from "./useAnnouncement"
+import { useIsShortWindow } from "./useIsShortWindow"
 
 const DURATION_MS = 4000
 const DURATION_WITH_ACTION_MS = 8000
 const READING_TIME_PER_CHARACTER_MS = 60
 /** Clears the tab bar, the selection bar and the editor's toolbar. */
 const BOTTOM_BAR_CLEARANCE = 72
+const SHORT_BOTTOM_BAR_CLEARANCE = 52
 const ENTERING_ANIMATION = FadeInDown.springify()
   .stiffness(SPRING_CONFIG.stiffness)
   .damping(SPRING_CONFIG.damping)
@@ -39,6 +41,7 @@ export function ToastHost() {
   const hasOpenOverlay = useAtomValue(hasOpenOverlayAtom)
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
+  const barClearance = useIsShortWindow() ? SHORT_BOTTOM_BAR_CLEARANCE : BOTTOM_BAR_CLEARANCE
   useAnnouncement(toast?.message)
 
   useEffect(() => {
@@ -56,7 +59,7 @@ export function ToastHost() {
   // At the bottom, a toast would cover the controls of an open sheet.
   const position = hasOpenOverlay
     ? { top: insets.top + 4 }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + barClearance }
 
   return (
     <View className="absolute w-full max-w-140 self-center px-4" style={position}>
