@@ -12,6 +12,7 @@ export const common = {
   done: "Done",
   gotIt: "Got it",
   keepEditing: "Keep editing",
+  listEnd: "{{items}} and {{lastItem}}",
   listSeparator: ", ",
   loadFailed: "This couldn’t be loaded",
   loading: "Loading",

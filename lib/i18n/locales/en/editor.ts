@@ -40,7 +40,7 @@ export const editorTips = {
     },
     {
       title: "Add what belongs to it",
-      body: "The bar at the bottom adds photos, drawings, recordings, files, amounts and reminders.",
+      body: "The toolbar adds photos, drawings, recordings, files, amounts and reminders.",
     },
     {
       title: "Find it again",
