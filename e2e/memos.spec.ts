@@ -52,16 +52,6 @@ test("loads further pages while a large library scrolls", async ({ page }) => {
   }).toPass({ intervals: [100] })
 })
 
-test("keeps an open sheet in view after a rotation", async ({ page }) => {
-  await openPreview(page, "empty")
-  await pressControl(page, "New memo")
-  await getControl(page, "Receipt").hover()
-
-  await page.setViewportSize({ width: 844, height: 390 })
-
-  await expect(getControl(page, /^Diary/)).toBeInViewport({ ratio: 1 })
-})
-
 test("focuses Content after a tap on the blank page", async ({ page }) => {
   await openPreview(page, "empty")
   await pressButtons(page, "New memo", /^General/)

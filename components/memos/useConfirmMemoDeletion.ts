@@ -11,10 +11,14 @@ function describeDeletion(counts: DependentCounts, t: TFunction): string {
     counts.attachmentCount > 0 && t("memos.attachmentCount", { count: counts.attachmentCount }),
     counts.moneyEntryCount > 0 && t("memos.moneyEntryCount", { count: counts.moneyEntryCount }),
     counts.scheduleCount > 0 && t("memos.scheduleCount", { count: counts.scheduleCount }),
-  ].filter(Boolean)
-  return items.length === 0
-    ? t("memos.deleteMessage")
-    : t("memos.deleteMessageWithItems", { items: items.join(t("common.listSeparator")) })
+  ].filter(item => item !== false)
+  const lastItem = items.pop()
+  if (lastItem === undefined) return t("memos.deleteMessage")
+  const list =
+    items.length === 0
+      ? lastItem
+      : t("common.listEnd", { items: items.join(t("common.listSeparator")), lastItem })
+  return t("memos.deleteMessageWithItems", { items: list })
 }
 
 /** Returns a function that deletes memos after a dialog that says what goes with them. */

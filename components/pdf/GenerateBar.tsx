@@ -59,7 +59,7 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
             label={t("pdf.preview")}
             disabled={selectionError !== null}
             onPress={() => job.startJob("preview")}
-            className="grow px-2"
+            className="grow"
           />
           <Button
             icon={hasIcons ? Share : undefined}

@@ -8,7 +8,6 @@ import { View } from "react-native"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
 import { ButtonRow } from "@/components/ui/ButtonRow"
-import { mergeClassNames } from "@/components/ui/classNames"
 import { IconButton } from "@/components/ui/IconButton"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
@@ -72,7 +71,7 @@ export function RecordingPanel({ recording, session, onDiscard }: RecordingPanel
             label={t(isPaused ? "recorder.resume" : "recorder.pause")}
             disabled={!recording}
             onPress={togglePause}
-            className={mergeClassNames(buttonClassName, "px-2")}
+            className={buttonClassName}
           />
           <Button
             icon={Check}

@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from "./Icon"
 import { RaisedTouchable } from "./RaisedTouchable"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { useIsNarrowWindow } from "./useIsNarrowWindow"
 
 const VARIANTS = {
   primary: { fillClassName: "bg-brand", color: "on-brand" },
@@ -37,10 +38,11 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { fillClassName, color } = VARIANTS[variant]
+  const paddingClassName = useIsNarrowWindow() ? "px-2.5" : "px-4"
   const touchableProps = { "aria-label": label, ...props, onPress: () => onPress() }
   const faceClassName = mergeClassNames(
     "max-w-full min-w-11 flex-row items-center justify-center gap-2 rounded-control py-2",
-    isCompact ? "px-3.5" : "px-5",
+    isCompact ? "px-3.5" : paddingClassName,
     fillClassName,
   )
   const content = (

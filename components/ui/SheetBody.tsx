@@ -47,7 +47,8 @@ export function SheetBody({
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT)
   const [footerHeight, setFooterHeight] = useState(bottomInset + ESTIMATED_FOOTER_HEIGHT)
   const [contentHeight, setContentHeight] = useState(0)
-  const isScrollable = contentHeight > maxBodyHeight - keyboardHeight
+  const paddingBottom = isFooterPinned ? footerHeight : bottomInset
+  const isScrollable = headerHeight + contentHeight + paddingBottom > maxBodyHeight - keyboardHeight
 
   useEffect(() => setHasUnsavedInput?.(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput])
 
@@ -62,16 +63,14 @@ export function SheetBody({
         {header}
       </View>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          className="gap-3 px-4"
-          style={{
-            paddingTop: headerHeight,
-            paddingBottom: isFooterPinned ? footerHeight : bottomInset,
-          }}
-          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-        >
-          {children}
-          {!isFooterPinned && footer}
+        <View style={{ paddingTop: headerHeight, paddingBottom }}>
+          <View
+            className="gap-3 px-4"
+            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+          >
+            {children}
+            {!isFooterPinned && footer}
+          </View>
         </View>
       </BottomSheetScrollView>
       {isFooterPinned && (

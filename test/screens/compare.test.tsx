@@ -78,7 +78,7 @@ it("swaps the panes without remounting their inputs", async () => {
 
 it("shows a failed save in the edited pane only, and saves it on Retry", async () => {
   const { database, services } = await openCompare()
-  services.setSqlFault(/^update "memo_contents"/)
+  services.setSqlFault(/^update memo_contents/)
 
   await fillField("Content of Alpha", "Edited")
   await expectTextOrder(/^(Saved|Not saved)$/, ["Not saved", "Saved"])

@@ -83,7 +83,7 @@ it("feeds no text back to the input when autosave fires during composition", asy
 
 it("saves the kept draft on Retry after a failed save", async () => {
   const { services, database } = await openMemo()
-  services.setSqlFault(/^update "memos"/)
+  services.setSqlFault(/^update memos/)
   await fillField("Content", "Do not lose this")
   await expectText(/isn’t saved yet.*storage is full/)
 
@@ -96,7 +96,7 @@ it("saves the kept draft on Retry after a failed save", async () => {
 
 it("shows the unsaved draft again when a save failed on leaving", async () => {
   const { services } = await openMemo()
-  services.setSqlFault(/^update "memos"/)
+  services.setSqlFault(/^update memos/)
   await fillField("Content", "Do not lose this")
   await pressControl("Back")
   await expectText(/isn’t saved yet/)

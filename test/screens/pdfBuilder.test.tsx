@@ -105,7 +105,7 @@ it("prints the blocks that the list has not mounted yet", async () => {
 it("prints the editor's latest text even if it could not be saved", async () => {
   const { services } = await renderApp({ memos })
   await pressControl(/^Ramen/)
-  services.setSqlFault(/^update "memo_contents"/)
+  services.setSqlFault(/^update memo_contents/)
 
   await fillField("Content", "Step 9")
   await pressButtons("Memo options", "Make a PDF")
