@@ -163,6 +163,14 @@ describe("a correction", () => {
     expect(rows.at(-1)).toBe("2027-04-15 Café -300 USD")
   })
 
+  it("detects UTF-8 from one accented letter among English sentences", () => {
+    const text = `${HEADER}${"2027-04-14,Dinner with the team at the station,-9.00\n".repeat(50)}2027-04-15,Café,-3.00`
+
+    const rows = describeRows(parseCsvFile(Buffer.from(text), "USD"))
+
+    expect(rows.at(-1)).toBe("2027-04-15 Café -300 USD")
+  })
+
   it("decodes with the chosen encoding", () => {
     const bytes = Buffer.from("2027/04/14,\x93\x8c\x8b\x9e,-500", "latin1")
 

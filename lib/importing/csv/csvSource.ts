@@ -6,7 +6,10 @@ import { parseCsvTable, type CsvTable } from "./csvTable"
 import type { TextEncoding } from "../textEncodings"
 
 /** Without a JIT, detecting the encoding takes about ten seconds a megabyte. */
-const ENCODING_SAMPLE_BYTE_COUNT = 64_000
+const ENCODING_SAMPLE_BYTE_COUNT = 8000
+/** chardet is certain of UTF-8 only from the fourth character outside ASCII. */
+const ENCODING_SAMPLE_COPY_COUNT = 4
+const MAX_ASCII_BYTE = 0x7f
 
 export interface ParsedCsv {
   table: CsvTable
@@ -18,10 +21,15 @@ export interface ProposedCsv extends ParsedCsv {
   proposal: CsvMapping
 }
 
-/** Includes the first byte outside ASCII, which is where encodings start to differ. */
+/** Takes whole characters around the first one outside ASCII, where encodings start to differ. */
 function takeEncodingSample(bytes: Uint8Array): Uint8Array {
-  const endIndex = bytes.findIndex(byte => byte > 0x7f) + ENCODING_SAMPLE_BYTE_COUNT
-  return bytes.subarray(0, endIndex).subarray(-ENCODING_SAMPLE_BYTE_COUNT)
+  const center = bytes.findIndex(byte => byte > MAX_ASCII_BYTE)
+  const tail = bytes.subarray(Math.max(0, center - ENCODING_SAMPLE_BYTE_COUNT / 2))
+  const end = tail.findIndex(
+    (byte, index) => index >= ENCODING_SAMPLE_BYTE_COUNT && byte <= MAX_ASCII_BYTE,
+  )
+  const sample = [...(end === -1 ? tail : tail.subarray(0, end + 1))]
+  return Uint8Array.from(Array.from({ length: ENCODING_SAMPLE_COPY_COUNT }, () => sample).flat())
 }
 
 /** Reads the table in `bytes` and proposes its mapping. Without `encoding`, it is detected. */
