@@ -19,7 +19,7 @@ async function readBatches(text: string) {
 }
 
 it("reads a large file in several batches without splitting a character", async () => {
-  const records = Array.from({ length: 1800 }, (_, index) => ({ text: "東🙂".repeat(index) }))
+  const records = Array.from({ length: 900 }, (_, index) => ({ text: "東🙂".repeat(index) }))
 
   const batches = await readBatches(formatJsonLines(records))
 
@@ -28,7 +28,7 @@ it("reads a large file in several batches without splitting a character", async 
 })
 
 it("reads a line that is longer than a chunk", async () => {
-  const records = [{ text: "a" }, { text: "京".repeat(2_800_000) }, { text: "b" }]
+  const records = [{ text: "a" }, { text: "京".repeat(700_000) }, { text: "b" }]
 
   expect((await readBatches(formatJsonLines(records))).flat()).toEqual(records)
 })

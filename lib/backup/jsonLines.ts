@@ -5,7 +5,7 @@ import type { FileStore } from "@/lib/services/fileServices"
 
 import { createDamagedBackupError } from "./backupFormat"
 
-const CHUNK_BYTE_COUNT = 2 * 1024 * 1024
+const CHUNK_BYTE_COUNT = 512 * 1024
 /** Several times the largest memo with all of its revisions. */
 const MAX_LINE_BYTE_COUNT = 64 * 1024 * 1024
 const LINE_FEED = 0x0a
@@ -58,12 +58,11 @@ export async function* streamJsonLines<Output>(
   let offset = 0
   let bytes = await readWholeLines(fileStore, uri, offset)
   while (bytes.length > 0) {
-    const records: Output[] = []
-    for (const line of decoder.decode(bytes).split("\n")) {
-      if (line.trim() !== "") records.push(validateRecord(schema, parseJson(line)))
-      await yieldToEventLoop(signal)
-    }
-    yield records
+    yield decoder
+      .decode(bytes)
+      .split("\n")
+      .filter(line => line.trim() !== "")
+      .map(line => validateRecord(schema, parseJson(line)))
     offset += bytes.length
     reportProgress(offset / fileSize)
     await yieldToEventLoop(signal)

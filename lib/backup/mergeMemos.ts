@@ -5,7 +5,7 @@ import { memos } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
 import { readMemoAggregates, type MemoAggregate } from "@/lib/memos/memoAggregateRepository"
 import { insertMemoBatch } from "@/lib/memos/memoBatchRepository"
-import { reindexMemos } from "@/lib/search/searchIndex"
+import type { ReindexMemos } from "@/lib/search/searchIndex"
 
 import { insertChildRows, overwriteMemos, reconcileChildRows } from "./mergeRepository"
 import { isRecordNewer, listMissingChildren } from "./mergeRules"
@@ -71,12 +71,13 @@ async function updateMemos(transaction: Database, matches: MemoMatch[]): Promise
 export async function mergeMemos(
   transaction: Database,
   records: MemoRecord[],
+  reindexMemos: ReindexMemos,
 ): Promise<MergeCounts> {
   const matches = await matchRecords(transaction, records)
   const matchedRecords = new Set(matches.map(match => match.record))
   const missingRecords = records.filter(record => !matchedRecords.has(record))
   const updatedKeys = await updateMemos(transaction, matches)
   const addedKeys = await addMemos(transaction, missingRecords)
-  await reindexMemos(transaction, [...updatedKeys, ...addedKeys])
+  await reindexMemos([...updatedKeys, ...addedKeys])
   return { addedCount: addedKeys.length, updatedCount: updatedKeys.length }
 }

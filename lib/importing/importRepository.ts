@@ -111,22 +111,17 @@ async function insertMoneyEntries(transaction: Database, batch: InsertedMemo[]):
   await insertRows(transaction, moneyEntries, rows)
 }
 
-/** Inserts the memos with their tags and amounts. */
-export function insertImportedMemos(
-  database: Database,
+/** Inserts the memos with their tags and amounts. Returns the keys, which the caller reindexes. */
+export async function insertImportedMemos(
+  transaction: Database,
   batch: ImportedMemo[],
   tagIds: TagIdCache,
-): Promise<void> {
-  return database.runTransaction(async transaction => {
-    const insertedMemos = await insertMemoBatch(
-      transaction,
-      batch.map(memo => toMemoRow(database, memo)),
-    )
-    const memoKeys = insertedMemos.map(memo => memo.memoKey)
-    await insertTagLinks(transaction, insertedMemos, tagIds)
-    await insertMoneyEntries(transaction, insertedMemos)
-    await reindexMemos(transaction, memoKeys)
-  })
+): Promise<number[]> {
+  const rows = batch.map(memo => toMemoRow(transaction, memo))
+  const insertedMemos = await insertMemoBatch(transaction, rows)
+  await insertTagLinks(transaction, insertedMemos, tagIds)
+  await insertMoneyEntries(transaction, insertedMemos)
+  return insertedMemos.map(memo => memo.memoKey)
 }
 
 /** Returns the stored memo with the `importKey` of `memo`, inserting it if there is none. */
@@ -140,7 +135,9 @@ export async function ensureImportedMemo(
     .from(memos)
     .where(eq(memos.importKey, memo.importKey))
   if (storedMemo) return storedMemo
-  await insertImportedMemos(database, [memo], tagIds)
+  await database.runTransaction(async transaction =>
+    reindexMemos(transaction, await insertImportedMemos(transaction, [memo], tagIds)),
+  )
   return ensureImportedMemo(database, memo, tagIds)
 }
 

@@ -2,10 +2,12 @@ import type { ImportServices } from "@/lib/attachments/attachmentFiles"
 import { deleteAttachment, listAttachments } from "@/lib/attachments/attachmentRepository"
 import type { AttachmentSource } from "@/lib/attachments/attachmentSource"
 import { importAttachments } from "@/lib/attachments/importAttachments"
+import { splitIntoBatches } from "@/lib/collections/batches"
 import type { Database } from "@/lib/database/database"
 import { ValidationError } from "@/lib/errors/validationError"
 import { assertFreeSpace } from "@/lib/files/freeSpace"
 import { yieldToEventLoop, type JobContext } from "@/lib/jobs/job"
+import { withBulkReindexing } from "@/lib/search/searchIndex"
 
 import { decodeText, readWholeFile } from "./fileReading"
 import { getAttachmentName, toSkippedItem, type ImportedMemo, type SkippedItem } from "./importItem"
@@ -20,6 +22,8 @@ import {
 
 /** With less free space, a failed write is blamed on the disk and not on the file. */
 const MIN_FREE_BYTE_COUNT = 200_000_000
+/** Each commit rewrites most pages of the vocabulary and of the indexes on random ids. */
+const BATCHES_PER_TRANSACTION = 10
 
 export interface ImportReport {
   memoCount: number
@@ -90,26 +94,45 @@ export async function writeImportPlan(
     await finalizeImportedMemo(database, { ...storedMemo, importKey: memo.importKey })
   }
 
-  async function runStep(memoCount: number, writeMemos: () => Promise<unknown>): Promise<void> {
-    await yieldToEventLoop(signal)
-    await writeMemos()
+  function addToProgress(memoCount: number): void {
     report.memoCount += memoCount
     reportProgress(report.memoCount / plan.memoCount)
   }
 
+  /** Returns the memos that it left out because they have files. A cancellation ends it early. */
+  function writeTextMemos(transaction: Database, batchUris: string[]): Promise<ImportedMemo[]> {
+    return withBulkReindexing(transaction, async reindexMemos => {
+      const memosWithFiles: ImportedMemo[] = []
+      for (const batchUri of batchUris) {
+        const bytes = await readWholeFile(services.fileStore, batchUri)
+        if (signal.aborted) break
+        const batch = JSON.parse(decodeText(bytes)) as ImportedMemo[]
+        const { newMemos } = await partitionByPresence(transaction, batch)
+        const { textOnly = [], withFiles = [] } = Object.groupBy(newMemos, memo =>
+          memo.attachments.some(attachment => attachment.uri) ? "withFiles" : "textOnly",
+        )
+        await reindexMemos(await insertImportedMemos(transaction, textOnly, tagIds))
+        addToProgress(textOnly.length)
+        memosWithFiles.push(...withFiles)
+      }
+      return memosWithFiles
+    })
+  }
+
   try {
-    for (const batchUri of plan.batchUris) {
-      const bytes = await readWholeFile(services.fileStore, batchUri)
-      const batch = JSON.parse(decodeText(bytes)) as ImportedMemo[]
-      const { newMemos } = await partitionByPresence(database, batch)
-      const { textOnly = [], withFiles = [] } = Object.groupBy(newMemos, memo =>
-        memo.attachments.some(attachment => attachment.uri) ? "withFiles" : "textOnly",
+    for (const batchUris of splitIntoBatches(plan.batchUris, BATCHES_PER_TRANSACTION)) {
+      const memosWithFiles = await database.runTransaction(transaction =>
+        writeTextMemos(transaction, batchUris),
       )
-      await runStep(textOnly.length, () => insertImportedMemos(database, textOnly, tagIds))
-      for (const memo of withFiles) await runStep(1, () => writeMemoWithFiles(memo))
+      signal.throwIfAborted()
+      for (const memo of memosWithFiles) {
+        await yieldToEventLoop(signal)
+        await writeMemoWithFiles(memo)
+        addToProgress(1)
+      }
     }
   } catch (error) {
-    if (!signal.aborted) throw error
+    if (error !== signal.reason) throw error
     report.isCancelled = report.memoCount < plan.memoCount
   }
   return { ...report, skippedItems: [...report.skippedItems, ...plan.duplicates] }

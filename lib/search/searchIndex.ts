@@ -1,17 +1,18 @@
 import { sql } from "drizzle-orm"
 
+import { splitIntoBatches } from "@/lib/collections/batches"
 import type { Database } from "@/lib/database/database"
 import { isInList } from "@/lib/database/sqlLists"
 
 import { normalizeSearchText, normalizeSeparators } from "./normalization"
 import { readSearchableFields, type SearchableFields } from "./searchableFields"
 import { padStandaloneCharacters } from "./tokens"
-import { addWordDeltas, applyWordDeltas, type TextChange, type WordDeltas } from "./vocabulary"
+import { withVocabularyUpdate, type RecordTextChanges } from "./vocabulary"
 
 /** Bounds the text in memory, and the parameters of a statement, when many memos are reindexed. */
 const BATCH_SIZE = 250
-/** Batches share most of their words, so their deltas are summed up to this many words. */
-const MAX_PENDING_WORD_COUNT = 50_000
+
+export type ReindexMemos = (memoKeys: number[]) => Promise<void>
 
 function createIndexedText(fields: SearchableFields): string {
   const text = Object.values(fields).join(" ")
@@ -28,7 +29,11 @@ async function readIndexedTexts(
   )
 }
 
-async function writeIndexedTexts(transaction: Database, memoKeys: number[]): Promise<TextChange[]> {
+async function reindexBatch(
+  transaction: Database,
+  memoKeys: number[],
+  recordChanges: RecordTextChanges,
+): Promise<void> {
   const previousTexts = await readIndexedTexts(transaction, memoKeys)
   const changes = [...(await readSearchableFields(transaction, memoKeys))]
     .map(([memoKey, fields]) => ({
@@ -37,43 +42,40 @@ async function writeIndexedTexts(transaction: Database, memoKeys: number[]): Pro
       nextText: createIndexedText(fields),
     }))
     .filter(change => change.nextText !== change.previousText)
-  if (changes.length === 0) return []
+  if (changes.length === 0) return
 
   const rows = changes.map(({ memoKey, nextText }) => sql`(${memoKey}, ${nextText})`)
   await transaction.run(sql`insert into memo_search_texts values ${sql.join(rows, sql`, `)}
     on conflict (memo_key) do update set indexed_text = excluded.indexed_text`)
-  return changes
+  await recordChanges(changes)
 }
 
-/** Runs `processBatch` over `memoKeys`, and applies the changes that it returns to the vocabulary. */
-async function updateVocabulary(
+/** Lets `work` reindex many times with a single update of the vocabulary. It must not search. */
+export function withBulkReindexing<Result>(
   transaction: Database,
-  memoKeys: number[],
-  processBatch: (batchKeys: number[]) => Promise<TextChange[]>,
-): Promise<void> {
-  const deltas: WordDeltas = new Map()
-  for (let start = 0; start < memoKeys.length; start += BATCH_SIZE) {
-    const changes = await processBatch(memoKeys.slice(start, start + BATCH_SIZE))
-    for (const change of changes) addWordDeltas(deltas, change)
-    if (deltas.size < MAX_PENDING_WORD_COUNT) continue
-    await applyWordDeltas(transaction, deltas)
-    deltas.clear()
-  }
-  await applyWordDeltas(transaction, deltas)
+  work: (reindexMemos: ReindexMemos) => Promise<Result>,
+): Promise<Result> {
+  return withVocabularyUpdate(transaction, recordChanges =>
+    work(async memoKeys => {
+      for (const batchKeys of splitIntoBatches(memoKeys, BATCH_SIZE)) {
+        await reindexBatch(transaction, batchKeys, recordChanges)
+      }
+    }),
+  )
 }
 
 /** Call this in the transaction that changes any of a memo's `SearchableFields`. */
 export function reindexMemos(transaction: Database, memoKeys: number[]): Promise<void> {
-  return updateVocabulary(transaction, memoKeys, batchKeys =>
-    writeIndexedTexts(transaction, batchKeys),
-  )
+  return withBulkReindexing(transaction, reindexKeys => reindexKeys(memoKeys))
 }
 
 /** Call this before deleting memos. Foreign keys and triggers remove the rest of their index. */
 export function releaseMemoWords(transaction: Database, memoKeys: number[]): Promise<void> {
-  // A key in two batches would release its words twice, which would hide other memos from search.
-  return updateVocabulary(transaction, [...new Set(memoKeys)], async batchKeys => {
-    const texts = await readIndexedTexts(transaction, batchKeys)
-    return Array.from(texts.values(), previousText => ({ previousText, nextText: "" }))
+  return withVocabularyUpdate(transaction, async recordChanges => {
+    // A key in two batches would release its words twice, and hide other memos from search.
+    for (const batchKeys of splitIntoBatches([...new Set(memoKeys)], BATCH_SIZE)) {
+      const texts = [...(await readIndexedTexts(transaction, batchKeys)).values()]
+      await recordChanges(texts.map(previousText => ({ previousText, nextText: "" })))
+    }
   })
 }

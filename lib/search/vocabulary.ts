@@ -8,15 +8,19 @@ import { measureSharedAffixes } from "@/lib/text/sharedAffixes"
 import { listWords, quotePhrase } from "./tokens"
 
 const TRIGRAM_LENGTH = 3
+/** Bounds the memory of an update. */
+const MAX_PENDING_WORD_COUNT = 100_000
 
 /** A memo's indexed text before and after a write. It is empty where the memo does not exist. */
-export interface TextChange {
+interface TextChange {
   previousText: string
   nextText: string
 }
 
-/** The change in each word's number of occurrences. */
-export type WordDeltas = Map<string, number>
+/** Mutable counters take one lookup for each occurrence, where numbers would take two. */
+type WordCounters = Map<string, { delta: number }>
+
+export type RecordTextChanges = (changes: TextChange[]) => Promise<void>
 
 interface VocabularyWord {
   word: string
@@ -35,19 +39,45 @@ function trimUnchangedWords({ previousText, nextText }: TextChange): TextChange 
   }
 }
 
-export function addWordDeltas(deltas: WordDeltas, change: TextChange): void {
-  const { previousText, nextText } = trimUnchangedWords(change)
-  for (const word of listWords(nextText)) deltas.set(word, (deltas.get(word) ?? 0) + 1)
-  for (const word of listWords(previousText)) deltas.set(word, (deltas.get(word) ?? 0) - 1)
+function countWords(counters: WordCounters, text: string, increment: number): void {
+  for (const word of listWords(text)) {
+    const counter = counters.get(word)
+    if (counter) counter.delta += increment
+    else counters.set(word, { delta: increment })
+  }
 }
 
 /** A trigger deletes each word whose count reaches 0. */
-export async function applyWordDeltas(transaction: Database, deltas: WordDeltas): Promise<void> {
-  const rows = [...deltas].filter(([, delta]) => delta !== 0)
+async function addReferenceCounts(transaction: Database, counters: WordCounters): Promise<void> {
+  const rows = Array.from(counters, ([word, { delta }]) => [word, delta]).filter(
+    ([, delta]) => delta !== 0,
+  )
   if (rows.length === 0) return
   await transaction.run(sql`insert into search_words (word, reference_count)
     select value ->> 0, value ->> 1 from json_each(${JSON.stringify(rows)}) where true
     on conflict (word) do update set reference_count = reference_count + excluded.reference_count`)
+}
+
+/**
+ * Adjusts each word's count of occurrences by the changes that `work` records. Memos share most of
+ * their words, so the changes are summed first, and the vocabulary is current only afterwards.
+ */
+export async function withVocabularyUpdate<Result>(
+  transaction: Database,
+  work: (recordChanges: RecordTextChanges) => Promise<Result>,
+): Promise<Result> {
+  const counters: WordCounters = new Map()
+  const result = await work(async changes => {
+    for (const { previousText, nextText } of changes.map(trimUnchangedWords)) {
+      countWords(counters, nextText, 1)
+      countWords(counters, previousText, -1)
+    }
+    if (counters.size < MAX_PENDING_WORD_COUNT) return
+    await addReferenceCounts(transaction, counters)
+    counters.clear()
+  })
+  await addReferenceCounts(transaction, counters)
+  return result
 }
 
 /** Returns up to `maxWordCount` words that contain `fragment`. */

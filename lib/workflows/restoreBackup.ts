@@ -21,6 +21,7 @@ import { withTemporaryDirectory } from "@/lib/files/temporaryDirectory"
 import { joinUri } from "@/lib/files/uris"
 import type { JobContext } from "@/lib/jobs/job"
 import { startStage, type StagedProgress } from "@/lib/jobs/stagedProgress"
+import { withBulkReindexing } from "@/lib/search/searchIndex"
 import { updateSettings } from "@/lib/settings/settingsRepository"
 
 const STAGES = ["extracting", "validating", "merging"] as const
@@ -48,15 +49,21 @@ async function mergeRecords(transaction: Database, input: MergeInput): Promise<M
   const storedTagIds = await mergeTags(transaction, input.tags)
 
   const totals = { addedCount: 0, updatedCount: 0 }
-  for await (const records of input.memoBatches) {
-    const retaggedRecords = records.map(record => ({
-      ...record,
-      tagIds: record.tagIds.flatMap(tagId => storedTagIds.get(tagId) ?? []),
-    }))
-    const { addedCount, updatedCount } = await mergeMemos(transaction, retaggedRecords)
-    totals.addedCount += addedCount
-    totals.updatedCount += updatedCount
-  }
+  await withBulkReindexing(transaction, async reindexMemos => {
+    for await (const records of input.memoBatches) {
+      const retaggedRecords = records.map(record => ({
+        ...record,
+        tagIds: record.tagIds.flatMap(tagId => storedTagIds.get(tagId) ?? []),
+      }))
+      const { addedCount, updatedCount } = await mergeMemos(
+        transaction,
+        retaggedRecords,
+        reindexMemos,
+      )
+      totals.addedCount += addedCount
+      totals.updatedCount += updatedCount
+    }
+  })
   return totals
 }
 
