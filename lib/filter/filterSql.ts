@@ -5,7 +5,7 @@ import type { Database } from "@/lib/database/database"
 import { memos } from "@/lib/database/schema"
 import { isInList } from "@/lib/database/sqlLists"
 import { parseSearchTerms } from "@/lib/search/normalization"
-import { resolveSearch } from "@/lib/search/searchSql"
+import { resolveSearch, type ResultScope } from "@/lib/search/searchSql"
 
 import type { DateRange, MemoFilter } from "./memoFilter"
 
@@ -64,8 +64,9 @@ async function findFewCandidates(
 export async function resolveMemoFilter(
   database: Database,
   filter: MemoFilter,
+  scope: ResultScope = "allMatches",
 ): Promise<ResolvedFilter> {
-  const search = await resolveSearch(database, parseSearchTerms(filter.query))
+  const search = await resolveSearch(database, parseSearchTerms(filter.query), scope)
   const exactCondition = and(
     filter.templates.length > 0 ? inArray(memos.template, filter.templates) : undefined,
     isInDateRange(memos.eventDate, filter.dateRange),

@@ -49,7 +49,11 @@ export async function listMemoPage(
   filter: MemoFilter,
   cursor: MemoCursor | null = null,
 ): Promise<Page<MemoSummary, MemoCursor>> {
-  const { condition, hasFewCandidates, hasNoCandidates } = await resolveMemoFilter(database, filter)
+  const { condition, hasFewCandidates, hasNoCandidates } = await resolveMemoFilter(
+    database,
+    filter,
+    "page",
+  )
   if (hasNoCandidates) return { items: [], nextCursor: null }
   // A scan in list order stops after one page; the planner would sort every match instead.
   const indexClause = hasFewCandidates ? sql`not indexed` : sql`indexed by memos_list_order`

@@ -12,7 +12,7 @@ const TRAILING_CHARACTER_COUNT = 140
 const CHUNK_LENGTH = 500
 /** With combining marks, a match is longer in the source than in its normalized form. */
 const MAX_SOURCE_LENGTH_RATIO = 4
-const PATTERN_SYNTAX_PATTERN = /[$()*+.?[\\\]^{|}]/g
+const REGEXP_SYNTAX_PATTERN = /[$()*+.?[\\\]^{|}]/g
 
 export interface Passage {
   field: (typeof PASSAGE_FIELDS)[number]
@@ -21,7 +21,7 @@ export interface Passage {
 
 /** Most matches differ from their term in case at most, and need no normalization. */
 function findLiteralMatchOffset(text: string, terms: string[]): number | null {
-  const escapedTerms = terms.map(term => term.replace(PATTERN_SYNTAX_PATTERN, "\\$&"))
+  const escapedTerms = terms.map(term => term.replace(REGEXP_SYNTAX_PATTERN, "\\$&"))
   return new RegExp(escapedTerms.join("|"), "i").exec(text)?.index ?? null
 }
 
@@ -50,7 +50,7 @@ function extractLeadingText(text: string, matchOffset: number): string {
   return `…${leadingText.replace(/^\S*\s+/, "")}`
 }
 
-/** Returns the text around the first match of `terms` outside the title. */
+/** Returns the text around an early match of `terms` outside the title. */
 export function findPassage(fields: SearchableFields, terms: string[]): Passage | null {
   for (const field of PASSAGE_FIELDS) {
     const text = fields[field]

@@ -5,15 +5,23 @@ import type { Database } from "@/lib/database/database"
 import { listStandaloneRuns, listWords, padStandaloneCharacters, quotePhrase } from "./tokens"
 import { findWords } from "./vocabulary"
 
-/** Past either limit a fragment is so common that testing memos in order fills a page sooner. */
-const MAX_EXPANDED_WORD_COUNT = 100
-const MAX_EXPANDED_REFERENCE_COUNT = 15_000
+/**
+ * A fragment in more words, or with more occurrences, is found sooner by testing each memo's text.
+ * That pays off earlier for a query that stops after a page.
+ */
+const EXPANSION_LIMITS = {
+  page: { maxWordCount: 100, maxReferenceCount: 15_000 },
+  allMatches: { maxWordCount: 500, maxReferenceCount: Infinity },
+}
 /** More terms of a query, or fragments of a term, would cost lookups and barely narrow it. */
 const MAX_LOOKUP_COUNT = 8
 /** In FTS5, an empty phrase matches no row. */
 const NO_MATCH_EXPRESSION = quotePhrase("")
 
-export interface ResolvedSearch {
+/** How many of the matches a query reads. It affects the speed only. */
+export type ResultScope = keyof typeof EXPANSION_LIMITS
+
+interface ResolvedSearch {
   /** Selects the keys of the memos that can match. Null if the index would not narrow them. */
   candidates: SQL | null
   /** Tests a row of `memos` for the terms that being a candidate does not prove. */
@@ -21,23 +29,30 @@ export interface ResolvedSearch {
 }
 
 /** Returns an expression for any word that contains `fragment`, or null if that is too common. */
-async function expandFragment(database: Database, fragment: string): Promise<string | null> {
-  const words = await findWords(database, fragment, MAX_EXPANDED_WORD_COUNT + 1)
+async function expandFragment(
+  database: Database,
+  fragment: string,
+  scope: ResultScope,
+): Promise<string | null> {
+  const { maxWordCount, maxReferenceCount } = EXPANSION_LIMITS[scope]
+  const words = await findWords(database, fragment, maxWordCount + 1)
   if (words.length === 0) return NO_MATCH_EXPRESSION
   const referenceCount = words.reduce((sum, word) => sum + word.referenceCount, 0)
-  if (words.length > MAX_EXPANDED_WORD_COUNT || referenceCount > MAX_EXPANDED_REFERENCE_COUNT) {
-    return null
-  }
+  if (words.length > maxWordCount || referenceCount > maxReferenceCount) return null
   return `(${words.map(({ word }) => quotePhrase(word)).join(" OR ")})`
 }
 
-async function listMatchExpressions(database: Database, term: string): Promise<string[]> {
-  const fragments = listWords(term).slice(0, MAX_LOOKUP_COUNT)
-  const expansions = await Promise.all(
-    fragments.map(fragment => expandFragment(database, fragment)),
-  )
-  const phrases = listStandaloneRuns(term).map(run => quotePhrase(padStandaloneCharacters(run)))
-  return [...expansions.filter(expansion => expansion !== null), ...phrases]
+async function listMatchExpressions(
+  database: Database,
+  term: string,
+  scope: ResultScope,
+): Promise<string[]> {
+  const expressions = listStandaloneRuns(term).map(run => quotePhrase(padStandaloneCharacters(run)))
+  for (const fragment of listWords(term).slice(0, MAX_LOOKUP_COUNT)) {
+    const expression = await expandFragment(database, fragment, scope)
+    if (expression !== null) expressions.push(expression)
+  }
+  return expressions
 }
 
 function containsAllTexts(texts: string[]): SQL {
@@ -47,23 +62,25 @@ function containsAllTexts(texts: string[]): SQL {
 }
 
 /** Translates normalized `terms`, all of which a memo must contain, to SQL. */
-export async function resolveSearch(database: Database, terms: string[]): Promise<ResolvedSearch> {
+export async function resolveSearch(
+  database: Database,
+  terms: string[],
+  scope: ResultScope,
+): Promise<ResolvedSearch> {
   const expressions: string[] = []
   const unprovenTexts: string[] = []
   for (const [index, term] of terms.entries()) {
     const termExpressions =
-      index < MAX_LOOKUP_COUNT ? await listMatchExpressions(database, term) : []
+      index < MAX_LOOKUP_COUNT ? await listMatchExpressions(database, term, scope) : []
     expressions.push(...termExpressions)
     const paddedTerm = padStandaloneCharacters(term).trim()
     // The index does not record whether two adjacent tokens had a space between them.
     const isProven = termExpressions.length > 0 && !paddedTerm.includes(" ")
     if (!isProven) unprovenTexts.push(paddedTerm)
   }
+  const expression = expressions.join(" AND ")
   return {
-    candidates:
-      expressions.length > 0
-        ? sql`select rowid from memo_search_index(${expressions.join(" AND ")})`
-        : null,
+    candidates: expression ? sql`select rowid from memo_search_index(${expression})` : null,
     condition: unprovenTexts.length > 0 ? containsAllTexts(unprovenTexts) : undefined,
   }
 }
