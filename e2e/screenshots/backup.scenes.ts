@@ -1,12 +1,10 @@
-import { chooseBackupFile, fillBackupPassword, saveBackup } from "../backupSteps"
-import { fillField, getControl, openPreview, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
+import { applyFilter } from "./viewSteps"
+import { chooseBackupFile, fillBackupPassword, saveBackup } from "../backupSteps"
+import { fillField, getControl, pressButtons, pressControl } from "../preview"
 
 defineScene("backup and restore", { isMain: true }, async (page, captureScreenshot) => {
-  await pressButtons(page, "More")
-  await getControl(page, /^Storage, \d/).waitFor()
-  await captureScreenshot("data-section")
-  await pressButtons(page, /^Back up and restore/)
+  await pressButtons(page, "More", /^Back up and restore/)
   await captureScreenshot("backup")
   await pressButtons(page, "Back up now")
   await fillBackupPassword(page, "secret", "secrte")
@@ -14,11 +12,12 @@ defineScene("backup and restore", { isMain: true }, async (page, captureScreensh
   await captureScreenshot("backup-password")
   await fillField(page, "Repeat the password", "secret")
   const backupPath = await saveBackup(page)
+  await getControl(page, "Done").waitFor()
   await captureScreenshot("backup-saved")
   await pressButtons(page, "Done")
   await captureScreenshot("backup-current")
 
-  await openPreview(page, "empty")
+  await page.goto(page.url().replace("dataset=sample", "dataset=empty"))
   await pressButtons(page, "Restore or import")
   await captureScreenshot("restore-or-import")
   await pressButtons(page, /^Restore from a backup/)
@@ -49,14 +48,17 @@ defineScene("backup progress", {}, async (page, captureScreenshot) => {
   await captureScreenshot("backup-progress")
 })
 
-defineScene("export and storage", { isMain: true }, async (page, captureScreenshot) => {
-  await pressButtons(page, "More", /^Storage, \d/)
-  await captureScreenshot("storage")
-  await pressButtons(page, "Back", "Export")
-  await captureScreenshot("export")
-  await pressButtons(page, "Filter")
-  await pressControl(page, "Idea", "checkbox")
-  await pressButtons(page, /^Show \d/)
+defineScene("backup due", {}, async (page, captureScreenshot) => {
+  await page.clock.setSystemTime("2027-05-20T09:41:00-07:00")
+  await page.reload()
+  await pressControl(page, "More")
+  await getControl(page, "Back up").waitFor()
+  await captureScreenshot("backup-due")
+})
+
+defineScene("export", {}, async (page, captureScreenshot) => {
+  await pressButtons(page, "More", "Export")
+  await applyFilter(page, "Idea")
   await captureScreenshot("export-filtered")
   await pressButtons(page, /^Export \d+ memos?$/)
   await getControl(page, "Share").waitFor()

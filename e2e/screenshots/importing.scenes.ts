@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test"
 
-import { pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
+import { pressButtons, pressControl } from "../preview"
 
 const TITLES = ["First night in the new flat", "Ferry to the islands", "Grandma’s plum jam"]
 const JOURNAL = JSON.stringify({
@@ -79,7 +79,7 @@ defineScene("import progress", { dataset: "empty" }, async (page, captureScreens
   await captureScreenshot("import-progress")
 })
 
-defineScene("import refusals", { dataset: "empty" }, async (page, captureScreenshot) => {
+defineScene("import after two refusals", { dataset: "empty" }, async (page, captureScreenshot) => {
   await pressButtons(page, "More", "Import")
   await chooseFile(page, "Choose files", "Export.zip", "not an archive")
   await waitForText(page, "This file is damaged")
@@ -87,4 +87,8 @@ defineScene("import refusals", { dataset: "empty" }, async (page, captureScreens
   await chooseFile(page, "Choose files", "Budget.xlsx", "cells")
   await waitForText(page, "Nothing to import")
   await captureScreenshot("import-nothing")
+  await chooseFile(page, "Choose other files", "Plum jam.md", "Two kilos of plums")
+  await pressControl(page, "Import 1 memo")
+  await waitForText(page, "1 memo imported")
+  await captureScreenshot("import-complete")
 })

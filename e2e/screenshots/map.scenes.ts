@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test"
 
-import { fillField, getControl, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
+import { applyFilter } from "./viewSteps"
+import { fillField, getControl, pressButtons, pressControl, setStandInState } from "../preview"
 
 const CAMERA_MOVE_MS = 600
 
@@ -12,6 +13,7 @@ async function zoomToCluster(page: Page, name: string) {
 
 defineScene("map", { isMain: true }, async (page, captureScreenshot) => {
   await pressControl(page, "Map", "radio")
+  await getControl(page, "6 memos here").waitFor()
   await captureScreenshot("map-world")
   await zoomToCluster(page, "6 memos here")
   await captureScreenshot("map-region")
@@ -31,14 +33,14 @@ defineScene("map controls", {}, async (page, captureScreenshot) => {
   await captureScreenshot("map-filtered")
   await pressControl(page, "Zoom out")
   await captureScreenshot("map-country")
-  await pressControl(page, "Zoom out")
-  await captureScreenshot("map-continent")
   await pressControl(page, "Show my position")
   await expect(page.getByText("Finding your position…")).toBeHidden()
   await captureScreenshot("map-position")
-  await page.evaluate(() => localStorage.setItem("locationFault", "serviceOff"))
+  await setStandInState(page, "locationFault", "serviceOff")
   await pressControl(page, "Show my position")
   await captureScreenshot("map-location-off")
+  await applyFilter(page, "Cycle")
+  await captureScreenshot("map-no-results")
 })
 
 defineScene("location picker", { isMain: true }, async (page, captureScreenshot) => {
@@ -51,14 +53,14 @@ defineScene("location picker", { isMain: true }, async (page, captureScreenshot)
 defineScene("first locations", { dataset: "empty" }, async (page, captureScreenshot) => {
   await pressControl(page, "Map", "radio")
   await captureScreenshot("map-empty")
-  await page.evaluate(() => localStorage.setItem("locationFault", "permissionDenied"))
+  await setStandInState(page, "locationFault", "permissionDenied")
   await pressButtons(page, "Create a memo", /^General/, "Add place", "Use current position")
   await captureScreenshot("location-denied")
   await pressControl(page, "Pick on the map")
   await captureScreenshot("location-picker-empty")
   await pressButtons(page, "Close", "Back")
 
-  await page.evaluate(() => localStorage.removeItem("locationFault"))
+  await setStandInState(page, "locationFault", null)
   for (const title of ["Shelves for the hallway", "Window seat"]) {
     await pressButtons(page, "New memo", /^Idea/)
     await fillField(page, "Title", title)

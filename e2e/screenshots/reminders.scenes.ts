@@ -1,9 +1,10 @@
 import { expect, type Page } from "@playwright/test"
 
-import { getControl, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
+import { scrollToHeading } from "./viewSteps"
+import { getControl, pressButtons, pressControl } from "../preview"
 
-async function pickValue(page: Page, title: string, value: string) {
+async function pickDateValue(page: Page, title: string, value: string) {
   await pressControl(page, new RegExp(`^${title},`))
   await page.locator(`input[aria-label="${title}"]`).fill(value)
   await pressControl(page, "Done")
@@ -13,16 +14,15 @@ defineScene("habits", { isMain: true }, async (page, captureScreenshot) => {
   await pressControl(page, "Habits")
   await expect(page.getByText("2 of 3 done")).toBeVisible()
   await captureScreenshot("habits")
-  await pressControl(page, /^Ten new kanji/)
-  await expect(page.getByText("Best streak")).toBeVisible()
+  await pressControl(page, /^Morning stretch/)
+  await scrollToHeading(page, "Habit")
   await captureScreenshot("habit-editor")
-  await pressControl(page, /^Daily, 9:00/)
+  await scrollToHeading(page, "History")
+  await captureScreenshot("habit-history")
+  await pressControl(page, /^Daily, 8:00/)
   await pressControl(page, "Weekly", "radio")
   await pressControl(page, "Saturday", "checkbox")
   await captureScreenshot("reminder-weekly")
-  await pressButtons(page, "Save", "Back", /^Morning stretch/)
-  await getControl(page, /^Friday, April 30/, "checkbox").scrollIntoViewIfNeeded()
-  await captureScreenshot("habit-history")
 })
 
 defineScene("reminders", {}, async (page, captureScreenshot) => {
@@ -31,10 +31,10 @@ defineScene("reminders", {}, async (page, captureScreenshot) => {
   await getControl(page, /^Monthly transit pass/).scrollIntoViewIfNeeded()
   await captureScreenshot("habits-upcoming")
   await pressButtons(page, /^Renew passport/, "Add reminder")
-  await pickValue(page, "When", "2027-04-13T09:00")
+  await pickDateValue(page, "When", "2027-04-13T09:00")
   await captureScreenshot("reminder-past")
   await pressControl(page, "Monthly", "radio")
-  await pickValue(page, "Starts", "2027-05-31")
+  await pickDateValue(page, "Starts", "2027-05-31")
   await captureScreenshot("reminder-monthly")
   await pressControl(page, "Set reminder")
   await captureScreenshot("reminder-saved")
@@ -49,7 +49,7 @@ defineScene("no habits", { dataset: "empty" }, async (page, captureScreenshot) =
   await expect(page.getByText("Best streak")).toBeVisible()
   await captureScreenshot("habit-new")
   await pressControl(page, /^Daily, 8:00/)
-  await pickValue(page, "Starts", "2027-04-20")
+  await pickDateValue(page, "Starts", "2027-04-20")
   await pressButtons(page, "Save", "Back")
   await expect(page.getByText("Not due today")).toBeVisible()
   await captureScreenshot("habits-not-due")
