@@ -80,7 +80,7 @@ test("finds a day of a month of diary by date and by word", async ({ page }) => 
 test("traces an exceeded budget to a mistyped amount and corrects it", async ({ page }) => {
   await addExpense(page, "30", "Groceries")
   await addExpense(page, "450", "Food")
-  await pressButtons(page, "Money", /^Set a budget/, "New budget", "2", "0", "0", "Save", "Back")
+  await pressButtons(page, "Money", /^Set a budget/, "2", "0", "0", "Save")
   await expect(getControl(page, /^All spending, \$280\.00 over/)).toBeVisible()
 
   await pressButtons(page, /^Food, \d+%/, /−\$450\.00/)

@@ -20,3 +20,12 @@ test("a new habit notifies at its time, and Done marks it", async ({ page }) => 
   await expect(page.getByText("All done for today")).toBeVisible()
   await expect(notification).toBeHidden()
 })
+
+test("a double tap on Mark done leaves the habit done", async ({ page }) => {
+  await openPreview(page, "empty")
+  await pressButtons(page, "Habits", "Create a habit", "Back")
+
+  await pressButtons(page, "Mark done: Cycle", "Done: Cycle")
+
+  await expect(getControl(page, "Done for today", "checkbox")).toBeChecked()
+})

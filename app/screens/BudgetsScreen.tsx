@@ -3,12 +3,11 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { BudgetForm } from "@/components/budgets/BudgetForm"
-import { BudgetRow } from "@/components/budgets/BudgetRow"
+import { BudgetGrid } from "@/components/budgets/BudgetGrid"
 import { NoBudgetsState } from "@/components/budgets/NoBudgetsState"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
 import { IconButton } from "@/components/ui/IconButton"
-import { ListGroup } from "@/components/ui/ListGroup"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { Screen, ScreenScrollView } from "@/components/ui/Screen"
 import { Sheet } from "@/components/ui/Sheet"
@@ -39,16 +38,7 @@ export function BudgetsScreen() {
           ) : (
             <ScreenScrollView>
               <PeriodNavigator date={date} unit="month" onChangeDate={selectDate} />
-              <ListGroup hasIconRows className="mt-2">
-                {budgets.map(budget => (
-                  <BudgetRow
-                    key={budget.id}
-                    budget={budget}
-                    month={month}
-                    onPress={() => setEditedBudget(budget)}
-                  />
-                ))}
-              </ListGroup>
+              <BudgetGrid budgets={budgets} month={month} onEdit={setEditedBudget} />
             </ScreenScrollView>
           )
         }

@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
-import { HabitList } from "@/components/habits/HabitList"
+import { HabitsView } from "@/components/habits/HabitsView"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { useOpenNewMemo } from "@/components/templates/useOpenNewMemo"
 import { IconButton } from "@/components/ui/IconButton"
@@ -19,14 +19,14 @@ export function HabitsScreen() {
   const createHabit = (): void => openNewMemo({ template: "cycle" })
 
   return (
-    <Screen>
+    <Screen isWide>
       <ScreenHeader isTab title={t("common.tabs.Habits")} tipsScreenId="habits">
         <IconButton icon={Plus} label={t("habits.newHabit")} onPress={createHabit} />
       </ScreenHeader>
       <QueryBoundary query={habitsQuery}>
         {habits => (
           <QueryBoundary query={agendaQuery}>
-            {agenda => <HabitList habits={habits} agenda={agenda} onCreateHabit={createHabit} />}
+            {agenda => <HabitsView habits={habits} agenda={agenda} onCreateHabit={createHabit} />}
           </QueryBoundary>
         )}
       </QueryBoundary>

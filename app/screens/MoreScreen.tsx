@@ -6,6 +6,7 @@ import Tags from "lucide-react-native/icons/tags"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { LandscapeColumns } from "@/components/layout/LandscapeColumns"
 import { DataSection } from "@/components/more/DataSection"
 import { LibraryFooter } from "@/components/more/LibraryFooter"
 import { ToolTile } from "@/components/more/ToolTile"
@@ -15,12 +16,15 @@ import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { Screen, ScreenScrollView } from "@/components/ui/Screen"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 
 export function MoreScreen() {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
+  const isShortWindow = useIsShortWindow()
   return (
-    <Screen>
+    <Screen isWide={isShortWindow}>
       <ScreenHeader isTab title={t("common.tabs.More")} tipsScreenId="more" />
       <ScreenScrollView>
         <View className="flex-row flex-wrap gap-2">
@@ -43,22 +47,27 @@ export function MoreScreen() {
             onPress={() => navigation.navigate("PdfBuilder", { memoKeys: [] })}
           />
         </View>
-        <DataSection />
-        <ListGroup hasIconRows className="mt-4">
-          <ListRow
-            hasChevron
-            title={t("settings.title")}
-            leading={<IconTile icon={Settings} hue="teal" />}
-            onPress={() => navigation.navigate("Settings")}
-          />
-          <ListRow
-            hasChevron
-            title={t("about.title")}
-            leading={<IconTile icon={Info} hue="blue" />}
-            onPress={() => navigation.navigate("About")}
-          />
-        </ListGroup>
-        <LibraryFooter />
+        <LandscapeColumns>
+          <DataSection />
+          <>
+            <SectionHeader title={t("common.appName")} />
+            <ListGroup hasIconRows>
+              <ListRow
+                hasChevron
+                title={t("settings.title")}
+                leading={<IconTile icon={Settings} hue="teal" />}
+                onPress={() => navigation.navigate("Settings")}
+              />
+              <ListRow
+                hasChevron
+                title={t("about.title")}
+                leading={<IconTile icon={Info} hue="blue" />}
+                onPress={() => navigation.navigate("About")}
+              />
+            </ListGroup>
+            <LibraryFooter />
+          </>
+        </LandscapeColumns>
       </ScreenScrollView>
     </Screen>
   )

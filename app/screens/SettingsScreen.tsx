@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import { LandscapeColumns } from "@/components/layout/LandscapeColumns"
 import { LockSettings } from "@/components/lock/LockSettings"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { ReminderSettings } from "@/components/schedules/ReminderSettings"
@@ -13,10 +14,16 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title={t("settings.title")} tipsScreenId="settings" />
       <ScreenScrollView>
-        <MemoSettings />
-        <AppearanceSettings />
-        <ReminderSettings />
-        <LockSettings />
+        <LandscapeColumns>
+          <>
+            <MemoSettings />
+            <AppearanceSettings />
+          </>
+          <>
+            <ReminderSettings />
+            <LockSettings />
+          </>
+        </LandscapeColumns>
       </ScreenScrollView>
     </Screen>
   )

@@ -1,14 +1,16 @@
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import type { TextInputInstance } from "react-native"
+import { View, type TextInputInstance } from "react-native"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { SwitchRow } from "@/components/ui/SwitchRow"
 import { Text } from "@/components/ui/Text"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { findPasswordProblem } from "@/lib/backup/password"
 
 import { PasswordField } from "./PasswordField"
@@ -23,6 +25,8 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
   const confirmationRef = useRef<TextInputInstance>(null)
   const [fields, setFields] = useState<{ password: string; confirmation: string } | null>(null)
   const [isErrorVisible, setIsErrorVisible] = useState(false)
+  const isSideBySide = useIsShortWindow()
+  const fieldClassName = isSideBySide ? "flex-1" : undefined
   const problem = fields && findPasswordProblem(fields.password, fields.confirmation)
   const errorMessage = isErrorVisible && problem ? t(`backup.password.${problem}`) : null
 
@@ -50,9 +54,6 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
         />
       }
     >
-      <Text variant="label" color="secondary" className="px-1">
-        {t("backup.create.directoryHint")}
-      </Text>
       <ListGroup>
         <SwitchRow
           title={t("backup.password.toggle")}
@@ -61,9 +62,10 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
           onChange={isOn => changeFields(isOn ? { password: "", confirmation: "" } : null)}
         />
       </ListGroup>
-      {fields && (
-        <>
+      {fields ? (
+        <View className={mergeClassNames("gap-3", isSideBySide && "flex-row")}>
           <PasswordField
+            className={fieldClassName}
             autoFocus
             label={t("backup.password.label")}
             errorMessage={problem === "mismatch" ? null : errorMessage}
@@ -72,13 +74,18 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
             onSubmitEditing={() => confirmationRef.current?.focus()}
           />
           <PasswordField
+            className={fieldClassName}
             ref={confirmationRef}
             label={t("backup.password.repeatLabel")}
             errorMessage={problem === "mismatch" ? errorMessage : null}
             onChangeText={confirmation => changeFields({ ...fields, confirmation })}
             onSubmitEditing={submitForm}
           />
-        </>
+        </View>
+      ) : (
+        <Text variant="label" color="secondary" className="px-1">
+          {t("backup.create.directoryHint")}
+        </Text>
       )}
     </SheetBody>
   )

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import { LandscapeColumns } from "@/components/layout/LandscapeColumns"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -37,18 +38,22 @@ export function BackupOverview({ counts, onRestore }: BackupOverviewProps) {
 
   return (
     <ScreenScrollView>
-      <BackupStatusCard />
-      <SectionHeader title={t("backup.libraryTitle")} />
-      <RecordCountGrid counts={counts} />
-      <ListGroup className="mt-4">
-        <ListRow
-          hasChevron
-          title={t("backup.restore.choose")}
-          subtitle={t("backup.restore.chooseHint")}
-          leading={<IconTile {...DATA_APPEARANCES.restore} />}
-          onPress={onRestore}
-        />
-      </ListGroup>
+      <LandscapeColumns>
+        <BackupStatusCard />
+        <>
+          <SectionHeader title={t("backup.libraryTitle")} />
+          <RecordCountGrid counts={counts} />
+          <ListGroup className="mt-4">
+            <ListRow
+              hasChevron
+              title={t("backup.restore.choose")}
+              subtitle={t("backup.restore.chooseHint")}
+              leading={<IconTile {...DATA_APPEARANCES.restore} />}
+              onPress={onRestore}
+            />
+          </ListGroup>
+        </>
+      </LandscapeColumns>
     </ScreenScrollView>
   )
 }

@@ -5,17 +5,19 @@ import { Card } from "@/components/ui/Card"
 import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import { useIsBackupDue } from "@/lib/backup/backupQueries"
+import { createEventTime } from "@/lib/dates/eventTime"
+import { useFormatter } from "@/lib/i18n/formatterContext"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
 import { BackupButton } from "./BackupButton"
 import { DATA_APPEARANCES } from "./dataAppearance"
-import { useFormatBackupTime, useLastBackupAge } from "./useBackupTime"
+import { useLastBackupAge } from "./useLastBackupAge"
 
 export function BackupStatusCard() {
   const { t } = useTranslation()
   const { lastBackupAt } = useSettings()
   const lastBackupAge = useLastBackupAge()
-  const formatBackupTime = useFormatBackupTime()
+  const { formatDateAndTime } = useFormatter()
   const hasBackup = lastBackupAt !== null
   const isCurrent = !useIsBackupDue() && hasBackup
 
@@ -37,11 +39,15 @@ export function BackupStatusCard() {
         <Text variant="title" className="text-center">
           {hasBackup ? lastBackupAge : t("backup.noBackup")}
         </Text>
-        <Text variant="label" color="secondary" className="max-w-72 text-center">
-          {hasBackup ? formatBackupTime(lastBackupAt) : t("backup.noBackupMessage")}
+        <Text variant="label" color="secondary" className="max-w-80 text-center">
+          {hasBackup
+            ? formatDateAndTime(createEventTime(lastBackupAt), "medium")
+            : t("backup.noBackupMessage")}
         </Text>
       </View>
-      <BackupButton />
+      <View className="w-full max-w-96 self-center">
+        <BackupButton />
+      </View>
     </Card>
   )
 }

@@ -1,12 +1,13 @@
 import type { ComponentProps } from "react"
 import { View } from "react-native"
 
+import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { TextField } from "@/components/ui/TextField"
 
-export function PasswordField(props: ComponentProps<typeof TextField>) {
+export function PasswordField({ className, ...props }: ComponentProps<typeof TextField>) {
   return (
-    <View className="gap-1.5">
+    <View className={mergeClassNames("gap-1.5", className)}>
       <Text aria-hidden variant="label" weight="semibold" className="px-1">
         {props.label}
       </Text>

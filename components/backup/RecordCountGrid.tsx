@@ -1,13 +1,21 @@
 import { useTranslation } from "react-i18next"
 
 import { Card } from "@/components/ui/Card"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { Statistic } from "@/components/ui/Statistic"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { COUNTED_RECORDS, type RecordCounts } from "@/lib/backup/backupFormat"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
-export function RecordCountGrid({ counts }: { counts: RecordCounts }) {
+interface RecordCountGridProps {
+  counts: RecordCounts
+  isSingleRow?: boolean
+}
+
+export function RecordCountGrid({ counts, isSingleRow }: RecordCountGridProps) {
   const { t } = useTranslation()
   const { formatNumber } = useFormatter()
+  const columnClassName = useIsLargeText() ? "min-w-1/2" : "min-w-[33%]"
   return (
     <Card className="flex-row flex-wrap gap-y-3 py-3.5 pl-4">
       {COUNTED_RECORDS.map(name => (
@@ -15,7 +23,7 @@ export function RecordCountGrid({ counts }: { counts: RecordCounts }) {
           key={name}
           label={t(`backup.counts.${name}`)}
           value={formatNumber(counts[name])}
-          className="min-w-[33%] pr-1"
+          className={mergeClassNames("pr-1", isSingleRow ? "grow" : columnClassName)}
         />
       ))}
     </Card>

@@ -7,13 +7,14 @@ import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { Text } from "@/components/ui/Text"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import type { UnlockedBackup } from "@/lib/backup/backupArchive"
+import { createEventTime } from "@/lib/dates/eventTime"
 import { sumByteCounts } from "@/lib/files/archives"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
 import { DATA_APPEARANCES } from "./dataAppearance"
 import { RecordCountGrid } from "./RecordCountGrid"
-import { useFormatBackupTime } from "./useBackupTime"
 
 interface RestorePreviewProps {
   backup: UnlockedBackup
@@ -22,8 +23,8 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
   const { t } = useTranslation()
-  const { formatByteCount } = useFormatter()
-  const formatBackupTime = useFormatBackupTime()
+  const { formatByteCount, formatDateAndTime } = useFormatter()
+  const isShortWindow = useIsShortWindow()
   return (
     <SheetBody
       title={t("backup.restore.previewTitle")}
@@ -33,12 +34,12 @@ export function RestorePreview({ backup, onConfirm }: RestorePreviewProps) {
       <ListGroup>
         <ListRow
           isEmphasized
-          title={formatBackupTime(backup.manifest.createdAt)}
+          title={formatDateAndTime(createEventTime(backup.manifest.createdAt), "medium")}
           subtitle={formatByteCount(sumByteCounts(backup.entries))}
           leading={<IconTile {...DATA_APPEARANCES.backup} />}
         />
       </ListGroup>
-      <RecordCountGrid counts={backup.manifest.counts} />
+      <RecordCountGrid isSingleRow={isShortWindow} counts={backup.manifest.counts} />
       <Text variant="label" color="secondary" className="px-1">
         {t("backup.restore.mergeHint")}
       </Text>

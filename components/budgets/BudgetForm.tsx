@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import { AmountDisplay } from "@/components/money/AmountDisplay"
 import { CategoryChips } from "@/components/money/CategoryChips"
-import { Keypad } from "@/components/money/Keypad"
+import { KeypadLayout } from "@/components/money/KeypadLayout"
 import { useAmountForm } from "@/components/money/useAmountForm"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
@@ -11,7 +11,6 @@ import { FieldError } from "@/components/ui/FieldError"
 import { SheetBody } from "@/components/ui/SheetBody"
 import type { BudgetUsage } from "@/lib/budgets/budget"
 import { useDeleteBudget, useSaveBudget } from "@/lib/budgets/budgetQueries"
-import { getCurrency } from "@/lib/money/currencies"
 import { createEmptyExpense, type MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
@@ -27,11 +26,12 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
   const settings = useSettings()
   const saveBudget = useSaveBudget()
   const deleteBudget = useDeleteBudget()
-  const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } = useAmountForm({
+  const form = useAmountForm({
     ...createEmptyExpense(budget?.currency ?? settings.currency),
     amountMinor: budget?.limitMinor ?? 0,
     category: budget?.category ?? "",
   })
+  const { values, isDirty, updateValues, errorMessage, submitFields } = form
 
   async function saveFields({ category, currency, amountMinor }: MoneyEntryFields): Promise<void> {
     await saveBudget.mutateAsync({ id: budget?.id, category, currency, limitMinor: amountMinor })
@@ -68,22 +68,19 @@ export function BudgetForm({ budget, onDone }: BudgetFormProps) {
         </>
       }
     >
-      <AmountDisplay
-        decimalText={values.decimalText}
-        currency={values.currency}
-        onChangeCurrency={currency => updateValues({ currency })}
-      />
-      <CategoryChips
-        direction="expense"
-        category={values.category}
-        noCategoryLabel={t("statistics.budgets.allSpending")}
-        onChange={category => updateValues({ category })}
-      />
-      <Keypad
-        allowsDecimals={getCurrency(values.currency).exponent > 0}
-        onPressKey={pressKey}
-        onClear={() => updateValues({ decimalText: "" })}
-      />
+      <KeypadLayout form={form}>
+        <AmountDisplay
+          decimalText={values.decimalText}
+          currency={values.currency}
+          onChangeCurrency={currency => updateValues({ currency })}
+        />
+        <CategoryChips
+          direction="expense"
+          category={values.category}
+          noCategoryLabel={t("statistics.budgets.allSpending")}
+          onChange={category => updateValues({ category })}
+        />
+      </KeypadLayout>
     </SheetBody>
   )
 }

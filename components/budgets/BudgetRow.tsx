@@ -1,13 +1,10 @@
-import { useTranslation } from "react-i18next"
-
 import { MeterRow } from "@/components/statistics/MeterRow"
 import { Text } from "@/components/ui/Text"
-import { calculateBudgetBalance, type BudgetUsage } from "@/lib/budgets/budget"
+import type { BudgetUsage } from "@/lib/budgets/budget"
 import type { Period } from "@/lib/dates/period"
-import { useCurrentDate } from "@/lib/dates/todayContext"
-import { useFormatter } from "@/lib/i18n/formatterContext"
 
 import { getBudgetAppearance } from "./budgetAppearance"
+import { useBudgetLabels } from "./useBudgetLabels"
 
 interface BudgetRowProps {
   budget: BudgetUsage
@@ -16,33 +13,17 @@ interface BudgetRowProps {
 }
 
 export function BudgetRow({ budget, month, onPress }: BudgetRowProps) {
-  const { category, currency, limitMinor, spentMinor } = budget
-  const { t } = useTranslation()
-  const { formatMoney } = useFormatter()
-  const { remainingMinor, dailyMinor } = calculateBudgetBalance(budget, month, useCurrentDate())
-  const formatAmount = (amountMinor: number): string => formatMoney({ currency, amountMinor })
-
-  const isExceeded = remainingMinor < 0
-  const name = category ?? t("statistics.budgets.allSpending")
-  const balanceText = t(`statistics.budgets.${isExceeded ? "exceeded" : "remaining"}`, {
-    amount: formatAmount(Math.abs(remainingMinor)),
-  })
-  const usageText = t("statistics.budgets.spentOfLimit", {
-    spent: formatAmount(spentMinor),
-    limit: formatAmount(limitMinor),
-  })
-  const dailyText =
-    dailyMinor === null ? null : t("statistics.budgets.daily", { amount: formatAmount(dailyMinor) })
+  const { name, balanceText, balanceColor, usageText, dailyText } = useBudgetLabels(budget, month)
   const details = dailyText === null ? [usageText] : [usageText, dailyText]
 
   return (
     <MeterRow
       label={[name, balanceText, ...details].join(", ")}
       appearance={getBudgetAppearance(budget)}
-      ratio={spentMinor / limitMinor}
+      ratio={budget.spentMinor / budget.limitMinor}
       onPress={onPress}
       footer={details.map(text => (
-        <Text key={text} isTabular variant="caption" color="secondary">
+        <Text key={text} isTabular variant="caption" color="secondary" className="shrink">
           {text}
         </Text>
       ))}
@@ -50,12 +31,7 @@ export function BudgetRow({ budget, month, onPress }: BudgetRowProps) {
       <Text variant="label" weight="semibold" className="shrink">
         {name}
       </Text>
-      <Text
-        isTabular
-        variant="label"
-        weight="semibold"
-        color={isExceeded ? "red-text" : "foreground"}
-      >
+      <Text isTabular variant="label" weight="semibold" color={balanceColor} className="shrink">
         {balanceText}
       </Text>
     </MeterRow>

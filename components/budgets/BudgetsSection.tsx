@@ -8,20 +8,23 @@ import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import { Sheet, useSheet } from "@/components/ui/Sheet"
 import { useBudgetUsages } from "@/lib/budgets/budgetQueries"
 import type { Period } from "@/lib/dates/period"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 
 import { OVERALL_BUDGET_APPEARANCE } from "./budgetAppearance"
+import { BudgetForm } from "./BudgetForm"
 import { BudgetRow } from "./BudgetRow"
 
-/** The budgets on the Money tab. Each row opens the Budgets screen. */
+/** The budgets on the Money tab. Each budget opens the Budgets screen. */
 export function BudgetsSection({ month }: { month: Period }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const isFiltered = isFilterActive(useAtomValue(memoFilterAtom))
   const query = useBudgetUsages(month)
+  const [formSheet, openFormSheet] = useSheet()
   const openBudgets = (): void => navigation.navigate("Budgets")
 
   return (
@@ -45,10 +48,13 @@ export function BudgetsSection({ month }: { month: Period }) {
                 title={t("statistics.budgets.set")}
                 subtitle={t("statistics.budgets.setHint")}
                 leading={<IconTile isRound {...OVERALL_BUDGET_APPEARANCE} />}
-                onPress={openBudgets}
+                onPress={openFormSheet}
               />
             )}
           </ListGroup>
+          <Sheet {...formSheet}>
+            <BudgetForm budget={null} onDone={formSheet.onClose} />
+          </Sheet>
         </View>
       )}
     </QueryBoundary>

@@ -1,20 +1,19 @@
 import { useAtomValue } from "jotai"
+import type { ReactElement } from "react"
 import { View } from "react-native"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
-import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { WeekdayHeader } from "@/components/periods/WeekdayHeader"
 import { Card } from "@/components/ui/Card"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { useIsTablet } from "@/components/ui/useIsTablet"
 import {
-  CALENDAR_UNITS,
-  getAdjacentPageDate,
   getGridPeriod,
   getPagePeriod,
   listGridRows,
   type CalendarPage,
-  type CalendarUnit,
 } from "@/lib/calendar/calendarGrid"
 import { useDayMarkers } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
@@ -23,21 +22,32 @@ import { useCurrentDate } from "@/lib/dates/todayContext"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 
-import { DayCell } from "./DayCell"
+import { DayCell, type DayCellSize } from "./DayCell"
 import { NoMatchesBanner } from "./NoMatchesBanner"
 import { SwipeArea } from "./SwipeArea"
 
+/** In a shorter window, regular rows would push the selected day's memos out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 750
+
 interface CalendarCardProps {
   page: CalendarPage
+  header: ReactElement | null
   onSelectDate: (date: IsoDate) => void
-  onChangeUnit: (unit: CalendarUnit) => void
+  onSwipe: (pageOffset: number) => void
 }
 
-export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardProps) {
+function useDayCellSize(): DayCellSize {
+  const { height } = useSafeAreaFrame()
+  if (useIsTablet()) return "large"
+  return height < MIN_REGULAR_WINDOW_HEIGHT ? "compact" : "regular"
+}
+
+export function CalendarCard({ page, header, onSelectDate, onSwipe }: CalendarCardProps) {
   const today = useCurrentDate()
+  const cellSize = useDayCellSize()
   const filter = useAtomValue(memoFilterAtom)
-  // A tablet has room to show a week inside its month.
-  const gridPage: CalendarPage = useIsTablet() ? { ...page, unit: "month" } : page
+  // A pane of its own has room to show a week inside its month.
+  const gridPage: CalendarPage = usePaneLayout().isSplit ? { ...page, unit: "month" } : page
   const markersQuery = useDayMarkers(getGridPeriod(gridPage), filter)
   const markersByDate = markersQuery.data
   const period = getPagePeriod(page)
@@ -45,21 +55,13 @@ export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardP
   const highlightedRow = gridPage.unit !== page.unit && rows.find(row => row.includes(page.date))
   const isPeriodEmpty =
     markersByDate && !Object.keys(markersByDate).some(date => isInPeriod(date, period))
-  const changePage = (pageOffset: number): void =>
-    onSelectDate(getAdjacentPageDate(page, pageOffset, today))
 
   return (
-    <View className="gap-2 px-4 pt-2">
+    <View className={mergeClassNames("gap-2 px-4", header && "pt-2")}>
       <Card className="p-2">
-        <PeriodNavigator
-          date={page.date}
-          unit={page.unit}
-          unitControl={{ units: CALENDAR_UNITS, onChange: onChangeUnit }}
-          onStep={changePage}
-          onChangeDate={onSelectDate}
-        />
+        {header}
         <WeekdayHeader firstWeekday={page.weekStart} />
-        <SwipeArea onSwipe={changePage}>
+        <SwipeArea onSwipe={onSwipe}>
           {rows.map(dates => (
             <View
               key={`${period.startDate} ${dates[0]}`}
@@ -73,6 +75,7 @@ export function CalendarCard({ page, onSelectDate, onChangeUnit }: CalendarCardP
                   key={date}
                   date={date}
                   marker={markersByDate?.[date]}
+                  size={cellSize}
                   isSelected={date === page.date}
                   isToday={date === today}
                   isOutsidePeriod={!isInPeriod(date, period)}

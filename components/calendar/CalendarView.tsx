@@ -1,8 +1,12 @@
 import { useAtom } from "jotai"
 import { View } from "react-native"
 
-import { SplitLayout } from "@/components/ui/SplitLayout"
-import { getPagePeriod } from "@/lib/calendar/calendarGrid"
+import { SplitLayout } from "@/components/layout/SplitLayout"
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
+import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
+import { CALENDAR_UNITS, getAdjacentPageDate, getPagePeriod } from "@/lib/calendar/calendarGrid"
 import { calendarDateAtom, calendarUnitAtom } from "@/lib/calendar/calendarState"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { useCurrentDate } from "@/lib/dates/todayContext"
@@ -19,27 +23,55 @@ export function CalendarView() {
   const { weekStart } = useSettings()
   const [unit, setUnit] = useAtom(calendarUnitAtom)
   const [date, selectDate] = useSelectedDate(calendarDateAtom)
+  const { isSplit } = usePaneLayout()
+  const isLargeText = useIsLargeText()
+  // On a phone in landscape, a month needs the whole height of its pane.
+  const isNavigatorAboveAgenda = useIsShortWindow() && isSplit && !isLargeText
   const page = { date, unit, weekStart }
+
+  function changePage(pageOffset: number): void {
+    selectDate(getAdjacentPageDate(page, pageOffset, today))
+  }
 
   function openDay(openedDate: IsoDate): void {
     selectDate(openedDate)
     setUnit("month")
   }
 
+  const periodNavigator = (
+    <PeriodNavigator
+      date={date}
+      unit={unit}
+      unitControl={{ units: CALENDAR_UNITS, onChange: setUnit }}
+      onStep={changePage}
+      onChangeDate={selectDate}
+    />
+  )
+
   return (
     <View className="flex-1">
       <SplitLayout
-        overview={<CalendarCard page={page} onSelectDate={selectDate} onChangeUnit={setUnit} />}
-        renderList={inlineCalendar =>
-          unit === "month" ? (
-            <DayAgenda date={date} header={inlineCalendar} />
-          ) : (
-            <>
-              {inlineCalendar && <View className="pb-1">{inlineCalendar}</View>}
-              <WeekAgenda week={getPagePeriod(page)} selectedDate={date} onOpenDay={openDay} />
-            </>
-          )
+        overview={
+          <CalendarCard
+            page={page}
+            header={isNavigatorAboveAgenda ? null : periodNavigator}
+            onSelectDate={selectDate}
+            onSwipe={changePage}
+          />
         }
+        renderList={inlineCalendar => (
+          <>
+            {isNavigatorAboveAgenda && <View className="px-4">{periodNavigator}</View>}
+            {unit === "month" ? (
+              <DayAgenda date={date} header={inlineCalendar} />
+            ) : (
+              <>
+                {inlineCalendar && <View className="pb-1">{inlineCalendar}</View>}
+                <WeekAgenda week={getPagePeriod(page)} selectedDate={date} onOpenDay={openDay} />
+              </>
+            )}
+          </>
+        )}
       />
       {date !== today && <TodayButton onPress={() => selectDate(today)} />}
     </View>

@@ -1,11 +1,9 @@
 import { FlashList } from "@shopify/flash-list"
 import { useAtomValue } from "jotai"
 import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 
 import { DayReminders } from "@/components/schedules/DayReminders"
 import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
-import { Button } from "@/components/ui/Button"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { usePagedListProps } from "@/components/ui/usePagedListProps"
@@ -26,7 +24,6 @@ interface DayAgendaProps {
 }
 
 export function DayAgenda({ date, header }: DayAgendaProps) {
-  const { t } = useTranslation()
   const openTemplatePicker = useOpenTemplatePicker()
   const query = useDayMemos(date, useAtomValue(memoFilterAtom))
   // A grid in the header must not move under the finger that selects a day in it.
@@ -47,16 +44,7 @@ export function DayAgenda({ date, header }: DayAgendaProps) {
       }
       ListEmptyComponent={
         <QueryBoundary query={query}>
-          {() => (
-            <EmptyDayCard>
-              <Button
-                isCompact
-                variant="secondary"
-                label={t("memos.createMemo")}
-                onPress={() => openTemplatePicker(date)}
-              />
-            </EmptyDayCard>
-          )}
+          {() => <EmptyDayCard onCreateMemo={() => openTemplatePicker(date)} />}
         </QueryBoundary>
       }
       ListFooterComponent={<DayReminders date={date} />}

@@ -1,14 +1,13 @@
 import { useAtomValue } from "jotai"
-import type { PropsWithChildren } from "react"
 import { useTranslation } from "react-i18next"
 
+import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
 import { Text } from "@/components/ui/Text"
 import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 
-/** `children` is an optional action beside the message. */
-export function EmptyDayCard({ children }: PropsWithChildren) {
+export function EmptyDayCard({ onCreateMemo }: { onCreateMemo?: () => void }) {
   const { t } = useTranslation()
   const isFiltered = isFilterActive(useAtomValue(memoFilterAtom))
   return (
@@ -16,7 +15,15 @@ export function EmptyDayCard({ children }: PropsWithChildren) {
       <Text variant="label" color="secondary">
         {t(isFiltered ? "calendar.noMatches" : "calendar.noMemos")}
       </Text>
-      {children}
+      {/* The filter would hide a new memo. */}
+      {onCreateMemo && !isFiltered && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("memos.createMemo")}
+          onPress={onCreateMemo}
+        />
+      )}
     </Card>
   )
 }

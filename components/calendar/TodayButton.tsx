@@ -2,6 +2,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 
 /** The bottom padding that lets a list scroll clear of the button. */
 export const TODAY_BUTTON_CLEARANCE = 72
@@ -14,6 +15,7 @@ export function TodayButton({ onPress }: { onPress: () => void }) {
       variant="inverse"
       icon={CalendarCheck}
       label={t("common.today")}
+      maxFontScale={MAX_HEADER_FONT_SCALE}
       onPress={onPress}
       className="absolute right-4 bottom-3 rounded-full px-4 shadow-lg"
     />

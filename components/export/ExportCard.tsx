@@ -18,7 +18,7 @@ export function ExportCard({ format, itemCount, onExport }: ExportCardProps) {
   const { t } = useTranslation()
   const isEmpty = itemCount === 0
   return (
-    <Card className="mt-3 pt-1.5">
+    <Card className="grow basis-72 justify-between pt-1.5">
       <ListRow
         isEmphasized
         title={t(`exporting.${format}.title`)}

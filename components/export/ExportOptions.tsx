@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { JobFailureDialog } from "@/components/jobs/JobFailureDialog"
 import { StagedProgressDialog } from "@/components/jobs/StagedProgressDialog"
@@ -36,10 +37,10 @@ export function ExportOptions() {
     <>
       <QueryBoundary query={countsQuery}>
         {({ memoCount, entryCount }) => (
-          <>
+          <View className="flex-row flex-wrap gap-3 pt-3">
             <ExportCard format="markdown" itemCount={memoCount} onExport={job.startJob} />
             <ExportCard format="csv" itemCount={entryCount} onExport={job.startJob} />
-          </>
+          </View>
         )}
       </QueryBoundary>
       <StagedProgressDialog title={t("exporting.progress")} job={job} />

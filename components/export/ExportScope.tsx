@@ -17,7 +17,7 @@ export function ExportScope() {
         isEmphasized
         title={t(`exporting.scope.${scope}`)}
         subtitle={t(`exporting.scope.${scope}Hint`)}
-        trailing={<FilterButton hasBackground />}
+        accessory={<FilterButton hasBackground />}
       />
       <FilterPills />
     </Card>

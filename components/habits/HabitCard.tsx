@@ -11,6 +11,7 @@ import { Chip } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { getStreakUnit } from "@/lib/habits/habitHistory"
 import { getTodayStatus } from "@/lib/habits/habitList"
@@ -25,6 +26,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const today = useCurrentDate()
+  const isLargeText = useIsLargeText()
   const markHabit = useMarkHabit()
 
   const { memo, schedules, currentStreak } = habit
@@ -36,7 +38,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
 
   return (
     <Card className="pt-3.5">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-4">
+      <View className={isLargeText ? "gap-2 px-4" : "flex-row items-center gap-3 px-4"}>
         <Touchable
           aria-label={
             currentStreak > 0
@@ -44,7 +46,7 @@ export function HabitCard({ habit }: { habit: HabitSummary }) {
               : `${title}, ${scheduleLabel}`
           }
           onPress={openMemo}
-          className="min-w-32 flex-1"
+          className={isLargeText ? undefined : "flex-1"}
         >
           <Text weight="semibold" numberOfLines={2}>
             {title}

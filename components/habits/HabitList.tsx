@@ -1,20 +1,17 @@
-import { FlashList } from "@shopify/flash-list"
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useRef, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { NotificationPermissionBanner } from "@/components/schedules/NotificationPermissionBanner"
 import { ReminderRow } from "@/components/schedules/ReminderRow"
 import { SchedulingProblem } from "@/components/schedules/SchedulingProblem"
 import { useScheduleFormatter } from "@/components/schedules/useScheduleFormatter"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { createHabitListItems, type HabitListItem } from "@/lib/habits/habitList"
-import type { HabitSummary } from "@/lib/habits/habitRepository"
-import type { ReminderAgenda } from "@/lib/schedules/reminderRepository"
+import type { HabitListItem } from "@/lib/habits/habitList"
 
 import { HabitCard } from "./HabitCard"
-import { NoHabitsState } from "./NoHabitsState"
-import { TodayProgress } from "./TodayProgress"
 
 function HabitListRow({ item }: { item: HabitListItem }) {
   const { t } = useTranslation()
@@ -42,36 +39,23 @@ function HabitListRow({ item }: { item: HabitListItem }) {
 }
 
 interface HabitListProps {
-  habits: HabitSummary[]
-  agenda: ReminderAgenda
-  onCreateHabit: () => void
+  items: HabitListItem[]
+  header?: ReactElement
 }
 
-export function HabitList({ habits, agenda, onCreateHabit }: HabitListProps) {
-  const items = createHabitListItems(habits, agenda)
-  const emptyState = <NoHabitsState onCreateHabit={onCreateHabit} />
-  if (items.length === 0) return emptyState
-
-  const hasEnabledSchedule =
-    agenda.upcoming.length > 0 ||
-    habits.some(habit => habit.schedules.some(({ enabled }) => enabled))
+export function HabitList({ items, header }: HabitListProps) {
+  const listRef = useRef<FlashListRef<HabitListItem>>(null)
+  useScrollToTop(listRef)
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       // By default FlashList would scroll along with a habit that moves to another group.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 16 }}
-      ListHeaderComponent={
-        <>
-          <View className="gap-2 px-4">
-            {hasEnabledSchedule && <NotificationPermissionBanner />}
-            {habits.length > 0 && <TodayProgress habits={habits} />}
-          </View>
-          {habits.length === 0 && emptyState}
-        </>
-      }
+      ListHeaderComponent={header}
       renderItem={({ item }) => <HabitListRow item={item} />}
     />
   )

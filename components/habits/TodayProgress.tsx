@@ -1,34 +1,50 @@
+import Check from "lucide-react-native/icons/check"
+import Coffee from "lucide-react-native/icons/coffee"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Card } from "@/components/ui/Card"
+import { mergeClassNames } from "@/components/ui/classNames"
+import type { IconComponent } from "@/components/ui/Icon"
+import { ProgressRing } from "@/components/ui/ProgressRing"
 import { Text } from "@/components/ui/Text"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsTablet } from "@/components/ui/useIsTablet"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { calculateProgress } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
-import { ProgressRing } from "./ProgressRing"
-
 export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
   const { t } = useTranslation()
   const { formatDateHeading } = useFormatter()
   const today = useCurrentDate()
+  const isLargeText = useIsLargeText()
+  const isTablet = useIsTablet()
   const { doneCount, totalCount } = calculateProgress(habits)
 
-  function describeProgress(): string {
-    if (totalCount === 0) return t("habits.nothingDue")
-    if (doneCount === totalCount) return t("habits.allDone")
-    return t("habits.progress", { doneCount, totalCount })
+  function describeProgress(): { title: string; icon?: IconComponent } {
+    if (totalCount === 0) return { title: t("habits.nothingDue"), icon: Coffee }
+    if (doneCount === totalCount) return { title: t("habits.allDone"), icon: Check }
+    return { title: t("habits.progress", { doneCount, totalCount }) }
   }
 
+  const { title, icon } = describeProgress()
   return (
-    <Card accessible className="flex-row items-center gap-3.5 p-4">
-      <ProgressRing fraction={totalCount === 0 ? 0 : doneCount / totalCount} />
+    <Card
+      accessible
+      className={mergeClassNames("flex-row items-center", isTablet ? "gap-6 p-5" : "gap-3.5 p-4")}
+    >
+      <ProgressRing
+        hue="violet"
+        size={isTablet ? 100 : 56}
+        ratio={totalCount === 0 ? 0 : doneCount / totalCount}
+        icon={icon}
+      />
       <View className="flex-1">
-        <Text variant="heading">{describeProgress()}</Text>
-        <Text variant="label" color="secondary">
-          {formatDateHeading(today, "weekdayMonthDay")}
+        <Text variant={isTablet ? "title" : "heading"}>{title}</Text>
+        <Text variant={isTablet ? "body" : "label"} color="secondary">
+          {formatDateHeading(today, isLargeText ? "monthDay" : "weekdayMonthDay")}
         </Text>
       </View>
     </Card>

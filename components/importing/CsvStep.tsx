@@ -24,7 +24,7 @@ export function CsvStep({ flow, source }: { flow: ImportFlow; source: CsvSource 
   }
   return (
     <StepLayout
-      mainAction={
+      footer={
         <Button
           label={t("importing.csv.continue")}
           disabled={!isCompleteMapping(mapping)}

@@ -31,7 +31,7 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
   return (
     <StepLayout
       skipped={{ title: t("importing.summary.skipped"), items: plan.skippedItems }}
-      mainAction={
+      footer={
         hasMemos ? (
           <Button
             label={t("importing.summary.import", { count: plan.memoCount })}

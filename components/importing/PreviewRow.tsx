@@ -36,7 +36,6 @@ export function PreviewRow({ memo }: { memo: ImportedMemo }) {
           isTabular
           weight="semibold"
           color={entry.direction === "income" ? "green-text" : "foreground"}
-          className="max-w-[45%]"
         >
           {formatSignedMoney(toSignedMoney(entry))}
         </Text>

@@ -5,11 +5,15 @@ import { useTranslation } from "react-i18next"
 
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Button } from "@/components/ui/Button"
-import { IconTile } from "@/components/ui/IconTile"
+import { ButtonRow } from "@/components/ui/ButtonRow"
+import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
 import type { ImportReport } from "@/lib/importing/importWriter"
 
 import { StepHeading } from "./StepHeading"
 import { StepLayout } from "./StepLayout"
+
+const COMPLETED_APPEARANCE: IconAppearance = { icon: Check, hue: "green" }
+const CANCELLED_APPEARANCE: IconAppearance = { icon: Pause, hue: "orange" }
 
 interface ResultStepProps {
   report: ImportReport
@@ -22,34 +26,33 @@ export function ResultStep({ report, onPickFiles }: ResultStepProps) {
   const { attachmentCount, isCancelled } = report
   const attachmentText =
     attachmentCount > 0 ? t("importing.result.attachments", { count: attachmentCount }) : undefined
+  const title = t("importing.result.imported", { count: report.memoCount })
+  const message = isCancelled ? t("importing.result.cancelled") : attachmentText
+  const appearance = isCancelled ? CANCELLED_APPEARANCE : COMPLETED_APPEARANCE
+
   return (
     <StepLayout
+      isCentered={report.skippedItems.length === 0}
       skipped={{ title: t("importing.result.skipped"), items: report.skippedItems }}
-      mainAction={
-        <Button
-          label={t("importing.result.showMemos")}
-          onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Memos" }))}
-        />
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t("importing.result.importMore")}
+            className="grow"
+            onPress={onPickFiles}
+          />
+          <Button
+            label={t("importing.result.showMemos")}
+            className="grow"
+            onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Memos" }))}
+          />
+        </ButtonRow>
       }
     >
-      <StepHeading
-        title={t("importing.result.imported", { count: report.memoCount })}
-        message={isCancelled ? t("importing.result.cancelled") : attachmentText}
-      >
-        <IconTile
-          isRound
-          size={72}
-          icon={isCancelled ? Pause : Check}
-          hue={isCancelled ? "orange" : "green"}
-        />
+      <StepHeading title={title} message={message}>
+        <IconTile isRound size={72} {...appearance} />
       </StepHeading>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t("importing.result.importMore")}
-        className="self-center"
-        onPress={onPickFiles}
-      />
     </StepLayout>
   )
 }

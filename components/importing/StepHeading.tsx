@@ -3,26 +3,35 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 
 interface StepHeadingProps extends PropsWithChildren {
   title: string
   message?: string
 }
 
-/** Shows `children`, a picture, above the title. */
+/** Shows `children`, an illustration, above the title, or beside it in a short window. */
 export function StepHeading({ title, message, children }: StepHeadingProps) {
+  const isRow = useIsShortWindow()
+  const textClassName = isRow ? undefined : "text-center"
   useAnnouncement(title)
   return (
-    <View className="items-center gap-1.5 px-2 pt-2 pb-4">
+    <View
+      className={
+        isRow ? "flex-row items-center justify-center gap-4 pb-3" : "items-center gap-3 p-2 pb-4"
+      }
+    >
       {children}
-      <Text role="heading" variant="heading" className="pt-1.5 text-center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="secondary" className="max-w-96 text-center">
-          {message}
+      <View className={isRow ? "shrink" : "w-full max-w-96 gap-1.5"}>
+        <Text role="heading" variant="heading" className={textClassName}>
+          {title}
         </Text>
-      ) : null}
+        {message ? (
+          <Text color="secondary" className={textClassName}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
     </View>
   )
 }

@@ -4,11 +4,13 @@ import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
 import { useDiscardConfirmation } from "@/components/navigation/useDiscardConfirmation"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { Button } from "@/components/ui/Button"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { TextField } from "@/components/ui/TextField"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
@@ -34,6 +36,7 @@ export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
+  const isFormInOneRow = usePaneLayout().isSplit
   const formatCoordinates = useFormatCoordinates()
   const setLocation = useSetMemoLocation()
   const storedLabel = memo.placeLabel ?? ""
@@ -68,13 +71,18 @@ export function LocationPicker({ memo, defaultCenter }: LocationPickerProps) {
         onChange={setPickedCoordinates}
       />
       <View
-        className="w-full max-w-readable gap-2 self-center px-4 pt-3"
+        className={isFormInOneRow ? "flex-row items-center gap-4 px-4 pt-2" : "gap-2 px-4 pt-3"}
         style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight + 12) }}
       >
-        <Text isTabular variant="label" color="secondary" className="px-1">
+        <Text
+          isTabular
+          variant="label"
+          color="secondary"
+          className={mergeClassNames("px-1", isFormInOneRow && "flex-1")}
+        >
           {statusText}
         </Text>
-        <View className="flex-row items-start gap-2">
+        <View className={mergeClassNames("flex-row items-start gap-2", isFormInOneRow && "flex-1")}>
           <TextField
             label={t("location.name")}
             initialText={storedLabel}

@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useShowToast } from "@/components/ui/Toast"
 import { Touchable } from "@/components/ui/Touchable"
-import { createEventTime, getEventMinuteOfDay } from "@/lib/dates/eventTime"
+import { createEventTime } from "@/lib/dates/eventTime"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { toCoordinates } from "@/lib/location/coordinates"
 import {
@@ -24,7 +24,7 @@ import { useFormatCoordinates } from "./useFormatCoordinates"
 /** Offers the date and coordinates of an attached photo where they differ from the memo's. */
 export function PhotoMetadataSuggestion({ memo }: { memo: Memo }) {
   const { t } = useTranslation()
-  const { formatRelativeDate, formatTime } = useFormatter()
+  const { formatDateAndTime } = useFormatter()
   const formatCoordinates = useFormatCoordinates()
   const showToast = useShowToast()
   const updateMemo = useSetTimeAndCoordinates()
@@ -35,11 +35,7 @@ export function PhotoMetadataSuggestion({ memo }: { memo: Memo }) {
   const { eventTime, coordinates } = suggestion
   const dateTitleKey = coordinates ? "useDateAndPlace" : "useDate"
   const details = [
-    eventTime &&
-      t("common.dateAndTime", {
-        date: formatRelativeDate(eventTime.eventDate),
-        time: formatTime(getEventMinuteOfDay(eventTime)),
-      }),
+    eventTime && formatDateAndTime(eventTime),
     coordinates && formatCoordinates(coordinates, 2),
   ]
 

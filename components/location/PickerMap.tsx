@@ -2,9 +2,10 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed"
 import MapPinPlus from "lucide-react-native/icons/map-pin-plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, View } from "react-native"
+import { Keyboard } from "react-native"
 
 import { MapButton } from "@/components/map/MapButton"
+import { MapFrame } from "@/components/map/MapFrame"
 import { MapOverlay } from "@/components/map/MapOverlay"
 import { MapSurface } from "@/components/map/MapSurface"
 import { useFitLimits } from "@/components/map/useFitLimits"
@@ -67,7 +68,7 @@ export function PickerMap({ initialCenter, coordinates, pinColor, onChange }: Pi
   }
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <MapFrame>
       <MapSurface
         targetBounds={targetBounds}
         markers={marker ? [marker] : []}
@@ -90,6 +91,6 @@ export function PickerMap({ initialCenter, coordinates, pinColor, onChange }: Pi
         </MapOverlay>
         <PositionStatus request={positionRequest} />
       </MapOverlay>
-    </View>
+    </MapFrame>
   )
 }

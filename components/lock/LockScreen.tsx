@@ -9,10 +9,12 @@ import { FullWindowOverlay } from "react-native-screens"
 import { AppIcon } from "@/components/about/AppIcon"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { Icon } from "@/components/ui/Icon"
 import { Screen } from "@/components/ui/Screen"
 import { Text } from "@/components/ui/Text"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 
 import type { AppLock } from "./useAppLock"
 
@@ -22,6 +24,7 @@ const TopmostLayer = Platform.OS === "ios" ? FullWindowOverlay : Fragment
 /** Asks to unlock. While the app is only inactive, it shows the icon alone. */
 export function LockScreen({ lock }: { lock: AppLock }) {
   const { t } = useTranslation()
+  const isRow = useIsShortWindow()
   // Back would otherwise close a sheet or screen behind the lock.
   useAndroidBack(lock.isLocked, () => BackHandler.exitApp())
 
@@ -31,35 +34,51 @@ export function LockScreen({ lock }: { lock: AppLock }) {
         <Screen>
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerClassName="grow items-center justify-center px-8 pt-6 pb-16"
-          >
-            <View>
-              <AppIcon size={88} />
-              <View className="absolute -right-3 -bottom-3 size-11 items-center justify-center rounded-full border-4 border-background bg-foreground">
-                <Icon icon={Lock} size={17} color="card" strokeWidth={2.4} />
-              </View>
-            </View>
-            {lock.isLocked && (
-              <View className="w-full max-w-80 gap-5 pt-8">
-                <View className="gap-1.5">
-                  <Text role="heading" variant="title" className="text-center">
-                    {t("lock.lockedTitle")}
-                  </Text>
-                  <Text color="secondary" className="text-center">
-                    {t("lock.lockedMessage")}
-                  </Text>
-                </View>
-                {lock.hasUnlockFailed && (
-                  <Banner isError icon={TriangleAlert} message={t("errors.authenticationFailed")} />
-                )}
-                <Button
-                  icon={LockOpen}
-                  label={t("lock.unlock")}
-                  onPress={() => void lock.requestUnlock()}
-                  className="min-w-56 self-center"
-                />
-              </View>
+            contentContainerClassName={mergeClassNames(
+              "grow justify-center px-8 py-6",
+              !isRow && "pb-16",
             )}
+          >
+            <View
+              className={mergeClassNames(
+                "items-center justify-center gap-x-14 gap-y-8",
+                isRow && "flex-row",
+              )}
+            >
+              <View>
+                <AppIcon size={88} />
+                <View className="absolute -right-3 -bottom-3 size-11 items-center justify-center rounded-full border-4 border-background bg-foreground">
+                  <Icon icon={Lock} size={17} color="card" strokeWidth={2.4} />
+                </View>
+              </View>
+              {lock.isLocked && (
+                <View className="w-full max-w-80 gap-5">
+                  <View className="gap-1.5">
+                    <Text role="heading" variant="title" className="text-center">
+                      {t("lock.lockedTitle")}
+                    </Text>
+                    {!lock.hasUnlockFailed && (
+                      <Text color="secondary" className="text-center">
+                        {t("lock.lockedMessage")}
+                      </Text>
+                    )}
+                  </View>
+                  {lock.hasUnlockFailed && (
+                    <Banner
+                      isError
+                      icon={TriangleAlert}
+                      message={t("errors.authenticationFailed")}
+                    />
+                  )}
+                  <Button
+                    icon={LockOpen}
+                    label={t("lock.unlock")}
+                    onPress={() => void lock.requestUnlock()}
+                    className="min-w-56 self-center"
+                  />
+                </View>
+              )}
+            </View>
           </ScrollView>
         </Screen>
       </View>

@@ -43,10 +43,13 @@ export function LockSettings() {
     const result = await authenticateUser(isEnabled ? "enable" : "disable")
     setIsAuthenticating(false)
     if (result === "cancelled") return
-    if (result === "failed") showToast({ message: t("errors.authenticationFailed") })
-    else if (result === "noPasscode" && isEnabled)
+    if (result === "failed") {
+      showToast({ message: t("errors.authenticationFailed") })
+    } else if (result === "noPasscode" && isEnabled) {
       showToast({ message: t("errors.passcodeNotSet") })
-    else updateSettings.mutate({ isLockEnabled: isEnabled })
+    } else {
+      updateSettings.mutate({ isLockEnabled: isEnabled })
+    }
   }
 
   return (

@@ -1,11 +1,7 @@
-import LocateFixed from "lucide-react-native/icons/locate-fixed"
-import Maximize from "lucide-react-native/icons/maximize"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { FilterPills } from "@/components/filter/FilterPills"
 import { PositionStatus } from "@/components/location/PositionStatus"
 import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { mergeClassNames } from "@/components/ui/classNames"
@@ -25,8 +21,9 @@ import { getDisplayTitle } from "@/lib/memos/memoTitle"
 import type { GeoBounds, MapMarker } from "@/lib/services/locationServices"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
-import { MapButton } from "./MapButton"
 import { MapCallout } from "./MapCallout"
+import { MapControls } from "./MapControls"
+import { MapFrame } from "./MapFrame"
 import { MapOverlay } from "./MapOverlay"
 import { MapSurface } from "./MapSurface"
 import { useFitLimits } from "./useFitLimits"
@@ -101,7 +98,7 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
   }
 
   return (
-    <View className="mt-2 flex-1">
+    <MapFrame className="mt-2">
       <MapSurface
         targetBounds={targetBounds}
         markers={clusterQuery.data?.map(createMarker) ?? []}
@@ -109,30 +106,14 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
         onViewportChange={setViewport}
         onPress={dismissOverlays}
       />
-      <MapOverlay className="absolute inset-x-0 top-3 gap-2">
-        <MapOverlay className="flex-row items-start gap-2 pr-4">
-          <View className="mr-auto min-h-11 shrink justify-center">
-            <FilterPills />
-          </View>
-          {/* On a wide map, a row of buttons would cover a fitted marker. */}
-          <MapOverlay className={isLandscape ? "gap-2" : "flex-row gap-2"}>
-            <MapButton
-              icon={Maximize}
-              label={t("map.showAll")}
-              onPress={() => showBounds(memoBounds, minSpan)}
-            />
-            <MapButton
-              icon={LocateFixed}
-              label={t("map.showPosition")}
-              onPress={showCurrentPosition}
-            />
-          </MapOverlay>
-        </MapOverlay>
-        <MapOverlay className="max-w-lg gap-2 px-4">
-          <PositionStatus request={positionRequest} />
-          <QueryErrorBanner query={clusterQuery} />
-        </MapOverlay>
-      </MapOverlay>
+      <MapControls
+        isLandscape={isLandscape}
+        onShowAll={() => showBounds(memoBounds, minSpan)}
+        onShowPosition={showCurrentPosition}
+      >
+        <PositionStatus request={positionRequest} />
+        <QueryErrorBanner query={clusterQuery} />
+      </MapControls>
       {selectedBounds && (
         <MapOverlay
           className={mergeClassNames(
@@ -147,6 +128,6 @@ export function ClusteredMap({ filter, memoBounds, areBoundsCurrent }: Clustered
           />
         </MapOverlay>
       )}
-    </View>
+    </MapFrame>
   )
 }

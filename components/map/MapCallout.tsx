@@ -5,6 +5,7 @@ import { FlatList, View } from "react-native"
 import { MemoRow } from "@/components/memos/MemoRow"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Card } from "@/components/ui/Card"
+import { mergeClassNames } from "@/components/ui/classNames"
 import { Divider } from "@/components/ui/Divider"
 import { IconButton } from "@/components/ui/IconButton"
 import { ICON_ROW_INSET } from "@/components/ui/ListGroup"
@@ -12,6 +13,7 @@ import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { Text } from "@/components/ui/Text"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { useMemoCountInBounds, useMemosInBounds } from "@/lib/map/mapQueries"
@@ -32,6 +34,7 @@ function RowDivider() {
 export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
+  const isLargeText = useIsLargeText()
   const query = useMemosInBounds(filter, bounds)
   const memoCount = useMemoCountInBounds(filter, bounds).data ?? 0
   const memos = query.data ?? []
@@ -42,7 +45,12 @@ export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
   if (query.error) return <QueryErrorBanner query={query} />
   if (memos.length === 0) return null
   return (
-    <View className="max-h-64 w-full max-w-md shrink rounded-card border border-border bg-card shadow-lg">
+    <View
+      className={mergeClassNames(
+        "w-full max-w-md shrink rounded-card border border-border bg-card shadow-lg",
+        isLargeText ? "max-h-80" : "max-h-64",
+      )}
+    >
       <Card className="shrink">
         {memoCount > 1 && (
           <View className="flex-row items-center border-b border-border pr-1 pl-4">

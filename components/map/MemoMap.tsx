@@ -12,6 +12,7 @@ import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { memoFilterAtom, resetMemoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
 import { useMemoBounds } from "@/lib/map/mapQueries"
+import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
 
 import { ClusteredMap } from "./ClusteredMap"
 import { useFitLimits } from "./useFitLimits"
@@ -46,7 +47,9 @@ function EmptyMapState({ isFiltered }: { isFiltered: boolean }) {
 export function MemoMap() {
   const filter = useAtomValue(memoFilterAtom)
   const query = useMemoBounds(filter, useFitLimits().maxLngSpan)
-  const areBoundsCurrent = !query.isPlaceholderData && !query.isStale
+  const isScreenFocused = useIsScreenFocused()
+  // The query of a covered screen is disabled, and so never reports that it is stale.
+  const areBoundsCurrent = isScreenFocused && !query.isPlaceholderData && !query.isStale
   return (
     <QueryBoundary query={query}>
       {bounds =>

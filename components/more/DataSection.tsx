@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { DATA_APPEARANCES } from "@/components/backup/dataAppearance"
-import { useLastBackupAge } from "@/components/backup/useBackupTime"
+import { useLastBackupAge } from "@/components/backup/useLastBackupAge"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Banner } from "@/components/ui/Banner"
 import { IconTile } from "@/components/ui/IconTile"

@@ -11,7 +11,7 @@ export function LibraryFooter() {
   const { formatDate } = useFormatter()
   const summary = useLibrarySummary().data
   return (
-    <View className="items-center gap-2 pt-10">
+    <View className="items-center gap-2 pt-8">
       <AppIcon size={56} />
       {summary?.firstEventDate ? (
         <Text variant="caption" color="secondary" className="text-center">

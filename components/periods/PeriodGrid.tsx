@@ -4,6 +4,8 @@ import { View } from "react-native"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { getMonthPeriod, getYearPeriod, isInPeriod } from "@/lib/dates/period"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -16,9 +18,16 @@ interface PeriodGridProps {
   onSelect: (date: IsoDate) => void
 }
 
+function useColumnWidthClassName(): string {
+  const isShortWindow = useIsShortWindow()
+  if (useIsLargeText()) return "w-1/2"
+  return isShortWindow ? "w-1/4" : "w-[33.3%]"
+}
+
 export function PeriodGrid({ unit, dates, selectedDate, onSelect }: PeriodGridProps) {
   const { t } = useTranslation()
   const { formatDateHeading } = useFormatter()
+  const widthClassName = useColumnWidthClassName()
   const getPeriod = unit === "year" ? getYearPeriod : getMonthPeriod
   return (
     <View
@@ -29,7 +38,7 @@ export function PeriodGrid({ unit, dates, selectedDate, onSelect }: PeriodGridPr
       {dates.map(date => {
         const isSelected = isInPeriod(selectedDate, getPeriod(date))
         return (
-          <View key={date} className="w-[33.3%] p-1">
+          <View key={date} className={mergeClassNames("p-1", widthClassName)}>
             <Touchable
               role="radio"
               aria-checked={isSelected}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { useSafeAreaFrame } from "react-native-safe-area-context"
+import { useWindowDimensions, View } from "react-native"
 
-import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { Sheet, useSheet } from "@/components/ui/Sheet"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { addPeriods, type PeriodUnit } from "@/lib/dates/period"
 import { useFormatter } from "@/lib/i18n/formatterContext"
@@ -11,17 +11,19 @@ import { capitalizeFirstLetter } from "@/lib/text/capitalization"
 
 import { PeriodPicker } from "./PeriodPicker"
 import { Stepper } from "./Stepper"
+import { UnitControl, type UnitOptions } from "./UnitControl"
 import { usePeriodLabel } from "./usePeriodLabel"
 
-/** A longer title abbreviates its month, so that it fits beside the unit control. */
-const MAX_TITLE_LENGTH = 10
-/** A narrower screen abbreviates every month. */
-const MIN_FULL_TITLE_SCREEN_WIDTH = 390
+// These widths are for 100% text size.
+const MIN_SEGMENTED_PANE_WIDTH = 375
+/** The margins, the arrows and the unit control. */
+const WIDTH_BESIDE_TITLE = 290
+const TITLE_CHARACTER_WIDTH = 9
 
 interface PeriodNavigatorProps<Unit> {
   date: IsoDate
   unit: Unit
-  unitControl?: { units: readonly Unit[]; onChange: (unit: Unit) => void }
+  unitControl?: UnitOptions<Unit>
   /** Defaults to moving `date` by `offset` periods. */
   onStep?: (offset: number) => void
   onChangeDate: (date: IsoDate) => void
@@ -38,20 +40,20 @@ export function PeriodNavigator<Unit extends PeriodUnit>({
   const { formatDate } = useFormatter()
   const [pickerSheet, openPickerSheet] = useSheet()
   const label = usePeriodLabel(unit)(date)
-  const { width } = useSafeAreaFrame()
-  const hasRoom = width >= MIN_FULL_TITLE_SCREEN_WIDTH && label.length <= MAX_TITLE_LENGTH
-  const isAbbreviated = unitControl !== undefined && unit !== "year" && !hasRoom
-  const translateUnit = (group: "previous" | "next" | "units", value: PeriodUnit): string =>
-    t(`calendar.periods.${group}.${value}`)
+  const scaledWidth = usePaneLayout().paneWidth / useWindowDimensions().fontScale
+  const isRow = !useIsLargeText() && unitControl !== undefined
+  const isLabelTooWide = WIDTH_BESIDE_TITLE + label.length * TITLE_CHARACTER_WIDTH > scaledWidth
+  const isAbbreviated = unitControl !== undefined && unit !== "year" && isLabelTooWide
+  const getStepLabel = (direction: "previous" | "next", stepUnit: PeriodUnit): string =>
+    t(`calendar.periods.${direction}.${stepUnit}`)
 
   return (
-    <View className="flex-row flex-wrap items-center gap-y-1">
-      {/* The stepper takes the spare width; the unit control grows only on a line of its own. */}
-      <View className={unitControl ? "-ml-2 grow-[100] basis-48" : "flex-1"}>
+    <View className={isRow ? "flex-row items-center justify-between" : "gap-1"}>
+      <View className={isRow ? "-ml-2 max-w-66 flex-1" : undefined}>
         <Stepper
           title={capitalizeFirstLetter(isAbbreviated ? formatDate(date, "monthYearShort") : label)}
-          previousLabel={translateUnit("previous", unit)}
-          nextLabel={translateUnit("next", unit)}
+          previousLabel={getStepLabel("previous", unit)}
+          nextLabel={getStepLabel("next", unit)}
           titleAction={{
             hint: t(
               unit === "year" ? "calendar.periods.chooseYear" : "calendar.periods.chooseMonth",
@@ -62,15 +64,10 @@ export function PeriodNavigator<Unit extends PeriodUnit>({
         />
       </View>
       {unitControl && (
-        <SegmentedControl
-          label={t("calendar.periods.unit")}
-          segments={unitControl.units.map(value => ({
-            value,
-            label: translateUnit("units", value),
-          }))}
-          value={unit}
-          onChange={unitControl.onChange}
-          className="grow"
+        <UnitControl
+          {...unitControl}
+          unit={unit}
+          isCompact={isRow && scaledWidth < MIN_SEGMENTED_PANE_WIDTH}
         />
       )}
       <Sheet {...pickerSheet}>

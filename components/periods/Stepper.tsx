@@ -3,12 +3,12 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { View } from "react-native"
 
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 
-const MAX_TITLE_SCALE = 1.5
 const TITLE_CLASS_NAME = "min-h-11 flex-1 flex-row items-center justify-center gap-1"
 
 interface StepperProps {
@@ -26,7 +26,7 @@ export function Stepper({ title, previousLabel, nextLabel, titleAction, onStep }
       aria-live="polite"
       weight="semibold"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       className="shrink"
     >
       {title}

@@ -17,15 +17,17 @@ interface ReminderRowProps {
 export function ReminderRow({ reminder: { memo, repeat, isDone }, timeLabel }: ReminderRowProps) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
+  const details = [
+    timeLabel,
+    repeat !== "none" && t(`reminders.repeats.${repeat}`),
+    isDone && t("habits.done"),
+  ]
   return (
     <ListRow
       isEmphasized
       hasChevron
       title={getDisplayTitle(memo, t)}
-      subtitle={
-        repeat === "none" ? timeLabel : `${timeLabel} · ${t(`reminders.repeats.${repeat}`)}`
-      }
-      value={isDone ? t("habits.done") : undefined}
+      subtitle={details.filter(Boolean).join(" · ")}
       leading={
         <IconTile icon={isDone ? Check : Bell} hue={TEMPLATE_APPEARANCES[memo.template].hue} />
       }

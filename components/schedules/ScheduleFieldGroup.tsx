@@ -1,15 +1,18 @@
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
+import { Card } from "@/components/ui/Card"
 import { ListGroup } from "@/components/ui/ListGroup"
-import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Text } from "@/components/ui/Text"
-import { REPEATS } from "@/lib/database/schema"
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { getMinuteOfDay, toIsoDate, toLocalDate } from "@/lib/dates/isoDate"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { createDayRule, isClampedInShortMonths } from "@/lib/schedules/recurrence"
 import { changeRepeat, toWallClockFields, type ScheduleFields } from "@/lib/schedules/schedule"
 
 import { DatePickerRow } from "./DatePickerRow"
+import { RepeatPicker } from "./RepeatPicker"
 import { useScheduleFormatter } from "./useScheduleFormatter"
 import { WeekdayPicker } from "./WeekdayPicker"
 
@@ -20,6 +23,28 @@ interface ScheduleFieldGroupProps {
   onChange: (fields: ScheduleFields) => void
 }
 
+/** One group of two rows, or two groups side by side in a short window. */
+function RowPair({ children }: { children: [ReactNode, ReactNode] }) {
+  if (!useIsShortWindow()) return <ListGroup>{children}</ListGroup>
+  return (
+    <View className="flex-row gap-3">
+      <Card className="flex-1">{children[0]}</Card>
+      <Card className="flex-1">{children[1]}</Card>
+    </View>
+  )
+}
+
+function MonthlyHint({ fields }: { fields: ScheduleFields }) {
+  const { t } = useTranslation()
+  const rule = createDayRule(fields)
+  const key = isClampedInShortMonths(rule) ? "reminders.shortMonthHint" : "reminders.monthlyHint"
+  return (
+    <Text variant="label" color="secondary" className="px-1">
+      {t(key, { day: rule.dayOfMonth })}
+    </Text>
+  )
+}
+
 export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: ScheduleFieldGroupProps) {
   const { t } = useTranslation()
   const { formatRelativeDate, formatTime } = useFormatter()
@@ -28,10 +53,8 @@ export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: Schedule
 
   return (
     <>
-      <SegmentedControl
-        label={t("reminders.fields.repeat")}
-        segments={REPEATS.map(value => ({ value, label: t(`reminders.repeats.${value}`) }))}
-        value={fields.repeat}
+      <RepeatPicker
+        repeat={fields.repeat}
         onChange={repeat => onChange(changeRepeat(fields, repeat, now))}
       />
       {fields.repeat === "weekly" && (
@@ -52,7 +75,7 @@ export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: Schedule
           />
         </ListGroup>
       ) : (
-        <ListGroup>
+        <RowPair>
           <DatePickerRow
             title={t("reminders.fields.time")}
             label={formatTime(fields.minuteOfDay)}
@@ -67,20 +90,9 @@ export function ScheduleFieldGroup({ fields, now, isInPast, onChange }: Schedule
             value={start}
             onPick={date => onChange({ ...fields, startDate: toIsoDate(date) })}
           />
-        </ListGroup>
+        </RowPair>
       )}
       {fields.repeat === "monthly" && <MonthlyHint fields={fields} />}
     </>
-  )
-}
-
-function MonthlyHint({ fields }: { fields: ScheduleFields }) {
-  const { t } = useTranslation()
-  const rule = createDayRule(fields)
-  const key = isClampedInShortMonths(rule) ? "reminders.shortMonthHint" : "reminders.monthlyHint"
-  return (
-    <Text variant="label" color="secondary" className="px-1">
-      {t(key, { day: rule.dayOfMonth })}
-    </Text>
   )
 }

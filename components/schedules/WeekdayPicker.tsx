@@ -38,11 +38,11 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
             aria-label={formatWeekday(weekday)}
             aria-checked={isChecked}
             onPress={() => toggleWeekday(weekday)}
-            className="flex-1 items-center py-0.5"
+            className="flex-1 items-center py-1"
           >
             <View
               className={mergeClassNames(
-                "size-10 items-center justify-center rounded-full",
+                "size-9 items-center justify-center rounded-full",
                 isChecked ? "bg-foreground" : "bg-field",
               )}
             >

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { DAYS_PER_WEEK, listWeekdays } from "@/lib/dates/epochDay"
-import { getMinuteOfDay, toIsoDate } from "@/lib/dates/isoDate"
+import { createEventTime } from "@/lib/dates/eventTime"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { createDayRule } from "@/lib/schedules/recurrence"
 import type { ScheduleTiming } from "@/lib/schedules/schedule"
@@ -16,14 +16,11 @@ interface ScheduleFormatter {
 
 export function useScheduleFormatter(): ScheduleFormatter {
   const { t } = useTranslation()
-  const { formatRelativeDate, formatTime, formatWeekday } = useFormatter()
+  const { formatDateAndTime, formatTime, formatWeekday } = useFormatter()
   const { weekStart } = useSettings()
 
   function formatFireTime(time: number): string {
-    return t("common.dateAndTime", {
-      date: formatRelativeDate(toIsoDate(time)),
-      time: formatTime(getMinuteOfDay(new Date(time))),
-    })
+    return formatDateAndTime(createEventTime(time))
   }
 
   function formatSchedule(schedule: ScheduleTiming): string {

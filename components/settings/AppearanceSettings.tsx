@@ -4,6 +4,8 @@ import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import { THEMES } from "@/lib/database/schema"
 import { useSettings, useUpdateSettings } from "@/lib/settings/settingsQueries"
 
@@ -12,6 +14,8 @@ import { LanguageSettingRow } from "./LanguageSettingRow"
 export function AppearanceSettings() {
   const { t } = useTranslation()
   const settings = useSettings()
+  const isNarrowWindow = useIsNarrowWindow()
+  const isLargeText = useIsLargeText()
   const updateSettings = useUpdateSettings()
 
   return (
@@ -25,6 +29,7 @@ export function AppearanceSettings() {
               label={t("settings.theme")}
               segments={THEMES.map(value => ({ value, label: t(`settings.themes.${value}`) }))}
               value={settings.theme}
+              className={isNarrowWindow || isLargeText ? "grow" : undefined}
               onChange={theme => updateSettings.mutate({ theme })}
             />
           }

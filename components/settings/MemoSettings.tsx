@@ -10,6 +10,7 @@ import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { useSheet } from "@/components/ui/Sheet"
+import { listWeekdays } from "@/lib/dates/epochDay"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { formatCurrencyLabel } from "@/lib/money/currencyNames"
 import { useSettings, useUpdateSettings } from "@/lib/settings/settingsQueries"
@@ -17,7 +18,7 @@ import { capitalizeFirstLetter } from "@/lib/text/capitalization"
 
 import { OptionSettingRow } from "./OptionSettingRow"
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
+const SUNDAY = 0
 
 export function MemoSettings() {
   const { t } = useTranslation()
@@ -48,7 +49,7 @@ export function MemoSettings() {
         />
         <OptionSettingRow
           title={t("settings.weekStart")}
-          options={WEEKDAYS.map(value => ({
+          options={listWeekdays(SUNDAY).map(value => ({
             value,
             label: capitalizeFirstLetter(formatWeekday(value)),
           }))}

@@ -88,7 +88,7 @@ export function BarChart({ bars, currency, hue, caption, summary }: BarChartProp
   const axis = calculateValueAxis({ currency, amountMinor: Math.max(...values) })
 
   return (
-    <View className="gap-2">
+    <View className="gap-2.5">
       <View className="min-h-9 justify-center">
         {selectedBar ? (
           <SelectedValue

@@ -6,17 +6,15 @@ import Svg, { Line, Rect } from "react-native-svg"
 import { useIsTablet } from "@/components/ui/useIsTablet"
 import type { ValueAxis } from "@/lib/statistics/chartLayout"
 import type { Hue } from "@/lib/theme/hues"
-import { SPRING_CONFIG } from "@/lib/theme/motion"
+import { CLAMPED_SPRING_CONFIG } from "@/lib/theme/motion"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
-const PHONE_PLOT_HEIGHT = 104
-const TABLET_PLOT_HEIGHT = 300
+const PHONE_PLOT_HEIGHT = 116
+const TABLET_PLOT_HEIGHT = 340
 const MIN_BAR_HEIGHT = 3
 /** The part of a bar's column that the bar fills. */
 const BAR_WIDTH_RATIO = 0.68
 const UNSELECTED_BAR_OPACITY = 0.5
-// An overshoot below zero would be an invalid height.
-const BAR_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect)
 
@@ -37,7 +35,7 @@ interface BarPlotProps {
 }
 
 function Bar({ height, plotHeight, ...props }: BarProps) {
-  const animatedHeight = useDerivedValue(() => withSpring(height, BAR_SPRING_CONFIG))
+  const animatedHeight = useDerivedValue(() => withSpring(height, CLAMPED_SPRING_CONFIG))
   const animatedProps = useAnimatedProps(() => ({
     y: plotHeight - animatedHeight.get(),
     height: animatedHeight.get(),

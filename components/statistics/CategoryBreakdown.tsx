@@ -46,8 +46,8 @@ function CategoryRow({ category, money, ratio, onPress }: CategoryRowProps) {
       ratio={ratio}
       onPress={onPress}
     >
-      <View className="grow basis-28 flex-row gap-2">
-        <Text variant="label" weight="semibold" numberOfLines={1} className="shrink">
+      <View className="max-w-full flex-row items-end gap-2">
+        <Text variant="label" weight="semibold" className="shrink">
           {name}
         </Text>
         <Text variant="label" color="secondary">

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { mergeClassNames } from "@/components/ui/classNames"
 import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
@@ -12,9 +13,11 @@ import { getMeasure, type Totals } from "@/lib/statistics/totals"
 import { DIRECTION_APPEARANCES } from "./directionAppearance"
 
 const DISPLAY_ORDER: Direction[] = ["income", "expense"]
+/** A narrower pane needs smaller icons to keep both totals in one row. */
+const MIN_REGULAR_PANE_WIDTH = 360
 const ROW_CLASS_NAME = "-mx-2 mt-3 flex-row flex-wrap gap-1"
 const TILE_CLASS_NAME =
-  "min-h-13 min-w-[48%] grow flex-row items-center gap-2 rounded-control px-2 py-1"
+  "min-h-13 max-w-full min-w-[48%] grow flex-row items-center gap-2 rounded-control px-2 py-1"
 
 interface DirectionSelectorProps {
   totals: Totals
@@ -25,9 +28,10 @@ interface DirectionSelectorProps {
 function DirectionAmount({ totals, direction }: { totals: Totals; direction: Direction }) {
   const { t } = useTranslation()
   const { formatMoney } = useFormatter()
+  const isNarrowPane = usePaneLayout().paneWidth < MIN_REGULAR_PANE_WIDTH
   return (
     <>
-      <IconTile isRound size={32} {...DIRECTION_APPEARANCES[direction]} />
+      <IconTile isRound size={isNarrowPane ? 22 : 32} {...DIRECTION_APPEARANCES[direction]} />
       <View className="shrink">
         <Text variant="caption" color="secondary">
           {t(`statistics.directions.${direction}`)}

@@ -69,8 +69,9 @@ export function EmptyPeriodState({ unit, period, onSelectDate }: EmptyPeriodStat
   return (
     <QueryBoundary query={latestDateQuery}>
       {latestDate => {
-        if (!latestDate)
+        if (!latestDate) {
           return isFilterActive(filter) ? <NoMatchingEntriesState /> : <NoEntriesState />
+        }
         return (
           <EmptyState
             illustration={ILLUSTRATION}

@@ -5,6 +5,8 @@ import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getMeasure, type Measure, type Totals } from "@/lib/statistics/totals"
 
+/** A longer amount would not fit a narrow phone at the display size. */
+const MAX_DISPLAY_LENGTH = 12
 const MAX_AMOUNT_TEXT_SCALE = 1.3
 
 interface HeadlineAmountProps {
@@ -31,7 +33,7 @@ export function HeadlineAmount({ totals, measure, caption }: HeadlineAmountProps
       </Text>
       <Text
         isTabular
-        variant="display"
+        variant={amountText.length > MAX_DISPLAY_LENGTH ? "title" : "display"}
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_AMOUNT_TEXT_SCALE}

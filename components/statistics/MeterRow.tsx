@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from "react"
 import { View } from "react-native"
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 
 import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
 import { Touchable } from "@/components/ui/Touchable"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import type { Hue } from "@/lib/theme/hues"
+import { CLAMPED_SPRING_CONFIG } from "@/lib/theme/motion"
 import { useThemeColors } from "@/lib/theme/useThemeColors"
 
 import { toPercentage } from "./percentage"
-
-const LINE_CLASS_NAME = "flex-row flex-wrap items-center justify-between gap-x-2"
 
 interface MeterRowProps extends PropsWithChildren {
   label: string
@@ -18,9 +20,24 @@ interface MeterRowProps extends PropsWithChildren {
   onPress: () => void
 }
 
+function Meter({ ratio, hue }: { ratio: number; hue: Hue }) {
+  const backgroundColor = useThemeColors()[`${hue}-solid`]
+  const width = toPercentage(Math.min(1, ratio))
+  const fillStyle = useAnimatedStyle(() => ({ width: withSpring(width, CLAMPED_SPRING_CONFIG) }))
+  return (
+    <View className="h-1.5 rounded-full bg-muted">
+      <Animated.View style={fillStyle}>
+        {ratio > 0 && <View className="h-1.5 min-w-1.5 rounded-full" style={{ backgroundColor }} />}
+      </Animated.View>
+    </View>
+  )
+}
+
 /** A row with an icon, `children` as its first line, and a horizontal meter below them. */
 export function MeterRow({ label, appearance, ratio, footer, onPress, children }: MeterRowProps) {
-  const backgroundColor = useThemeColors()[`${appearance.hue}-solid`]
+  const lineClassName = useIsLargeText()
+    ? undefined
+    : "flex-row flex-wrap items-center justify-between gap-x-2"
   return (
     <Touchable
       aria-label={label}
@@ -29,16 +46,9 @@ export function MeterRow({ label, appearance, ratio, footer, onPress, children }
     >
       <IconTile isRound {...appearance} />
       <View className="flex-1 gap-1.5">
-        <View className={LINE_CLASS_NAME}>{children}</View>
-        <View className="h-1.5 rounded-full bg-muted">
-          {ratio > 0 && (
-            <View
-              className="h-full min-w-1.5 rounded-full"
-              style={{ width: toPercentage(Math.min(1, ratio)), backgroundColor }}
-            />
-          )}
-        </View>
-        {footer ? <View className={LINE_CLASS_NAME}>{footer}</View> : null}
+        <View className={lineClassName}>{children}</View>
+        <Meter ratio={ratio} hue={appearance.hue} />
+        {footer ? <View className={lineClassName}>{footer}</View> : null}
       </View>
     </Touchable>
   )

@@ -1,6 +1,9 @@
 import { useAtomValue } from "jotai"
+import { View } from "react-native"
 
+import { getCategoryAppearance } from "@/components/money/categoryAppearance"
 import { Card } from "@/components/ui/Card"
+import { IconTile } from "@/components/ui/IconTile"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { DIRECTIONS } from "@/lib/database/schema"
 import { memoFilterAtom } from "@/lib/filter/filterState"
@@ -43,11 +46,18 @@ export function ScopeSummary({ scope, onOpenScope }: ScopeSummaryProps) {
           const totals = currencyTotals[0] ?? createZeroTotals(scope.currency)
           return (
             <Card className="mx-4 mt-1 p-4">
-              <HeadlineAmount
-                totals={totals}
-                measure={scope.direction ?? "net"}
-                caption={caption}
-              />
+              <View className="flex-row items-center gap-3">
+                <View className="flex-1">
+                  <HeadlineAmount
+                    totals={totals}
+                    measure={scope.direction ?? "net"}
+                    caption={caption}
+                  />
+                </View>
+                {scope.category !== undefined && (
+                  <IconTile isRound size={56} {...getCategoryAppearance(scope.category)} />
+                )}
+              </View>
               {scope.direction === undefined && <DirectionTotals totals={totals} />}
             </Card>
           )

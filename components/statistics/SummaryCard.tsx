@@ -1,25 +1,24 @@
+import type { PropsWithChildren } from "react"
+
 import { Card } from "@/components/ui/Card"
 import type { Direction } from "@/lib/database/schema"
-import type { IsoDate } from "@/lib/dates/isoDate"
 import type { PeriodStatistics } from "@/lib/statistics/periodStatistics"
 
 import { DirectionSelector } from "./DirectionTotals"
 import { HeadlineAmount } from "./HeadlineAmount"
-import { PeriodChart } from "./PeriodChart"
 import { useChangeLabel } from "./useChangeLabel"
 
-interface SummaryCardProps {
+interface SummaryCardProps extends PropsWithChildren {
   statistics: PeriodStatistics
   direction: Direction
   onSelectDirection: (direction: Direction) => void
-  onOpenBar: (date: IsoDate) => void
 }
 
 export function SummaryCard({
   statistics,
   direction,
   onSelectDirection,
-  onOpenBar,
+  children,
 }: SummaryCardProps) {
   const { totals } = statistics
   const changeLabel = useChangeLabel(statistics, "net")
@@ -31,7 +30,7 @@ export function SummaryCard({
         selectedDirection={direction}
         onSelect={onSelectDirection}
       />
-      <PeriodChart statistics={statistics} direction={direction} onOpenBar={onOpenBar} />
+      {children}
     </Card>
   )
 }

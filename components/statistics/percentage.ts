@@ -1,4 +1,5 @@
 /** Returns `ratio` as a length that is relative to the parent's size. */
 export function toPercentage(ratio: number): `${number}%` {
-  return `${ratio * 100}%`
+  // Unrounded, a tiny ratio would print in exponent notation.
+  return `${Math.round(ratio * 10_000) / 100}%`
 }

@@ -19,7 +19,7 @@ async function openMoneyWithFoodBudget() {
 it("shows the remainder of a new overall budget per remaining day", async () => {
   await renderApp({ memos: MEMOS })
 
-  await pressButtons("Money", /^Set a budget/, "New budget", "2", "0", "0", "Save")
+  await pressButtons("Money", /^Set a budget/, "2", "0", "0", "Save")
 
   expect(
     await findControl("All spending, $170.00 left, $30.00 of $200.00, $10.00 a day"),
@@ -61,4 +61,12 @@ it("deletes a budget after confirmation", async () => {
   await pressButtons(/^Food, \$5.00 over/, /^Food, \$5.00 over/, "Delete budget", "Delete")
 
   await expectText("No budgets yet")
+})
+
+it("opens the expenses that count against a budget", async () => {
+  await openMoneyWithFoodBudget()
+
+  await pressButtons(/^Food, \$5.00 over/, "Spent, $30.00 of $25.00")
+
+  expect(await findControl("Expense, $30.00, April 2027", "group")).toBeOnTheScreen()
 })

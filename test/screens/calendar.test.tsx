@@ -154,3 +154,14 @@ it("leads to the latest match when the filter matches nothing in the month", asy
 
   await expectText("Old idea")
 })
+
+it("offers no Create button on a day that the filter leaves empty", async () => {
+  await openCalendar([{ title: "Standup" }])
+  await pressControl("Filter")
+  await pressControl("Idea", "checkbox")
+
+  await pressControl("Show 0 memos")
+
+  await expectText("No matching memos")
+  await expectNoText("Create a memo")
+})

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Text } from "@/components/ui/Text"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getZoomLevel, type Camera } from "@/lib/map/camera"
@@ -23,17 +24,22 @@ export function MapLegend({ camera }: { camera: Camera }) {
   const city = zoomLevel >= MIN_NEARBY_CITY_ZOOM_LEVEL && findNearbyCity(unprojectPoint(camera))
   return (
     <View
-      className="absolute bottom-4 left-4 rounded-chip bg-card/85 px-2 py-1"
+      className="absolute bottom-4 left-4 rounded-chip bg-card px-2 py-1"
       style={{ pointerEvents: "none" }}
     >
       {city && (
-        <Text variant="caption" weight="semibold">
+        <Text maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} variant="caption" weight="semibold">
           {t("map.nearCity", { city: getCityName(city, language) })}
         </Text>
       )}
       <View className="flex-row items-center gap-1.5">
         <View className="h-1.5 border-x border-b border-secondary" style={{ width }} />
-        <Text variant="caption" color="secondary" isTabular>
+        <Text
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          variant="caption"
+          color="secondary"
+          isTabular
+        >
           {t(`map.distances.${unit}`, { value })}
         </Text>
       </View>

@@ -14,6 +14,7 @@ const PIN_PATH = "M16 40C12 33 2 25 2 16a14 14 0 0 1 28 0c0 9-10 17-14 24Z"
 const PIN_WIDTH = 32
 const PIN_HEIGHT = 42
 const SELECTED_PIN_SCALE = 1.3
+const MAX_COUNT_TEXT_SCALE = 1.2
 
 function Pin({ marker }: { marker: MapMarker }) {
   const { card, backdrop } = useThemeColors()
@@ -51,7 +52,7 @@ function ClusterBadge({ marker: { memoCount, isSelected } }: { marker: MapMarker
           variant={memoCount < 100 ? "label" : "caption"}
           weight="bold"
           color={isSelected ? "on-brand" : "card"}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_COUNT_TEXT_SCALE}
         >
           {formatNumber(memoCount)}
         </Text>

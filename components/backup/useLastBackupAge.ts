@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next"
 
-import { countDaysBetween, getMinuteOfDay, toIsoDate } from "@/lib/dates/isoDate"
+import { countDaysBetween, toIsoDate } from "@/lib/dates/isoDate"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { useFormatter } from "@/lib/i18n/formatterContext"
 import { useSettings } from "@/lib/settings/settingsQueries"
 
 /** Returns "Never", "Today", "Yesterday" or "3 days ago". */
@@ -14,14 +13,4 @@ export function useLastBackupAge(): string {
   const dayCount = countDaysBetween(toIsoDate(lastBackupAt), today)
   if (dayCount <= 0) return t("common.today")
   return dayCount === 1 ? t("common.yesterday") : t("backup.age.days", { count: dayCount })
-}
-
-export function useFormatBackupTime(): (time: number) => string {
-  const { t } = useTranslation()
-  const { formatDate, formatTime } = useFormatter()
-  return time =>
-    t("common.dateAndTime", {
-      date: formatDate(toIsoDate(time), "medium"),
-      time: formatTime(getMinuteOfDay(new Date(time))),
-    })
 }
