@@ -55,6 +55,11 @@
         overflow: clip !important;
       }
 
+      /* A covered screen keeps its layout, as on a phone. Without one, a list mounts every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+      }
+
       /* With a mouse and room to spare, show the app at the size of a phone. */
       @media (pointer: fine) and (min-width: 1100px) {
         body {
