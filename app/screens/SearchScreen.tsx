@@ -1,4 +1,5 @@
 import { useAtomValue, useSetAtom } from "jotai"
+import { useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
@@ -19,6 +20,8 @@ export function SearchScreen() {
   const resetCount = useAtomValue(filterResetCountAtom)
   const hasOpenOverlay = useAtomValue(hasOpenOverlayAtom)
   const updateFilter = useSetAtom(updateMemoFilterAtom)
+  // The field and the keyboard appear first, and the rows follow.
+  const showsResults = useDeferredValue(true, false)
 
   return (
     <Screen>
@@ -33,7 +36,7 @@ export function SearchScreen() {
         />
       </ScreenHeader>
       <SearchFilterRow />
-      <SearchResults />
+      {showsResults && <SearchResults />}
     </Screen>
   )
 }

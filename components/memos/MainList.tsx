@@ -48,7 +48,7 @@ export function MainList() {
       getGroupTitle={memo =>
         isMemoPinned(memo) ? t("memos.pinned") : formatDateHeading(memo.eventDate, "monthYear")
       }
-      renderRow={memo => <SelectableMemoRow memo={memo} query={filter.query} />}
+      renderRow={(memo, query) => <SelectableMemoRow memo={memo} query={query} />}
     />
   )
 }

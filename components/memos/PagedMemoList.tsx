@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list"
-import type { ReactNode } from "react"
+import { FlashList, type ListRenderItem } from "@shopify/flash-list"
+import { useState, type ReactNode } from "react"
 import { View } from "react-native"
 
 import { NoResultsState } from "@/components/filter/NoResultsState"
@@ -19,7 +19,8 @@ interface PagedMemoListProps {
   bottomInset?: number
   getGroupId: (memo: MemoSummary) => string
   getGroupTitle: (memo: MemoSummary) => string
-  renderRow: (memo: MemoSummary) => ReactNode
+  /** `searchQuery` is the one that found `memo`. */
+  renderRow: (memo: MemoSummary, searchQuery: string) => ReactNode
 }
 
 export function PagedMemoList({
@@ -31,6 +32,20 @@ export function PagedMemoList({
 }: PagedMemoListProps) {
   const query = useMemoList(filter)
   const listProps = usePagedListProps<GroupedMemo>(query, JSON.stringify(filter))
+  // The previous results stay as they are until the next ones arrive, so the rows render once.
+  const [loadedFilter, setLoadedFilter] = useState(filter)
+  if (!query.isPlaceholderData && loadedFilter !== filter) setLoadedFilter(filter)
+
+  // Outside the render prop, React Compiler can memoize these two.
+  const items = groupMemos(query.data ?? [], getGroupId)
+  const renderItem: ListRenderItem<GroupedMemo> = ({ item: { memo, ...position } }) => (
+    <GroupedListItem
+      {...position}
+      header={position.isFirstInGroup && <SectionHeader title={getGroupTitle(memo)} />}
+    >
+      {renderRow(memo, loadedFilter.query)}
+    </GroupedListItem>
+  )
 
   return (
     <View className="flex-1">
@@ -38,28 +53,17 @@ export function PagedMemoList({
         {memos =>
           memos.length === 0 ? (
             <View className="flex-1" style={{ paddingBottom: bottomInset }}>
-              {isFilterActive(filter) || query.isPlaceholderData ? (
-                <NoResultsState />
-              ) : (
-                <EmptyLibraryState />
-              )}
+              {isFilterActive(loadedFilter) ? <NoResultsState /> : <EmptyLibraryState />}
             </View>
           ) : (
             <FlashList
               {...listProps}
-              data={groupMemos(memos, getGroupId)}
+              data={items}
               keyExtractor={item => String(item.memo.key)}
               keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom: bottomInset + 16 }}
-              renderItem={({ item: { memo, ...position } }) => (
-                <GroupedListItem
-                  {...position}
-                  header={position.isFirstInGroup && <SectionHeader title={getGroupTitle(memo)} />}
-                >
-                  {renderRow(memo)}
-                </GroupedListItem>
-              )}
+              renderItem={renderItem}
             />
           )
         }

@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 
-import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
+import { useScreenFocusGetter } from "@/lib/react/screenFocusContext"
 
 import type { Database } from "./database"
 import { useDatabase } from "./databaseContext"
@@ -26,7 +26,7 @@ export function useDatabaseQuery<Data>(
   return useQuery({
     queryKey: createDatabaseQueryKey(key),
     queryFn: () => readData(database),
-    subscribed: useIsScreenFocused(),
+    enabled: useScreenFocusGetter(),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   })
 }

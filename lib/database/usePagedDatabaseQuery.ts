@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query"
 
-import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
+import { useScreenFocusGetter } from "@/lib/react/screenFocusContext"
 
 import type { Database } from "./database"
 import { useDatabase } from "./databaseContext"
@@ -34,7 +34,7 @@ export function usePagedDatabaseQuery<Item, Cursor>(
     initialPageParam: null as Cursor | null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
-    subscribed: useIsScreenFocused(),
+    enabled: useScreenFocusGetter(),
     placeholderData: keepPreviousData,
   })
 }

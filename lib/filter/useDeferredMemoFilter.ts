@@ -1,19 +1,10 @@
-import { useAtomValue } from "jotai"
-import { useDeferredValue, useState } from "react"
+import { createRequiredContext } from "@/lib/react/createRequiredContext"
 
-import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
-
-import { memoFilterAtom } from "./filterState"
 import type { MemoFilter } from "./memoFilter"
 
 /**
- * The shared filter for a list, whose rows are slow to render again. A typed character appears
- * first, and a covered list keeps its filter until it is visible.
+ * The shared filter for a screen's results, which are slow to render again. It follows a change
+ * one frame later, and on a covered screen only once that is visible.
  */
-export function useDeferredMemoFilter(): MemoFilter {
-  const filter = useAtomValue(memoFilterAtom)
-  const isScreenFocused = useIsScreenFocused()
-  const [visibleFilter, setVisibleFilter] = useState(filter)
-  if (isScreenFocused && visibleFilter !== filter) setVisibleFilter(filter)
-  return useDeferredValue(visibleFilter)
-}
+export const [DeferredFilterContext, useDeferredMemoFilter] =
+  createRequiredContext<MemoFilter>("DeferredFilterContext")

@@ -34,7 +34,7 @@ function selectTagTree(tags: Tag[]): TagTree {
   return tree
 }
 
-/** Stays subscribed on a covered screen: a change of focus would otherwise render every row. */
+/** Stays current on a covered screen too, because the shared filter always depends on it. */
 export function useTagTree(): UseQueryResult<TagTree> {
   const database = useDatabase()
   return useQuery({

@@ -1,0 +1,76 @@
+import { act, screen } from "@testing-library/react-native"
+import { afterEach, expect, it, vi } from "vitest"
+
+import { MemoRow } from "@/components/memos/MemoRow"
+import { MoneyEntryRow } from "@/components/money/MoneyEntryRow"
+
+import { createFakeServices } from "../fakes/services"
+import { findControl, findField, pressButtons, pressControl } from "../interactions"
+import { renderApp } from "../renderApp"
+
+vi.mock("@/components/memos/MemoRow", { spy: true })
+vi.mock("@/components/money/MoneyEntryRow", { spy: true })
+
+const TRIP_MEMO = { title: "Trip", tagPaths: ["Travel"], entries: [{}] }
+const TEN_MINUTES_MS = 600_000
+
+afterEach(() => {
+  vi.useRealTimers()
+})
+
+it("renders no row when the user switches between visited tabs", async () => {
+  await renderApp({ memos: [TRIP_MEMO] })
+  await findControl(/^Trip.*Travel/)
+  await pressControl(/^Money/)
+  await findControl(/^Trip/)
+  vi.clearAllMocks()
+
+  await pressButtons(/^Memos/, /^Money/)
+
+  expect(MemoRow).not.toHaveBeenCalled()
+  expect(MoneyEntryRow).not.toHaveBeenCalled()
+})
+
+it("renders no list row when a memo opens and closes", async () => {
+  await renderApp({ memos: [TRIP_MEMO] })
+  await findControl(/^Trip.*Travel/)
+  vi.clearAllMocks()
+
+  await pressControl(/^Trip/)
+  await findField("Content")
+  await pressControl("Back")
+  await findControl(/^Trip/)
+
+  expect(MemoRow).not.toHaveBeenCalled()
+})
+
+it("shows a memo's tags and amounts together with its text", async () => {
+  const services = createFakeServices()
+  const connection = await services.openSqlConnection()
+  const { executeQuery } = connection
+  // A phone answers each statement in a later task.
+  vi.spyOn(connection, "executeQuery").mockImplementation(async (sql, parameters) => {
+    await new Promise(resolve => setTimeout(resolve, 5))
+    return executeQuery(sql, parameters)
+  })
+  await renderApp({ services, memos: [TRIP_MEMO] })
+
+  await pressControl(/^Trip/)
+  await screen.findByLabelText("Content", {}, { interval: 1 })
+
+  expect(screen.getByText("Travel")).toBeOnTheScreen()
+  expect(screen.getByText("Amounts")).toBeOnTheScreen()
+})
+
+it("keeps the editor mounted while another screen covers it for ten minutes", async () => {
+  vi.useFakeTimers({ shouldAdvanceTime: true })
+  await renderApp({ memos: [TRIP_MEMO] })
+  await pressControl(/^Trip/)
+  const contentField = await findField("Content")
+
+  await pressControl(/drawing/i)
+  await act(() => vi.advanceTimersByTimeAsync(TEN_MINUTES_MS))
+  await pressControl("Close")
+
+  expect((await findField("Content")) === contentField).toBe(true)
+})
