@@ -65,7 +65,7 @@ function PaneEditor({ memo, draft, hasDismissButton, onOpenPicker }: PaneEditorP
         className="flex-1 px-3.5 py-3"
       />
       <SaveFailureBanner draft={draft} />
-      {exceedsLimit && <ContentLimitBanner className="px-4 pb-2" />}
+      {exceedsLimit && <ContentLimitBanner className="mx-4 mb-2" />}
     </Card>
   )
 }
@@ -75,7 +75,7 @@ export function MemoPane({ memoKey, ...controls }: PaneControls & { memoKey: num
   const query = useMemoWithDraft(memoKey)
 
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} skeletonShape="text">
       {memoWithDraft =>
         memoWithDraft ? (
           <PaneEditor key={memoKey} {...controls} {...memoWithDraft} />

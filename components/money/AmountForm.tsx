@@ -1,27 +1,19 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
-import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
 import { DeleteButton } from "@/components/ui/DeleteButton"
 import { FieldError } from "@/components/ui/FieldError"
 import { SheetBody } from "@/components/ui/SheetBody"
-import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import type { Memo } from "@/lib/memos/memoRepository"
 import type { Money } from "@/lib/money/amounts"
-import { getCurrency } from "@/lib/money/currencies"
 import type { MoneyEntryFields } from "@/lib/money/moneyEntry"
 import { useDeleteMoneyEntry, useSaveMoneyEntry } from "@/lib/money/moneyEntryQueries"
 
 import { AmountFields } from "./AmountFields"
-import { Keypad } from "./Keypad"
+import { KeypadLayout } from "./KeypadLayout"
 import { useAmountForm } from "./useAmountForm"
-
-/** In a shorter window, the form fits without scrolling only with narrow gaps. */
-const MIN_HEIGHT_FOR_WIDE_GAPS = 600
 
 interface AmountFormProps {
   memo: Pick<Memo, "key" | "eventDate">
@@ -44,12 +36,8 @@ export function AmountForm({
   onDone,
 }: AmountFormProps) {
   const { t } = useTranslation()
-  const { values, isDirty, updateValues, pressKey, errorMessage, submitFields } =
-    useAmountForm(initialFields)
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible)
-  const { height } = useSafeAreaFrame()
-  const isSideBySide = useIsShortWindow()
-  const gapStyle = { rowGap: height < MIN_HEIGHT_FOR_WIDE_GAPS ? 8 : 12 }
+  const form = useAmountForm(initialFields)
+  const { values, isDirty, updateValues, errorMessage, submitFields } = form
   const saveMoneyEntry = useSaveMoneyEntry()
   const deleteMoneyEntry = useDeleteMoneyEntry()
 
@@ -86,28 +74,14 @@ export function AmountForm({
       }
     >
       {notice}
-      <View className={isSideBySide ? "flex-row items-center gap-x-4" : undefined} style={gapStyle}>
-        <View
-          className={isSideBySide ? "-ml-4 flex-1 overflow-hidden pl-4" : undefined}
-          style={gapStyle}
-        >
-          <AmountFields
-            values={values}
-            defaultDate={memo.eventDate}
-            suggestions={suggestions}
-            onChange={updateValues}
-          />
-        </View>
-        {!isKeyboardVisible && (
-          <View className={isSideBySide ? "w-2/5" : undefined}>
-            <Keypad
-              allowsDecimals={getCurrency(values.currency).exponent > 0}
-              onPressKey={pressKey}
-              onClear={() => updateValues({ decimalText: "" })}
-            />
-          </View>
-        )}
-      </View>
+      <KeypadLayout form={form}>
+        <AmountFields
+          values={values}
+          defaultDate={memo.eventDate}
+          suggestions={suggestions}
+          onChange={updateValues}
+        />
+      </KeypadLayout>
     </SheetBody>
   )
 }

@@ -5,7 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { SPRING_CONFIG } from "@/lib/theme/motion"
+import { CLAMPED_SPRING_CONFIG } from "@/lib/theme/motion"
 
 import { useRequestConfirmation } from "./ConfirmDialog"
 import { Overlay } from "./Overlay"
@@ -16,7 +16,6 @@ const MAX_SHEET_WIDTH = 560
 const TOP_MARGIN = 8
 /** After a rotation the library ignores a move to position 0, so no sheet reaches it. */
 const MIN_SHEET_POSITION = 4
-const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true }
 /** Leaves short and horizontal drags to the controls inside the sheet. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-16, 16]
 
@@ -103,7 +102,7 @@ export function SheetFrame({ isOpen, onClose, isFullHeight, children }: SheetPro
         accessibilityRole={null}
         accessibilityLabel={null}
         animatedIndex={snapIndex}
-        animationConfigs={SHEET_SPRING_CONFIG}
+        animationConfigs={CLAMPED_SPRING_CONFIG}
         activeOffsetY={DRAG_ACTIVATION_OFFSETS}
         enablePanDownToClose={!hasUnsavedInput}
         enableDynamicSizing={!isFullHeight}

@@ -7,25 +7,13 @@ import { ListGroup } from "./ListGroup"
 /** A load that finishes sooner shows no skeleton, so that it does not flash. */
 const APPEARANCE_DELAY_MS = 250
 const ROW_INDEXES = [0, 1, 2, 3]
+const LINE_WIDTHS = ["100%", "92%", "97%", "88%", "55%"] as const
 
-export function Skeleton() {
-  const { t } = useTranslation()
-  const [isVisible, setIsVisible] = useState(false)
+export type SkeletonShape = "list" | "text"
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
-
-  if (!isVisible) return null
+function ListShape() {
   return (
-    <ListGroup
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      hasIconRows
-      className="m-4"
-    >
+    <ListGroup hasIconRows>
       {ROW_INDEXES.map(index => (
         <View key={index} className="flex-row gap-3 p-3.5">
           <View className="size-9 rounded-control bg-muted" />
@@ -37,5 +25,33 @@ export function Skeleton() {
         </View>
       ))}
     </ListGroup>
+  )
+}
+
+function TextShape() {
+  return (
+    <View className="gap-3.5 px-1">
+      <View className="mb-3 h-6 w-3/5 rounded-chip bg-muted" />
+      {LINE_WIDTHS.map(width => (
+        <View key={width} className="h-3 rounded-full bg-muted" style={{ width }} />
+      ))}
+    </View>
+  )
+}
+
+export function Skeleton({ shape = "list" }: { shape?: SkeletonShape }) {
+  const { t } = useTranslation()
+  const [isVisible, setIsVisible] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  if (!isVisible) return null
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} className="p-4">
+      {shape === "list" ? <ListShape /> : <TextShape />}
+    </View>
   )
 }

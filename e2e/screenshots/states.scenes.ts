@@ -35,11 +35,24 @@ defineScene("read and write failures", { isMain: true }, async (page, captureScr
   await captureScreenshot("editor-save-failed")
 })
 
+defineScene("failed search", {}, async (page, captureScreenshot) => {
+  await pressControl(page, "Search")
+  await expect(page.getByText("All memos")).toBeVisible()
+  await setStandInState(page, "databaseFault", "readError")
+  await fillField(page, "Search", "coffee")
+  await expect(getControl(page, "Retry")).toBeVisible()
+  await captureScreenshot("search-failed")
+})
+
 defineScene("loading", {}, async (page, captureScreenshot) => {
-  await expect(getControl(page, /^Fushimi Inari.*Kyoto/)).toBeVisible()
+  const skeleton = getControl(page, "Loading", "progressbar")
+  await pressButtons(page, /^Weeknight shoyu/, "Memo options")
   await setStandInState(page, "databaseFault", "readStall")
-  await pressControl(page, /^Fushimi Inari/)
-  await expect(getControl(page, "Loading", "progressbar")).toBeVisible()
+  await pressControl(page, "Make a PDF")
+  await expect(skeleton).toBeVisible()
+  await captureScreenshot("pdf-loading")
+  await pressButtons(page, "Back", "Back", /^Fushimi Inari/)
+  await expect(skeleton).toBeVisible()
   await captureScreenshot("editor-loading")
 })
 
