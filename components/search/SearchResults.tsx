@@ -15,17 +15,18 @@ export function SearchResults() {
   const filter = useDeferredMemoFilter()
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(state => state.height)
+  const title = t(isFilterActive(filter) ? "filter.results" : "filter.allMemos")
 
   return (
     <PagedMemoList
       filter={filter}
       bottomInset={Math.max(insets.bottom, keyboardHeight)}
       getGroupId={() => "results"}
-      getGroupTitle={() => t(isFilterActive(filter) ? "filter.results" : "filter.allMemos")}
-      renderRow={memo => (
+      getGroupTitle={() => title}
+      renderRow={(memo, query) => (
         <MemoRow
           memo={memo}
-          query={filter.query}
+          query={query}
           onPress={() => {
             Keyboard.dismiss()
             navigation.navigate("Editor", { memoKey: memo.key })

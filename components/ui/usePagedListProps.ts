@@ -22,6 +22,8 @@ export function usePagedListProps<Item>(
     ref: listRef,
     // By default FlashList would keep an item that was added at the top out of view.
     maintainVisibleContentPosition: { disabled: true },
+    // The default on a phone. A browser's is 500.
+    drawDistance: 250,
     onEndReachedThreshold: 2,
     onEndReached: query.hasNextPage ? () => void loadNextPage(query) : undefined,
   }
