@@ -12,7 +12,7 @@ import {
   manifestSchema,
   type Manifest,
 } from "./backupFormat"
-import { parseJson, validateRecord } from "./jsonLines"
+import { tryParseJson, validateRecord } from "./jsonLines"
 import { normalizePassword } from "./password"
 
 export type BackupArchiveServices = Pick<Services, "archiver" | "createId" | "fileStore">
@@ -49,7 +49,7 @@ export async function openBackupArchive(
 }
 
 function parseManifest(text: string): Manifest {
-  const value = parseJson(text)
+  const value = tryParseJson(text)
   const header = manifestHeaderSchema.safeParse(value).data
   if (!header) throw new ValidationError("backupForeign", "The manifest is of another format")
   if (header.formatVersion > FORMAT_VERSION) {

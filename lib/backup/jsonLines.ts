@@ -15,7 +15,7 @@ export function formatJsonLines(records: object[]): string {
 }
 
 /** Returns undefined for text that is not JSON. */
-export function parseJson(text: string): unknown {
+export function tryParseJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
@@ -62,7 +62,7 @@ export async function* streamJsonLines<Output>(
       .decode(bytes)
       .split("\n")
       .filter(line => line.trim() !== "")
-      .map(line => validateRecord(schema, parseJson(line)))
+      .map(line => validateRecord(schema, tryParseJson(line)))
     offset += bytes.length
     reportProgress(offset / fileSize)
     await yieldToEventLoop(signal)

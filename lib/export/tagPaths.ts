@@ -10,3 +10,7 @@ export function listExportedTagPaths(tree: TagTree, tagIds: string[]): string[] 
       .join("/"),
   )
 }
+
+export function splitExportedTagPath(path: string): string[] {
+  return path.split("/").map(name => name.replaceAll(FULLWIDTH_SOLIDUS, "/"))
+}

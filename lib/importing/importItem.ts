@@ -82,11 +82,6 @@ export function splitTagPath(tag: string): string[] {
   return tag.split("/")
 }
 
-/** Sheaf's exports write a slash inside a name as U+FF0F. */
-export function splitExportedTagPath(tag: string): string[] {
-  return splitTagPath(tag).map(name => name.replaceAll("\uff0f", "/"))
-}
-
 export function formatChecklistItem(text: string, isChecked: boolean): string {
   return `- [${isChecked ? "x" : " "}] ${text}`
 }

@@ -5,6 +5,7 @@ import type { EventTime } from "@/lib/dates/eventTime"
 import { parseWrittenTime } from "@/lib/dates/writtenTime"
 import { ValidationError } from "@/lib/errors/validationError"
 import { CSV_COLUMN_NAMES } from "@/lib/export/csvExport"
+import { splitExportedTagPath } from "@/lib/export/tagPaths"
 import { assertStorableAmount, parseAmount, toSignedMoney, type Money } from "@/lib/money/amounts"
 import { getCurrency } from "@/lib/money/currencies"
 
@@ -15,13 +16,7 @@ import { isBlankCell } from "./csvColumns"
 import { chooseCurrency, listDetailColumns, type CompleteCsvMapping } from "./csvMapping"
 import { isSheafExport, type CsvTable } from "./csvTable"
 import { expandSerialDate } from "./dateCell"
-import {
-  createItemName,
-  splitExportedTagPath,
-  toMoneyEntryAmount,
-  toSkippedItem,
-  type ImportItem,
-} from "../importItem"
+import { createItemName, toMoneyEntryAmount, toSkippedItem, type ImportItem } from "../importItem"
 import { createImportKeyFactory } from "../importKey"
 
 const AMOUNT_ROLES = ["amount", "debit", "credit"] as const

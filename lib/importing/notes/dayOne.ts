@@ -39,7 +39,6 @@ const mediaListSchema = z
 const entrySchema = z.object({
   uuid: optionalText,
   creationDate: timestamp,
-  modifiedDate: timestamp.optional().catch(undefined),
   timeZone: optionalText,
   text: optionalText,
   richText: optionalText.catch(null),

@@ -9,6 +9,7 @@ import {
   resolveWrittenDate,
 } from "@/lib/dates/writtenDate"
 import { applyWrittenTime } from "@/lib/dates/writtenTime"
+import { splitExportedTagPath } from "@/lib/export/tagPaths"
 import type { MemoText } from "@/lib/memos/memoRepository"
 import { normalizeSearchText } from "@/lib/search/normalization"
 
@@ -25,12 +26,7 @@ import {
 } from "./frontMatterFields"
 import { extractExportedFiles, extractLinkedFiles } from "./markdownLinks"
 import type { NoteContext } from "./noteContext"
-import {
-  joinParagraphs,
-  splitExportedTagPath,
-  splitTagPath,
-  type ImportedMemo,
-} from "../importItem"
+import { joinParagraphs, splitTagPath, type ImportedMemo } from "../importItem"
 import { getStem, type SourceFile } from "../sourceFiles"
 
 const CREATED_KEYS = ["created", "createdat", "datecreated", "creationdate"]
