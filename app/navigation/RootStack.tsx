@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
 import type { RootStackParams } from "@/components/navigation/routes"
 
-import { renderScreenLayout } from "./renderScreenLayout"
+import { renderScreenLayout } from "./ScreenLayout"
 import { Tabs } from "./Tabs"
 import { AboutScreen } from "../screens/AboutScreen"
 import { BackupScreen } from "../screens/BackupScreen"

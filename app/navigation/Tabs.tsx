@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { TabParams } from "@/components/navigation/routes"
 import { TabBar } from "@/components/navigation/TabBar"
 
-import { renderScreenLayout } from "./renderScreenLayout"
+import { renderScreenLayout } from "./ScreenLayout"
 import { HabitsScreen } from "../screens/HabitsScreen"
 import { MemosScreen } from "../screens/MemosScreen"
 import { MoneyScreen } from "../screens/MoneyScreen"

@@ -1,15 +1,20 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useQueryClient } from "@tanstack/react-query"
-import { useCallback, useEffect, type PropsWithChildren } from "react"
+import { useCallback, useEffect, useLayoutEffect, useRef, type PropsWithChildren } from "react"
 
 import { refetchStaleQueries } from "@/lib/database/refetchStaleQueries"
 import { ScreenFocusContext, ScreenFocusGetterContext } from "@/lib/react/screenFocusContext"
 
-export function ScreenFocusProvider({ children }: PropsWithChildren) {
+export function ScreenFocusProvider({
+  isFocused,
+  children,
+}: PropsWithChildren<{ isFocused: boolean }>) {
   const queryClient = useQueryClient()
-  const navigation = useNavigation()
-  const isFocused = useIsFocused()
-  const getIsFocused = useCallback(() => navigation.isFocused(), [navigation])
+  const isFocusedRef = useRef(isFocused)
+  const getIsFocused = useCallback(() => isFocusedRef.current, [])
+
+  useLayoutEffect(() => {
+    isFocusedRef.current = isFocused
+  }, [isFocused])
 
   useEffect(() => {
     if (isFocused) void refetchStaleQueries(queryClient)

@@ -33,7 +33,9 @@ export function EditorScreen({ route }: RootScreenProps<"Editor">) {
           message={t("errors.memoNotFound")}
         />
       ) : (
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+        <QueryBoundary query={query} skeletonShape="text">
+          {() => null}
+        </QueryBoundary>
       )}
     </Screen>
   )

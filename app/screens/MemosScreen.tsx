@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai"
 import { useDeferredValue } from "react"
+import { View } from "react-native"
 
 import { CalendarView } from "@/components/calendar/CalendarView"
 import { FilterSidebarLayout } from "@/components/filter/FilterSidebarLayout"
@@ -13,6 +14,8 @@ import { useIsTablet } from "@/components/ui/useIsTablet"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
 import { memoViewAtom } from "@/lib/memos/viewState"
 
+import { RetainedView } from "../navigation/RetainedView"
+
 export function MemosScreen() {
   const isTablet = useIsTablet()
   const isSelectionMode = useAtomValue(isSelectionModeAtom)
@@ -21,13 +24,18 @@ export function MemosScreen() {
   return (
     <Screen isWide={isTablet || view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
       {isSelectionMode ? <SelectionHeader /> : <MemosHeader />}
-      {view === "list" && (
-        <FilterSidebarLayout>
-          <MainList />
-        </FilterSidebarLayout>
-      )}
-      {view === "calendar" && <CalendarView />}
-      {view === "map" && <MemoMap />}
+      <View className="flex-1">
+        <RetainedView isVisible={view === "list"}>
+          <FilterSidebarLayout>
+            <MainList />
+          </FilterSidebarLayout>
+        </RetainedView>
+        <RetainedView isVisible={view === "calendar"}>
+          <CalendarView />
+        </RetainedView>
+        {/* A native map holds too much memory to stay mounted. */}
+        {view === "map" && <MemoMap />}
+      </View>
     </Screen>
   )
 }
