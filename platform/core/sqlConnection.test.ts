@@ -24,3 +24,13 @@ it("rejects with the SQL error when finalizing fails too", async () => {
 
   await expect(connection.executeQuery("commit", [])).rejects.toThrow("database or disk is full")
 })
+
+it("keeps the text after a null character, where iOS would end it", async () => {
+  statement.executeForRawResultAsync.mockResolvedValueOnce({ getAllAsync: async () => [] })
+  statement.finalizeAsync.mockResolvedValueOnce(undefined)
+  const connection = await openSqlConnection()
+
+  await connection.executeQuery("select ?, ?", ["before\0 after", null])
+
+  expect(statement.executeForRawResultAsync).toHaveBeenLastCalledWith(["before after", null])
+})
