@@ -1,3 +1,5 @@
+import { takeCharacters } from "@/lib/text/characters"
+
 /** Characters that have no Unicode decomposition but that people search by a plainer spelling. */
 const REPLACEMENTS: Record<string, string> = {
   ß: "ss",
@@ -23,16 +25,20 @@ const REPLACEMENTS: Record<string, string> = {
 }
 
 const REPLACEABLE_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join("")}]`, "g")
-const ACCENT_OR_VARIATION_SELECTOR_PATTERN = /[\u0300-\u036f]|\ufe0e|\ufe0f/g
+/** Accents, variation selectors, and the invisible break and direction marks of copied text. */
+const IGNORED_PATTERN =
+  /[\u0300-\u036f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]|\ufe0e|\ufe0f/g
 /** Control characters, lone surrogates, and the whitespace that NFKD does not turn into a space. */
 const SEPARATOR_PATTERN = /[\p{Cc}\p{Cs}\u1680\u2028\u2029\ufeff]/gu
+const MAX_LOOKUP_TERM_COUNT = 8
+const MAX_LOOKUP_TERM_LENGTH = 100
 
 /** Removes differences of case, accents and width. Kana voicing and Hangul syllables survive. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(ACCENT_OR_VARIATION_SELECTOR_PATTERN, "")
+    .replace(IGNORED_PATTERN, "")
     .replace(REPLACEABLE_PATTERN, character => REPLACEMENTS[character] ?? character)
     .normalize("NFC")
 }
@@ -46,6 +52,14 @@ export function normalizeSeparators(normalizedText: string): string {
 export function parseSearchTerms(query: string): string[] {
   const terms = normalizeSeparators(normalizeSearchText(query)).split(" ")
   return [...new Set(terms)].filter(term => term !== "")
+}
+
+/** Returns the starts of the longest `terms`. They narrow a pasted query at a bounded cost. */
+export function selectLookupTerms(terms: string[]): string[] {
+  return [...terms]
+    .sort((left, right) => right.length - left.length)
+    .slice(0, MAX_LOOKUP_TERM_COUNT)
+    .map(term => takeCharacters(term, MAX_LOOKUP_TERM_LENGTH))
 }
 
 /** Applies the rules of search to a text in memory, such as a name in a picker. */

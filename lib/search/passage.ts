@@ -1,7 +1,7 @@
 import { takeCharacters } from "@/lib/text/characters"
 
 import { findSourceOffset } from "./highlighting"
-import { normalizeSearchText } from "./normalization"
+import { normalizeSearchText, selectLookupTerms } from "./normalization"
 import type { SearchableFields } from "./searchableFields"
 
 /** The title is left out because a row always shows it. */
@@ -52,10 +52,11 @@ function extractLeadingText(text: string, matchOffset: number): string {
 
 /** Returns the text around an early match of `terms` outside the title. */
 export function findPassage(fields: SearchableFields, terms: string[]): Passage | null {
+  const lookupTerms = selectLookupTerms(terms)
   for (const field of PASSAGE_FIELDS) {
     const text = fields[field]
     const matchOffset =
-      findLiteralMatchOffset(text, terms) ?? findNormalizedMatchOffset(text, terms)
+      findLiteralMatchOffset(text, lookupTerms) ?? findNormalizedMatchOffset(text, lookupTerms)
     if (matchOffset === null) continue
     const passageText =
       extractLeadingText(text, matchOffset) +

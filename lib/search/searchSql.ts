@@ -1,9 +1,11 @@
 import { sql, type SQL } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
+import { countCharacters } from "@/lib/text/characters"
 
+import { selectLookupTerms } from "./normalization"
 import { listStandaloneRuns, listWords, padStandaloneCharacters, quotePhrase } from "./tokens"
-import { findWords } from "./vocabulary"
+import { findWords, type VocabularyWord } from "./vocabulary"
 
 /**
  * A fragment in more words, or with more occurrences, is found sooner by testing each memo's text.
@@ -13,8 +15,8 @@ const EXPANSION_LIMITS = {
   page: { maxWordCount: 100, maxReferenceCount: 15_000 },
   allMatches: { maxWordCount: 500, maxReferenceCount: Infinity },
 }
-/** More terms of a query, or fragments of a term, would cost lookups and barely narrow it. */
-const MAX_LOOKUP_COUNT = 8
+/** More fragments of a term would cost lookups and barely narrow it. */
+const MAX_FRAGMENT_COUNT = 8
 /** In FTS5, an empty phrase matches no row. */
 const NO_MATCH_EXPRESSION = quotePhrase("")
 
@@ -28,34 +30,52 @@ interface ResolvedSearch {
   condition: SQL | undefined
 }
 
-/** Returns an expression for any word that contains `fragment`, or null if that is too common. */
+interface IndexLookup {
+  expression: string
+  /** A text that every memo selected by `expression` is certain to contain. */
+  provenText: string | null
+}
+
+function formatWordExpression({ word, isTruncated }: VocabularyWord): string {
+  return isTruncated ? `${quotePhrase(word)}*` : quotePhrase(word)
+}
+
+/** Returns a lookup of any word that contains `fragment`, or null if that is too common. */
 async function expandFragment(
   database: Database,
   fragment: string,
   scope: ResultScope,
-): Promise<string | null> {
+): Promise<IndexLookup | null> {
   const { maxWordCount, maxReferenceCount } = EXPANSION_LIMITS[scope]
   const words = await findWords(database, fragment, maxWordCount + 1)
-  if (words.length === 0) return NO_MATCH_EXPRESSION
+  if (words.length === 0) return { expression: NO_MATCH_EXPRESSION, provenText: fragment }
   const referenceCount = words.reduce((sum, word) => sum + word.referenceCount, 0)
   if (words.length > maxWordCount || referenceCount > maxReferenceCount) return null
-  return `(${words.map(({ word }) => quotePhrase(word)).join(" OR ")})`
+  return {
+    expression: `(${words.map(formatWordExpression).join(" OR ")})`,
+    provenText: words.some(word => word.isTruncated) ? null : fragment,
+  }
 }
 
-async function listMatchExpressions(
+async function listIndexLookups(
   database: Database,
   term: string,
   scope: ResultScope,
-): Promise<string[]> {
-  const expressions = listStandaloneRuns(term).map(run => quotePhrase(padStandaloneCharacters(run)))
-  for (const fragment of listWords(term).slice(0, MAX_LOOKUP_COUNT)) {
-    const expression = await expandFragment(database, fragment, scope)
-    if (expression !== null) expressions.push(expression)
+): Promise<IndexLookup[]> {
+  // The index does not record whether two adjacent tokens had a space between them.
+  const lookups = listStandaloneRuns(term).map(run => ({
+    expression: quotePhrase(padStandaloneCharacters(run)),
+    provenText: countCharacters(run) === 1 ? run : null,
+  }))
+  for (const fragment of listWords(term).slice(0, MAX_FRAGMENT_COUNT)) {
+    const lookup = await expandFragment(database, fragment, scope)
+    if (lookup) lookups.push(lookup)
   }
-  return expressions
+  return lookups
 }
 
-function containsAllTexts(texts: string[]): SQL {
+function containsAllTerms(terms: string[]): SQL {
+  const texts = terms.map(term => padStandaloneCharacters(term).trim())
   return sql`exists (
     select 1 from memo_search_texts where memo_key = memos.key and not exists (
       select 1 from json_each(${JSON.stringify(texts)}) where instr(indexed_text, value) = 0))`
@@ -67,20 +87,15 @@ export async function resolveSearch(
   terms: string[],
   scope: ResultScope,
 ): Promise<ResolvedSearch> {
-  const expressions: string[] = []
-  const unprovenTexts: string[] = []
-  for (const [index, term] of terms.entries()) {
-    const termExpressions =
-      index < MAX_LOOKUP_COUNT ? await listMatchExpressions(database, term, scope) : []
-    expressions.push(...termExpressions)
-    const paddedTerm = padStandaloneCharacters(term).trim()
-    // The index does not record whether two adjacent tokens had a space between them.
-    const isProven = termExpressions.length > 0 && !paddedTerm.includes(" ")
-    if (!isProven) unprovenTexts.push(paddedTerm)
+  const lookups: IndexLookup[] = []
+  for (const term of selectLookupTerms(terms)) {
+    lookups.push(...(await listIndexLookups(database, term, scope)))
   }
-  const expression = expressions.join(" AND ")
+  const expression = lookups.map(lookup => lookup.expression).join(" AND ")
+  const provenTexts = new Set(lookups.map(lookup => lookup.provenText))
+  const unprovenTerms = terms.filter(term => !provenTexts.has(term))
   return {
     candidates: expression ? sql`select rowid from memo_search_index(${expression})` : null,
-    condition: unprovenTexts.length > 0 ? containsAllTexts(unprovenTexts) : undefined,
+    condition: unprovenTerms.length > 0 ? containsAllTerms(unprovenTerms) : undefined,
   }
 }

@@ -8,8 +8,10 @@ import { measureSharedAffixes } from "@/lib/text/sharedAffixes"
 import { listWords, quotePhrase } from "./tokens"
 
 const TRIGRAM_LENGTH = 3
-/** Bounds the memory of an update. */
-const MAX_PENDING_WORD_COUNT = 100_000
+/** Bounds the memory of an update. A count would not: a word can be a whole Thai paragraph. */
+const MAX_PENDING_LENGTH = 1_500_000
+/** Keeps a pasted file out of every lookup, and stays below the 32 KB at which FTS5 cuts a token. */
+const MAX_FOUND_WORD_LENGTH = 200
 
 /** A memo's indexed text before and after a write. It is empty where the memo does not exist. */
 interface TextChange {
@@ -22,8 +24,10 @@ type WordCounters = Map<string, { delta: number }>
 
 export type RecordTextChanges = (changes: TextChange[]) => Promise<void>
 
-interface VocabularyWord {
+export interface VocabularyWord {
   word: string
+  /** True if `word` may be only the start of the stored word. */
+  isTruncated: boolean
   referenceCount: number
 }
 
@@ -36,14 +40,6 @@ function trimUnchangedWords({ previousText, nextText }: TextChange): TextChange 
   return {
     previousText: previousText.slice(start, previousText.length - trimmedLength),
     nextText: nextText.slice(start, nextText.length - trimmedLength),
-  }
-}
-
-function countWords(counters: WordCounters, text: string, increment: number): void {
-  for (const word of listWords(text)) {
-    const counter = counters.get(word)
-    if (counter) counter.delta += increment
-    else counters.set(word, { delta: increment })
   }
 }
 
@@ -67,14 +63,29 @@ export async function withVocabularyUpdate<Result>(
   work: (recordChanges: RecordTextChanges) => Promise<Result>,
 ): Promise<Result> {
   const counters: WordCounters = new Map()
+  let pendingLength = 0
+
+  function addOccurrences(text: string, increment: number): void {
+    for (const word of listWords(text)) {
+      const counter = counters.get(word)
+      if (counter) {
+        counter.delta += increment
+      } else {
+        counters.set(word, { delta: increment })
+        pendingLength += word.length
+      }
+    }
+  }
+
   const result = await work(async changes => {
     for (const { previousText, nextText } of changes.map(trimUnchangedWords)) {
-      countWords(counters, nextText, 1)
-      countWords(counters, previousText, -1)
+      addOccurrences(nextText, 1)
+      addOccurrences(previousText, -1)
+      if (pendingLength < MAX_PENDING_LENGTH) continue
+      await addReferenceCounts(transaction, counters)
+      counters.clear()
+      pendingLength = 0
     }
-    if (counters.size < MAX_PENDING_WORD_COUNT) return
-    await addReferenceCounts(transaction, counters)
-    counters.clear()
   })
   await addReferenceCounts(transaction, counters)
   return result
@@ -91,8 +102,12 @@ export async function findWords(
       ? sql`search_words where instr(word, ${fragment})`
       : sql`search_word_index(${quotePhrase(fragment)})
           cross join search_words on key = search_word_index.rowid`
-  const rows = await database.values<[string, number]>(
-    sql`select search_words.word, reference_count from ${source} limit ${maxWordCount}`,
-  )
-  return rows.map(([word, referenceCount]) => ({ word, referenceCount }))
+  const rows = await database.values<[string, number]>(sql`
+    select substr(search_words.word, 1, ${MAX_FOUND_WORD_LENGTH}), reference_count
+    from ${source} limit ${maxWordCount}`)
+  return rows.map(([word, referenceCount]) => ({
+    word,
+    isTruncated: word.length >= MAX_FOUND_WORD_LENGTH,
+    referenceCount,
+  }))
 }

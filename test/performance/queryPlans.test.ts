@@ -22,7 +22,7 @@ const DATE = "2027-04-14"
 const GRID = createClusterGrid({ south: 30, north: 40, west: 130, east: 140 }, 390)
 /** The tables that grow with the library. */
 const TABLE_SCAN_PATTERN =
-  /^SCAN (memos|memo_contents|memo_search_texts|memo_tags|money_entries|attachments|content_revisions|cycle_completions)\b/
+  /^SCAN (memos|memo_contents|memo_search_texts|search_words|memo_tags|money_entries|attachments|content_revisions|cycle_completions)\b/
 /** A scan in list order stops after a page, and a partial index holds only its few rows. */
 const BOUNDED_SCAN_PATTERN = /memos_list_order|memos_cycle|memos_provisional|attachments_original/
 
