@@ -47,17 +47,16 @@ function hasAnyTag(tagIds: string[]): SQL {
     where memo_key = memos.key and +tag_id in (${selectSubtreeTagIds(tagIds)}))`
 }
 
-/** Returns the keys of the first of `candidateQueries` that selects few memos, or null. */
+/** Returns the keys that `candidates` selects if they are few, or else null. */
 async function findFewCandidates(
   database: Database,
-  candidateQueries: (SQL | null)[],
+  candidates: SQL | null,
 ): Promise<number[] | null> {
-  for (const query of candidateQueries) {
-    if (!query) continue
-    const rows = await database.values<[number]>(sql`${query} limit ${MAX_SORTED_CANDIDATES + 1}`)
-    if (rows.length <= MAX_SORTED_CANDIDATES) return rows.flat()
-  }
-  return null
+  if (!candidates) return null
+  const rows = await database.values<[number]>(
+    sql`${candidates} limit ${MAX_SORTED_CANDIDATES + 1}`,
+  )
+  return rows.length <= MAX_SORTED_CANDIDATES ? rows.flat() : null
 }
 
 /** Translates `filter` to SQL for any query that reads or joins `memos`. */
@@ -67,31 +66,22 @@ export async function resolveMemoFilter(
   scope: ResultScope = "allMatches",
 ): Promise<ResolvedFilter> {
   const search = await resolveSearch(database, parseSearchTerms(filter.query), scope)
-  const exactCondition = and(
-    filter.templates.length > 0 ? inArray(memos.template, filter.templates) : undefined,
-    isInDateRange(memos.eventDate, filter.dateRange),
-    filter.hasAmount
-      ? sql`exists (select 1 from money_entries where memo_key = memos.key)`
-      : undefined,
-    filter.tagIds.length > 0 ? hasAnyTag(filter.tagIds) : undefined,
-    search.condition,
-  )
-
-  const candidateKeys = await findFewCandidates(database, [
-    search.candidates,
-    selectTaggedCandidates(filter.tagIds),
-  ])
-  if (candidateKeys) {
-    return {
-      condition: and(isInList(memos.key, candidateKeys), exactCondition),
-      hasFewCandidates: true,
-      hasNoCandidates: candidateKeys.length === 0,
-    }
-  }
-  const isCandidate = search.candidates ? sql`+memos.key in (${search.candidates})` : undefined
+  const searchKeys = await findFewCandidates(database, search.candidates)
+  const candidateKeys =
+    searchKeys ?? (await findFewCandidates(database, selectTaggedCandidates(filter.tagIds)))
   return {
-    condition: and(isCandidate, exactCondition),
-    hasFewCandidates: false,
-    hasNoCandidates: false,
+    condition: and(
+      candidateKeys ? isInList(memos.key, candidateKeys) : undefined,
+      search.candidates && !searchKeys ? sql`+memos.key in (${search.candidates})` : undefined,
+      filter.templates.length > 0 ? inArray(memos.template, filter.templates) : undefined,
+      isInDateRange(memos.eventDate, filter.dateRange),
+      filter.hasAmount
+        ? sql`exists (select 1 from money_entries where memo_key = memos.key)`
+        : undefined,
+      filter.tagIds.length > 0 ? hasAnyTag(filter.tagIds) : undefined,
+      search.condition,
+    ),
+    hasFewCandidates: candidateKeys !== null,
+    hasNoCandidates: candidateKeys?.length === 0,
   }
 }
