@@ -22,7 +22,13 @@ import {
 import { createTestDatabase } from "../database"
 import { buildEnex, createImportLibrary } from "../importFixtures"
 import { buildSchedule, insertScheduledMemo } from "../reminderBuilders"
-import { assertForInputs, catchValidationError, mutateJson, mutateText } from "./fuzzing"
+import {
+  assertForInputs,
+  catchValidationError,
+  inflateText,
+  mutateJson,
+  mutateText,
+} from "./fuzzing"
 
 const DAY_ONE_ENTRY = {
   uuid: "A1",
@@ -33,6 +39,7 @@ const DAY_ONE_ENTRY = {
   location: { latitude: 35, longitude: 135, placeName: "Biwa" },
   photos: [{ identifier: "P1", md5: "0a1b", orderInEntry: 0 }],
 }
+const DAY_ONE_JOURNAL = JSON.stringify({ entries: [DAY_ONE_ENTRY] })
 const KEEP_NOTE = {
   title: "Shop",
   listContent: [{ text: "Milk", isChecked: true }],
@@ -61,18 +68,23 @@ function mutateJsonText(text: string) {
 }
 
 it.each([
-  ["Journal.json", mutateJsonText(JSON.stringify({ entries: [DAY_ONE_ENTRY] }))],
-  ["Keep.json", mutateJsonText(JSON.stringify(KEEP_NOTE))],
-  ["Notes.enex", mutateText(ENEX)],
-  ["Note.md", mutateText(...MARKDOWN_NOTES)],
-  ["Statement.csv", mutateText(...CSV_FILES)],
+  ["damaged", "Journal.json", mutateJsonText(DAY_ONE_JOURNAL), 100],
+  ["damaged", "Keep.json", mutateJsonText(JSON.stringify(KEEP_NOTE)), 100],
+  ["damaged", "Notes.enex", mutateText(ENEX), 100],
+  ["damaged", "Note.md", mutateText(...MARKDOWN_NOTES), 100],
+  ["damaged", "Statement.csv", mutateText(...CSV_FILES), 100],
+  ["very long", "Journal.json", inflateText(DAY_ONE_JOURNAL), 10],
+  ["very long", "Keep.json", inflateText(JSON.stringify(KEEP_NOTE)), 10],
+  ["very long", "Notes.enex", inflateText(ENEX), 10],
+  ["very long", "Note.md", inflateText(...MARKDOWN_NOTES), 5],
+  ["very long", "Statement.csv", inflateText(...CSV_FILES), 3],
 ])(
-  "imports a damaged %s as memos that a backup accepts, or refuses it",
-  async (fileName, input) => {
+  "imports a %s %s as memos that a backup accepts, or refuses it",
+  async (_, fileName, input, runCount) => {
     const { database, importFiles } = await createImportLibrary()
     let importedCount = 0
 
-    await assertForInputs(input, 100, async text => {
+    await assertForInputs(input, runCount, async text => {
       await catchValidationError(() => importFiles({ [fileName]: text }))
       for (const memo of await readMemos({ database })) {
         expect(memoRecordSchema.safeParse({ ...memo, attachments: [] }).error).toBeUndefined()

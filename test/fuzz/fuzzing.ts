@@ -9,6 +9,7 @@ const SPECIAL_TOKENS = [
   ...Array.from("\"'\\/.,:;-+%&#*?!|<>()[]{}"),
 ]
 const SPECIAL_VALUES = [null, true, "", [], {}, [null], -1, 0.5, 2 ** 53, 1e308, { toString: 1 }]
+const INFLATED_RUN_LENGTH = 100_000
 
 /** Set FUZZ_SEED and FUZZ_SCALE to explore further than CI does. */
 export function assertForInputs<Input>(
@@ -53,6 +54,17 @@ export function mutateText(...samples: string[]) {
         return text.slice(0, index) + insertion + text.slice(index + deleteCount)
       }, sample),
     )
+}
+
+/** Repeats a few characters of a sample in place, so that a superlinear parser times out. */
+export function inflateText(...samples: string[]) {
+  return fc
+    .tuple(fc.constantFrom(...samples), fc.noBias(fc.nat()), fc.integer({ min: 1, max: 4 }))
+    .map(([sample, position, length]) => {
+      const index = position % sample.length
+      const run = "".padEnd(INFLATED_RUN_LENGTH, sample.slice(index, index + length))
+      return sample.slice(0, index) + run + sample.slice(index)
+    })
 }
 
 function listJsonMutations(value: unknown): fc.Arbitrary<unknown>[] {
