@@ -12,6 +12,7 @@ import {
 } from "@/test/importFixtures"
 import { importDocuments } from "@/test/importing"
 import { createTestJob } from "@/test/jobs"
+import { countIndexedWords, readVocabulary } from "@/test/vocabulary"
 
 const FARE_ROW = "2027-04-14,Bus,-2.75\n"
 
@@ -50,6 +51,17 @@ describe("a repeated import", () => {
 
     expect(report).toMatchObject({ isCancelled: true, memoCount: 1000 })
     expect((await importFiles(files)).memos).toHaveLength(1200)
+  })
+
+  it("records the words of the memos that a cancelled import keeps", async () => {
+    const { database, importFiles } = await createImportLibrary()
+    const job = createTestJob((_, cancelJob) => cancelJob())
+
+    await importFiles({ "Bank.csv": FARE_ROW.repeat(1200) }, job)
+
+    const vocabulary = await readVocabulary(database)
+    expect(vocabulary.size).toBeGreaterThan(0)
+    expect(vocabulary).toEqual(await countIndexedWords(database))
   })
 
   it("adds the attachments that a full disk interrupted", async () => {

@@ -30,6 +30,7 @@ import {
 import { importDocuments } from "@/test/importing"
 import { insertRandomLibrary, libraryArbitrary } from "@/test/libraryArbitraries"
 import { createNodeImportServices } from "@/test/node/mediaProcessing"
+import { readVocabulary } from "@/test/vocabulary"
 
 /** The key of the first memo on each device. */
 const memoKey = 1
@@ -257,4 +258,14 @@ it("changes nothing when any backup is restored twice into a diverged library", 
     },
   )
   await fc.assert(property, { seed: 11, numRuns: 8 })
+})
+
+it("replaces the vocabulary of a memo that the backup overwrites", async () => {
+  const { source, target, mergeIntoTarget } = await createDevicePair({})
+  await editMemo(target, "2027-05-01", "phone")
+  await editMemo(source, "2027-05-02", "backup")
+
+  await mergeIntoTarget()
+
+  expect(Object.fromEntries(await readVocabulary(target.database))).toEqual({ backup: 2, text: 1 })
 })
