@@ -7,15 +7,10 @@ import {
 import { splitContent } from "@/lib/memos/content"
 import { createContinuationTitle } from "@/lib/memos/memoTitle"
 import { MAX_TAG_DEPTH } from "@/lib/tags/tagRules"
-import { takeCharacters } from "@/lib/text/characters"
+import { removeNullCharacters, takeCharacters } from "@/lib/text/characters"
 import { cleanName } from "@/lib/text/names"
 
 import { joinParagraphs, type ImportedMemo } from "./importItem"
-
-/** SQLite's text functions stop at U+0000. */
-function removeNullCharacters(text: string): string {
-  return text.replaceAll("\0", "")
-}
 
 function limitTagDepth(path: string[]): string[] {
   const names = path.map(removeNullCharacters).map(cleanName).filter(Boolean)

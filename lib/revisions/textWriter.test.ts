@@ -1,5 +1,6 @@
 import { expect, it } from "vitest"
 
+import { getMemoText } from "@/lib/memos/memoRepository"
 import { insertMemo } from "@/test/builders"
 import { createTestDatabase } from "@/test/database"
 import { createFakeClock } from "@/test/fakes/clock"
@@ -22,6 +23,16 @@ it("stores one revision for a visit with several saves", async () => {
   await saveText({ content: "one two" })
   await saveText({ content: "one two three" })
 
+  expect(await listContents()).toEqual(["one"])
+})
+
+it("stores no further revisions while the draft holds pasted null characters", async () => {
+  const { database, memoKey, saveText, listContents } = await startVisit()
+
+  await saveText({ content: "\0one two\0" })
+  await saveText({ content: "\0one two\0!" })
+
+  expect((await getMemoText(database, memoKey)).content).toBe("one two!")
   expect(await listContents()).toEqual(["one"])
 })
 

@@ -1,5 +1,6 @@
 import type { Database } from "@/lib/database/database"
 import { findMemoText, updateMemoText, type MemoText } from "@/lib/memos/memoRepository"
+import { removeNullCharacters } from "@/lib/text/characters"
 
 import { removesMostContent } from "./contentChange"
 import { saveRevision } from "./revisionRepository"
@@ -20,15 +21,17 @@ export function createTextWriter(
   return async changes => {
     const now = database.clock.getCurrentTime()
     const isNewVisit = now - contentChangedAt >= VISIT_TIMEOUT_MS
+    // U+0000 is never stored, so every save would otherwise look like a replacement.
+    const nextContent = changes.content && removeNullCharacters(changes.content)
 
     const hasChangedContent = await database.runTransaction(async transaction => {
       const storedText = await findMemoText(transaction, memoKey)
       // An autosave can be pending when the user deletes the memo.
       if (!storedText) return false
       const { content } = storedText
-      await updateMemoText(transaction, memoKey, changes)
-      if (changes.content === undefined || changes.content === content) return false
-      if (isNewVisit || removesMostContent(content, changes.content)) {
+      await updateMemoText(transaction, memoKey, { ...changes, content: nextContent })
+      if (nextContent === undefined || nextContent === content) return false
+      if (isNewVisit || removesMostContent(content, nextContent)) {
         await saveRevision(transaction, { memoKey, content })
       }
       return true

@@ -15,3 +15,8 @@ export function takeCharacters(text: string, characterCount: number): string {
     .slice(0, characterCount)
     .join("")
 }
+
+/** SQLite's text functions stop at U+0000. */
+export function removeNullCharacters(text: string): string {
+  return text.replaceAll("\0", "")
+}

@@ -1,6 +1,7 @@
 import Papa from "papaparse"
 
 import { unescapeFormula } from "@/lib/export/formulaEscaping"
+import { removeNullCharacters } from "@/lib/text/characters"
 
 export interface CsvRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -13,7 +14,7 @@ const QUOTE_PADDING_PATTERN = /("[^"]*")|(?<=[,;|\t]) +(?=")/g
 
 /** Removes the guards with which exports keep a spreadsheet from reinterpreting a value. */
 function cleanCell(cell: string): string {
-  const text = cell.replaceAll("\0", "").replace(/^="(.*)"$/, "$1")
+  const text = removeNullCharacters(cell).replace(/^="(.*)"$/, "$1")
   return unescapeFormula(text).trim().normalize("NFC")
 }
 
