@@ -21,7 +21,7 @@ test("a new habit notifies at its time, and Done marks it", async ({ page }) => 
   await expect(notification).toBeHidden()
 })
 
-test("a double tap on Mark done leaves the habit done", async ({ page }) => {
+test("a tap on the Done chip leaves the habit done", async ({ page }) => {
   await openPreview(page, "empty")
   await pressButtons(page, "Habits", "Create a habit", "Back")
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { LandscapeColumns } from "@/components/layout/LandscapeColumns"
 import { LockSettings } from "@/components/lock/LockSettings"
 import { ScreenHeader } from "@/components/navigation/ScreenHeader"
-import { ReminderSettings } from "@/components/schedules/ReminderSettings"
+import { NotificationSettings } from "@/components/schedules/NotificationSettings"
 import { AppearanceSettings } from "@/components/settings/AppearanceSettings"
 import { MemoSettings } from "@/components/settings/MemoSettings"
 import { Screen, ScreenScrollView } from "@/components/ui/Screen"
@@ -20,7 +20,7 @@ export function SettingsScreen() {
             <AppearanceSettings />
           </>
           <>
-            <ReminderSettings />
+            <NotificationSettings />
             <LockSettings />
           </>
         </LandscapeColumns>

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -11,8 +10,8 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Sheet, useSheet } from "@/components/ui/Sheet"
 import { useBudgetUsages } from "@/lib/budgets/budgetQueries"
 import type { Period } from "@/lib/dates/period"
-import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 
 import { OVERALL_BUDGET_APPEARANCE } from "./budgetAppearance"
 import { BudgetForm } from "./BudgetForm"
@@ -22,7 +21,7 @@ import { BudgetRow } from "./BudgetRow"
 export function BudgetsSection({ month }: { month: Period }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const isFiltered = isFilterActive(useAtomValue(memoFilterAtom))
+  const isFiltered = isFilterActive(useDeferredMemoFilter())
   const query = useBudgetUsages(month)
   const [formSheet, openFormSheet] = useSheet()
   const openBudgets = (): void => navigation.navigate("Budgets")

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
@@ -19,8 +18,8 @@ import { useDayMarkers } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { isInPeriod } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 
 import { DayCell, type DayCellSize } from "./DayCell"
 import { NoMatchesBanner } from "./NoMatchesBanner"
@@ -45,7 +44,7 @@ function useDayCellSize(): DayCellSize {
 export function CalendarCard({ page, header, onSelectDate, onSwipe }: CalendarCardProps) {
   const today = useCurrentDate()
   const cellSize = useDayCellSize()
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   // A pane of its own has room to show a week inside its month.
   const gridPage: CalendarPage = usePaneLayout().isSplit ? { ...page, unit: "month" } : page
   const markersQuery = useDayMarkers(getGridPeriod(gridPage), filter)

@@ -1,15 +1,15 @@
 import { FlashList } from "@shopify/flash-list"
-import { useAtomValue } from "jotai"
 import type { ReactNode } from "react"
 
 import { DayReminders } from "@/components/schedules/DayReminders"
 import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost"
 import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { usePagedListProps } from "@/components/ui/usePagedListProps"
 import { useDayMemos } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 
 import { DayHeader } from "./DayHeader"
@@ -25,7 +25,7 @@ interface DayAgendaProps {
 
 export function DayAgenda({ date, header }: DayAgendaProps) {
   const openTemplatePicker = useOpenTemplatePicker()
-  const query = useDayMemos(date, useAtomValue(memoFilterAtom))
+  const query = useDayMemos(date, useDeferredMemoFilter())
   // A grid in the header must not move under the finger that selects a day in it.
   const listProps = usePagedListProps<MemoSummary>(query, header ? null : date)
   const memos = query.data ?? []
@@ -43,9 +43,13 @@ export function DayAgenda({ date, header }: DayAgendaProps) {
         </>
       }
       ListEmptyComponent={
-        <QueryBoundary query={query}>
-          {() => <EmptyDayCard onCreateMemo={() => openTemplatePicker(date)} />}
-        </QueryBoundary>
+        query.error ? (
+          <QueryErrorBanner query={query} className="mx-4" />
+        ) : (
+          <QueryBoundary query={query}>
+            {() => <EmptyDayCard onCreateMemo={() => openTemplatePicker(date)} />}
+          </QueryBoundary>
+        )
       }
       ListFooterComponent={<DayReminders date={date} />}
       renderItem={({ item, index }) => (

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,7 +9,7 @@ import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { getDayPeriod } from "@/lib/dates/period"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { sumByCurrency } from "@/lib/money/amounts"
 import { useSettings } from "@/lib/settings/settingsQueries"
@@ -25,7 +24,7 @@ export function DayHeader({ date }: { date: IsoDate }) {
   const navigation = useRootNavigation()
   const openTemplatePicker = useOpenTemplatePicker()
   const dateRange = getDayPeriod(date)
-  const currencyTotals = useCurrencyTotals({ dateRange }, useAtomValue(memoFilterAtom)).data ?? []
+  const currencyTotals = useCurrencyTotals({ dateRange }, useDeferredMemoFilter()).data ?? []
   const netAmounts = currencyTotals.map(totals => getMeasure(totals, "net"))
   const shortDate = formatDate(date, "monthDay")
 

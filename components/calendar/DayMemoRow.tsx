@@ -1,16 +1,14 @@
-import { useAtomValue } from "jotai"
-
 import { MemoRow } from "@/components/memos/MemoRow"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { getEventMinuteOfDay } from "@/lib/dates/eventTime"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { MemoSummary } from "@/lib/memos/memoSummary"
 
 export function DayMemoRow({ memo }: { memo: MemoSummary }) {
   const navigation = useRootNavigation()
   const { formatTime } = useFormatter()
-  const { query } = useAtomValue(memoFilterAtom)
+  const { query } = useDeferredMemoFilter()
   return (
     <MemoRow
       memo={memo}

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai"
+import { useSetAtom } from "jotai"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useTranslation } from "react-i18next"
 
@@ -6,7 +6,8 @@ import { Banner } from "@/components/ui/Banner"
 import type { CalendarUnit } from "@/lib/calendar/calendarGrid"
 import { useLatestMemoDate } from "@/lib/calendar/calendarQueries"
 import type { IsoDate } from "@/lib/dates/isoDate"
-import { memoFilterAtom, resetMemoFilterAtom } from "@/lib/filter/filterState"
+import { resetMemoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 
 interface NoMatchesBannerProps {
   unit: CalendarUnit
@@ -17,7 +18,7 @@ interface NoMatchesBannerProps {
 export function NoMatchesBanner({ unit, onSelectDate }: NoMatchesBannerProps) {
   const { t } = useTranslation()
   const resetFilter = useSetAtom(resetMemoFilterAtom)
-  const latestDate = useLatestMemoDate(useAtomValue(memoFilterAtom)).data
+  const latestDate = useLatestMemoDate(useDeferredMemoFilter()).data
   if (latestDate === undefined) return null
 
   return latestDate === null ? (

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import { useEffect, useRef, type ComponentRef } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -10,7 +9,7 @@ import { useAgendaDays } from "@/lib/calendar/calendarQueries"
 import type { AgendaDay } from "@/lib/calendar/calendarRepository"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import type { Period } from "@/lib/dates/period"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 
 import { DayHeader } from "./DayHeader"
 import { DayMemoRow } from "./DayMemoRow"
@@ -67,7 +66,7 @@ function AgendaDayList({ days, selectedDate, onOpenDay }: AgendaProps & { days: 
 }
 
 export function WeekAgenda({ week, ...props }: AgendaProps & { week: Period }) {
-  const query = useAgendaDays(week, useAtomValue(memoFilterAtom))
+  const query = useAgendaDays(week, useDeferredMemoFilter())
   return (
     <QueryBoundary query={query}>
       {days => <AgendaDayList key={days[0]?.date} {...props} days={days} />}

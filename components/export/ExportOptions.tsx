@@ -35,14 +35,17 @@ export function ExportOptions() {
 
   return (
     <>
-      <QueryBoundary query={countsQuery}>
-        {({ memoCount, entryCount }) => (
-          <View className="flex-row flex-wrap gap-3 pt-3">
-            <ExportCard format="markdown" itemCount={memoCount} onExport={job.startJob} />
-            <ExportCard format="csv" itemCount={entryCount} onExport={job.startJob} />
-          </View>
-        )}
-      </QueryBoundary>
+      {/* The skeleton has screen margins of its own. */}
+      <View className="-mx-4">
+        <QueryBoundary query={countsQuery}>
+          {({ memoCount, entryCount }) => (
+            <View className="flex-row flex-wrap gap-3 px-4 pt-3">
+              <ExportCard format="markdown" itemCount={memoCount} onExport={job.startJob} />
+              <ExportCard format="csv" itemCount={entryCount} onExport={job.startJob} />
+            </View>
+          )}
+        </QueryBoundary>
+      </View>
       <StagedProgressDialog title={t("exporting.progress")} job={job} />
       <JobFailureDialog title={t("exporting.failed")} job={job} />
       <ExportResultSheet result={result} onClose={() => setResult(null)} />

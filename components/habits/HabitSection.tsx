@@ -1,7 +1,8 @@
+import Undo2 from "lucide-react-native/icons/undo-2"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Chip } from "@/components/ui/Chip"
+import { IconButton } from "@/components/ui/IconButton"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SectionHeader } from "@/components/ui/SectionHeader"
@@ -56,8 +57,8 @@ export function HabitSection({ memo, history, isDoneToday }: HabitSectionProps) 
     <>
       <SectionHeader title={t("habits.habit")} />
       <ListGroup>
-        <View className="flex-row flex-wrap items-center justify-end">
-          <View className="grow basis-48">
+        <View className="flex-row items-center">
+          <View className="flex-1">
             <ListRow
               isEmphasized
               role="checkbox"
@@ -73,10 +74,12 @@ export function HabitSection({ memo, history, isDoneToday }: HabitSectionProps) 
             />
           </View>
           {isDoneToday && (
-            <Chip
-              label={t("common.undo")}
-              aria-label={`${t("common.undo")}, ${t("habits.doneForToday")}`}
-              className="mr-3.5"
+            <IconButton
+              hasBackground
+              icon={Undo2}
+              color="secondary"
+              label={`${t("common.undo")}, ${t("habits.doneForToday")}`}
+              className="mr-2"
               onPress={() => markHabit({ memo, date: today, isDone: false })}
             />
           )}

@@ -30,6 +30,7 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
 
   return (
     <StepLayout
+      isCentered={!hasMemos}
       skipped={{ title: t("importing.summary.skipped"), items: plan.skippedItems }}
       footer={
         hasMemos ? (
@@ -43,7 +44,7 @@ export function PlanStep({ flow, source, plan }: PlanStepProps) {
       }
     >
       <PlanHeading plan={plan} />
-      <PlanCounts plan={plan} />
+      {(hasMemos || plan.duplicates.length > 0) && <PlanCounts plan={plan} />}
       {hasMemos && source.type === "notes" && (
         <>
           <SectionHeader title={t("importing.preview")} />

@@ -6,10 +6,11 @@ import { useTranslation } from "react-i18next"
 import { useRootNavigation } from "@/components/navigation/routes"
 import { Button } from "@/components/ui/Button"
 import { ButtonRow } from "@/components/ui/ButtonRow"
-import { IconTile, type IconAppearance } from "@/components/ui/IconTile"
+import type { IconAppearance } from "@/components/ui/IconTile"
 import type { ImportReport } from "@/lib/importing/importWriter"
 
 import { StepHeading } from "./StepHeading"
+import { StepIllustration } from "./StepIllustration"
 import { StepLayout } from "./StepLayout"
 
 const COMPLETED_APPEARANCE: IconAppearance = { icon: Check, hue: "green" }
@@ -32,7 +33,7 @@ export function ResultStep({ report, onPickFiles }: ResultStepProps) {
 
   return (
     <StepLayout
-      isCentered={report.skippedItems.length === 0}
+      isCentered
       skipped={{ title: t("importing.result.skipped"), items: report.skippedItems }}
       footer={
         <ButtonRow>
@@ -51,7 +52,7 @@ export function ResultStep({ report, onPickFiles }: ResultStepProps) {
       }
     >
       <StepHeading title={title} message={message}>
-        <IconTile isRound size={72} {...appearance} />
+        <StepIllustration appearance={appearance} />
       </StepHeading>
     </StepLayout>
   )

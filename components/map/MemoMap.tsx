@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai"
+import { useSetAtom } from "jotai"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
@@ -9,10 +9,10 @@ import { useOpenTemplatePicker } from "@/components/templates/TemplatePickerHost
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
-import { memoFilterAtom, resetMemoFilterAtom } from "@/lib/filter/filterState"
+import { resetMemoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useMemoBounds } from "@/lib/map/mapQueries"
-import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
 
 import { ClusteredMap } from "./ClusteredMap"
 import { useFitLimits } from "./useFitLimits"
@@ -45,11 +45,9 @@ function EmptyMapState({ isFiltered }: { isFiltered: boolean }) {
 
 /** The Map View. It fills the area under the Memos header. */
 export function MemoMap() {
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   const query = useMemoBounds(filter, useFitLimits().maxLngSpan)
-  const isScreenFocused = useIsScreenFocused()
-  // The query of a covered screen is disabled, and so never reports that it is stale.
-  const areBoundsCurrent = isScreenFocused && !query.isPlaceholderData && !query.isStale
+  const areBoundsCurrent = !query.isPlaceholderData && !query.isStale
   return (
     <QueryBoundary query={query}>
       {bounds =>

@@ -1,13 +1,13 @@
-import { useAtomValue } from "jotai"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { ListGroup } from "@/components/ui/ListGroup"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { getMinuteOfDay, type IsoDate } from "@/lib/dates/isoDate"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { useDayReminders } from "@/lib/schedules/scheduleQueries"
 
@@ -20,14 +20,16 @@ const INITIAL_ROW_COUNT = 12
 export function DayReminders({ date }: { date: IsoDate }) {
   const { t } = useTranslation()
   const { formatTime } = useFormatter()
-  const occurrences = useDayReminders(date, useAtomValue(memoFilterAtom)).data
+  const query = useDayReminders(date, useDeferredMemoFilter())
+  const occurrences = query.data ?? []
   const [expandedDate, setExpandedDate] = useState<IsoDate | null>(null)
-  if (!occurrences?.length) return null
+  if (occurrences.length === 0 && !query.error) return null
 
   const rowCount = expandedDate === date ? occurrences.length : INITIAL_ROW_COUNT
   return (
     <View className="px-4">
       <SectionHeader title={t("reminders.title")} />
+      <QueryErrorBanner query={query} className="mb-2" />
       <ListGroup hasIconRows>
         {occurrences.slice(0, rowCount).map(({ reminder, time }) => (
           <ReminderRow

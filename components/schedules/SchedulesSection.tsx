@@ -9,6 +9,7 @@ import { TEMPLATE_APPEARANCES } from "@/components/templates/templateAppearance"
 import { IconTile } from "@/components/ui/IconTile"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
+import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Sheet } from "@/components/ui/Sheet"
 import { parseEpochDay } from "@/lib/dates/epochDay"
@@ -32,8 +33,8 @@ interface SchedulesSectionProps {
 export function SchedulesSection({ memo, isAdding, onChangeAdding }: SchedulesSectionProps) {
   const { t } = useTranslation()
   const today = useCurrentDate()
-  const schedules = useSchedules(memo.key).data
-  const history = useHabitHistory(memo).data
+  const schedulesQuery = useSchedules(memo.key)
+  const historyQuery = useHabitHistory(memo)
   const requestPermission = useRequestNotificationPermission()
   const [editedSchedule, setEditedSchedule] = useState<Schedule | null>(null)
 
@@ -43,7 +44,13 @@ export function SchedulesSection({ memo, isAdding, onChangeAdding }: SchedulesSe
     if (isNewHabit) requestPermission()
   }, [isNewHabit, requestPermission])
 
-  if (!schedules || history === undefined) return null
+  const schedules = schedulesQuery.data
+  const history = historyQuery.data
+  if (!schedules || history === undefined) {
+    return (
+      <QueryErrorBanner query={schedules ? historyQuery : schedulesQuery} className="mx-4 mt-4" />
+    )
+  }
   const { hue } = TEMPLATE_APPEARANCES[memo.template]
   const isDoneToday = history?.doneDays.includes(parseEpochDay(today)) ?? false
 

@@ -46,14 +46,10 @@ function CategoryRow({ category, money, ratio, onPress }: CategoryRowProps) {
       ratio={ratio}
       onPress={onPress}
     >
-      <View className="max-w-full flex-row items-end gap-2">
-        <Text variant="label" weight="semibold" className="shrink">
-          {name}
-        </Text>
-        <Text variant="label" color="secondary">
-          {shareText}
-        </Text>
-      </View>
+      <Text variant="label" weight="semibold" className="shrink">
+        {name}
+        <Text variant="label" color="secondary">{`  ${shareText}`}</Text>
+      </Text>
       <Text isTabular variant="label" weight="semibold">
         {amountText}
       </Text>

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai"
+import { useSetAtom } from "jotai"
 import ChartColumn from "lucide-react-native/icons/chart-column"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
@@ -9,8 +9,9 @@ import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import type { IsoDate } from "@/lib/dates/isoDate"
-import { memoFilterAtom, resetMemoFilterAtom } from "@/lib/filter/filterState"
+import { resetMemoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import type { PeriodStatistics } from "@/lib/statistics/periodStatistics"
 import { useLatestEntryDate } from "@/lib/statistics/statisticsQueries"
@@ -63,7 +64,7 @@ export function EmptyPeriodState({ unit, period, onSelectDate }: EmptyPeriodStat
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
   const formatPeriod = usePeriodLabel(unit)
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   const latestDateQuery = useLatestEntryDate(filter)
 
   return (

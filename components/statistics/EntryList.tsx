@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list"
-import { useAtomValue } from "jotai"
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -9,7 +8,7 @@ import { GroupedListItem } from "@/components/ui/GroupedListItem"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { usePagedListProps } from "@/components/ui/usePagedListProps"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { getDisplayTitle } from "@/lib/memos/memoTitle"
 import type { ListedEntry } from "@/lib/statistics/entryListRepository"
@@ -42,7 +41,7 @@ function LinkedEntryRow({ entry }: { entry: ListedEntry }) {
 /** The entries of `scope` that the shared filter matches, by day with subtotals. */
 export function EntryList({ scope, header, emptyState, bottomInset = 0 }: EntryListProps) {
   const { formatRelativeDate, formatSignedMoney } = useFormatter()
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   const query = useEntryList(scope, filter)
   const listProps = usePagedListProps<ListedEntry>(query, JSON.stringify([scope, filter]))
   const entries = query.data ?? []

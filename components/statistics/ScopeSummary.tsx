@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import { View } from "react-native"
 
 import { getCategoryAppearance } from "@/components/money/categoryAppearance"
@@ -6,7 +5,7 @@ import { Card } from "@/components/ui/Card"
 import { IconTile } from "@/components/ui/IconTile"
 import { QueryBoundary } from "@/components/ui/QueryBoundary"
 import { DIRECTIONS } from "@/lib/database/schema"
-import { memoFilterAtom } from "@/lib/filter/filterState"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import type { EntryScope } from "@/lib/statistics/entryScope"
 import { useCategoryTotals, useCurrencyTotals } from "@/lib/statistics/statisticsQueries"
 import { createZeroTotals } from "@/lib/statistics/totals"
@@ -22,7 +21,7 @@ interface ScopeSummaryProps {
 }
 
 function ScopeCategories({ scope, onOpenScope }: ScopeSummaryProps) {
-  const categories = useCategoryTotals(scope, useAtomValue(memoFilterAtom)).data ?? []
+  const categories = useCategoryTotals(scope, useDeferredMemoFilter()).data ?? []
   return DIRECTIONS.map(direction => (
     <CategoryBreakdown
       key={direction}
@@ -36,7 +35,7 @@ function ScopeCategories({ scope, onOpenScope }: ScopeSummaryProps) {
 
 /** The totals of `scope`, and its categories unless it is one category. */
 export function ScopeSummary({ scope, onOpenScope }: ScopeSummaryProps) {
-  const totalsQuery = useCurrencyTotals(scope, useAtomValue(memoFilterAtom))
+  const totalsQuery = useCurrencyTotals(scope, useDeferredMemoFilter())
   const caption = useRangeCaption(scope.dateRange)
 
   return (

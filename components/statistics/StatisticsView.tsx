@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 
@@ -13,8 +12,8 @@ import type { Direction } from "@/lib/database/schema"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { getDayPeriod } from "@/lib/dates/period"
 import { useSelectedDate } from "@/lib/dates/useSelectedDate"
-import { memoFilterAtom } from "@/lib/filter/filterState"
 import { isFilterActive } from "@/lib/filter/memoFilter"
+import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { useSettings } from "@/lib/settings/settingsQueries"
 import {
   STATISTICS_UNITS,
@@ -34,7 +33,7 @@ import { SummaryCard } from "./SummaryCard"
 export function StatisticsView() {
   const navigation = useRootNavigation()
   const { currency } = useSettings()
-  const filter = useAtomValue(memoFilterAtom)
+  const filter = useDeferredMemoFilter()
   const [date, selectDate] = useSelectedDate(statisticsDateAtom)
   const [unit, setUnit] = useState<StatisticsUnit>("month")
   const [direction, setDirection] = useState<Direction>("expense")

@@ -27,6 +27,7 @@ defineScene("habits", { isMain: true }, async (page, captureScreenshot) => {
 
 defineScene("reminders", {}, async (page, captureScreenshot) => {
   await pressButtons(page, "Habits", "Mark done: Ten new kanji")
+  await expect(page.getByText("All done for today")).toBeVisible()
   await captureScreenshot("habits-all-done")
   await getControl(page, /^Monthly transit pass/).scrollIntoViewIfNeeded()
   await captureScreenshot("habits-upcoming")

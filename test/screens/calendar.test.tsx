@@ -165,3 +165,13 @@ it("offers no Create button on a day that the filter leaves empty", async () => 
   await expectText("No matching memos")
   await expectNoText("Create a memo")
 })
+
+it("reports a failed read of the day's reminders", async () => {
+  const { services } = await renderApp()
+  services.setSqlFault(/from "?schedules/)
+
+  await pressControl("Calendar", "radio")
+
+  await expectText("This couldn’t be loaded")
+  expect(await findControl("Reminders", "heading")).toBeOnTheScreen()
+})

@@ -181,3 +181,13 @@ it("schedules again after exact alarms are allowed in Settings", async () => {
   await expectNoText("Off")
   await waitFor(() => expect(scheduler.scheduleNotification).toHaveBeenCalledTimes(2))
 })
+
+it("reports a failed read of a memo's schedules", async () => {
+  const { services } = await renderApp({ memos: [{ title: "Passport" }] })
+  await expectText("Passport")
+  services.setSqlFault(/from "schedules" where "schedules"."memo_key"/)
+
+  await pressButtons(/^Passport/)
+
+  await expectText("This couldn’t be loaded")
+})

@@ -35,7 +35,7 @@ function PermissionRow({ title, hint, status, onPress }: PermissionRowProps) {
   )
 }
 
-export function ReminderSettings() {
+export function NotificationSettings() {
   const { t } = useTranslation()
   const permissions = useNotificationPermissions().data
   const changeNotificationPermission = useChangeNotificationPermission()
