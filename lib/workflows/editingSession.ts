@@ -4,10 +4,11 @@ import type { Database } from "@/lib/database/database"
 import { memos } from "@/lib/database/schema"
 import { createEventTime } from "@/lib/dates/eventTime"
 import { createMemoDraft, type MemoDraft } from "@/lib/drafts/memoDraft"
-import { splitContent } from "@/lib/memos/content"
+import { exceedsContentLimit, splitContent } from "@/lib/memos/content"
 import {
   createMemo,
   findMemo,
+  findMemoText,
   getMemoText,
   updateMemoText,
   type Memo,
@@ -79,8 +80,15 @@ async function splitOversizedMemo(transaction: Database, memo: Memo): Promise<Me
   return continuations
 }
 
+async function isProvisionalOrOversized(database: Database, memoKey: number): Promise<boolean> {
+  if ((await findMemo(database, memoKey))?.isProvisional) return true
+  return exceedsContentLimit((await findMemoText(database, memoKey))?.content ?? "")
+}
+
 /** Applies the rules for leaving a memo. Returns the memos in which its Content continues. */
-export function finishEditingSession(database: Database, memoKey: number): Promise<Memo[]> {
+export async function finishEditingSession(database: Database, memoKey: number): Promise<Memo[]> {
+  // Even a commit that changes nothing would refetch every loaded page of the list.
+  if (!(await isProvisionalOrOversized(database, memoKey))) return []
   return database.runTransaction(async transaction => {
     await resolveProvisionalMemos(transaction, eq(memos.key, memoKey))
     const memo = await findMemo(transaction, memoKey)

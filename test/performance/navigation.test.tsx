@@ -75,6 +75,21 @@ it("renders no list row when a memo opens and closes", async () => {
   expect(MemoRow).not.toHaveBeenCalled()
 })
 
+it("commits nothing when an unchanged memo closes", async () => {
+  const services = createFakeServices()
+  const executeQuery = vi.spyOn(await services.openSqlConnection(), "executeQuery")
+  await renderApp({ services, memos: [TRIP_MEMO] })
+  await pressControl(/^Trip/)
+  await findField("Content")
+  executeQuery.mockClear()
+
+  // A memo reopens only after its previous editing session has finished.
+  await pressButtons("Back", /^Trip/)
+  await findField("Content")
+
+  expect(executeQuery).not.toHaveBeenCalledWith("commit", [])
+})
+
 it("shows a memo's tags and amounts together with its text", async () => {
   const services = createFakeServices()
   const connection = await services.openSqlConnection()

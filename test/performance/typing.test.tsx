@@ -1,12 +1,16 @@
 import { screen } from "@testing-library/react-native"
 import { expect, it, vi } from "vitest"
 
+import { DayCell } from "@/components/calendar/DayCell"
+import { MoneyEntryRow } from "@/components/money/MoneyEntryRow"
 import { Text } from "@/components/ui/Text"
 
 import { createFakeServices } from "../fakes/services"
 import { expectText, fillField, findControl, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
 
+vi.mock("@/components/calendar/DayCell", { spy: true })
+vi.mock("@/components/money/MoneyEntryRow", { spy: true })
 // Every row and section renders a Text, so its calls show what rendered.
 vi.mock("@/components/ui/Text", { spy: true })
 
@@ -50,6 +54,22 @@ it("does not render the covered list while a search is typed", async () => {
   await expectText("Tri")
 
   expect(screen.getAllByText("Tri", { includeHiddenElements: true })).toHaveLength(1)
+})
+
+it("does not render the hidden calendar and Money tab while a search is typed", async () => {
+  await renderApp({ memos: [{ title: "Trip", entries: [{}] }] })
+  await pressControl("Calendar", "radio")
+  await pressControl(/^Money/)
+  await findControl(/^Trip/)
+  await pressButtons(/^Memos/, "Search")
+  await findControl(/^Trip/)
+  vi.clearAllMocks()
+
+  await fillField("Search", "tri")
+  await expectText("Tri")
+
+  expect(DayCell).not.toHaveBeenCalled()
+  expect(MoneyEntryRow).not.toHaveBeenCalled()
 })
 
 it("highlights a search term only once its results have arrived", async () => {
