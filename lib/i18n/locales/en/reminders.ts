@@ -110,7 +110,7 @@ export const reminderTips = {
     },
     {
       title: "Everything else that’s coming",
-      body: "The reminders of your other memos are listed below your habits.",
+      body: "The reminders of your other memos are listed here too.",
     },
   ],
   reminder: [

@@ -135,7 +135,7 @@ export const statisticsTips = {
     },
     {
       title: "Currencies stay apart",
-      body: "The chart uses the currency from Settings. Others are listed below it, and are never converted.",
+      body: "The chart uses the currency from Settings. Others are listed separately, and are never converted.",
     },
   ],
 }
