@@ -6,6 +6,7 @@ import { View, type TextInputInstance } from "react-native"
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
 import { mergeClassNames } from "@/components/ui/classNames"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { SheetBody } from "@/components/ui/SheetBody"
 import { SwitchRow } from "@/components/ui/SwitchRow"
@@ -49,6 +50,8 @@ export function BackupForm({ isSubmitting, onSubmit }: BackupFormProps) {
         <Button
           icon={FolderOpen}
           label={t("backup.create.chooseDirectory")}
+          // On two lines, the button would cover the error of the last field.
+          maxFontScale={MAX_HEADER_FONT_SCALE}
           disabled={isSubmitting}
           onPress={submitForm}
         />

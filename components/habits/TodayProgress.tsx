@@ -3,24 +3,26 @@ import Coffee from "lucide-react-native/icons/coffee"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { Card } from "@/components/ui/Card"
 import { mergeClassNames } from "@/components/ui/classNames"
 import type { IconComponent } from "@/components/ui/Icon"
 import { ProgressRing } from "@/components/ui/ProgressRing"
 import { Text } from "@/components/ui/Text"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
-import { useIsTablet } from "@/components/ui/useIsTablet"
 import { useCurrentDate } from "@/lib/dates/todayContext"
 import { calculateProgress } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
+
+const MIN_LARGE_PANE_WIDTH = 500
 
 export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
   const { t } = useTranslation()
   const { formatDateHeading } = useFormatter()
   const today = useCurrentDate()
   const isLargeText = useIsLargeText()
-  const isTablet = useIsTablet()
+  const isLarge = usePaneLayout().paneWidth >= MIN_LARGE_PANE_WIDTH
   const { doneCount, totalCount } = calculateProgress(habits)
 
   function describeProgress(): { title: string; icon?: IconComponent } {
@@ -33,17 +35,17 @@ export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
   return (
     <Card
       accessible
-      className={mergeClassNames("flex-row items-center", isTablet ? "gap-6 p-5" : "gap-3.5 p-4")}
+      className={mergeClassNames("flex-row items-center", isLarge ? "gap-6 p-5" : "gap-3.5 p-4")}
     >
       <ProgressRing
         hue="violet"
-        size={isTablet ? 100 : 56}
+        size={isLarge ? 100 : 56}
         ratio={totalCount === 0 ? 0 : doneCount / totalCount}
         icon={icon}
       />
       <View className="flex-1">
-        <Text variant={isTablet ? "title" : "heading"}>{title}</Text>
-        <Text variant={isTablet ? "body" : "label"} color="secondary">
+        <Text variant={isLarge ? "title" : "heading"}>{title}</Text>
+        <Text variant={isLarge ? "body" : "label"} color="secondary">
           {formatDateHeading(today, isLargeText ? "monthDay" : "weekdayMonthDay")}
         </Text>
       </View>
