@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Banner } from "@/components/ui/Banner"
+import { MAX_HEADER_FONT_SCALE } from "@/components/ui/fontScale"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
@@ -53,6 +54,7 @@ export function SaveFailureBanner({ draft }: { draft: MemoDraft }) {
       icon={TriangleAlert}
       message={t("editor.saveFailed", { reason: getErrorMessage(saveState.error, t) })}
       action={{ label: t("common.retry"), onPress: () => void draft.flushChanges() }}
+      maxFontScale={MAX_HEADER_FONT_SCALE}
       className="mx-4 mb-2"
     />
   )

@@ -26,7 +26,7 @@ export function FilterForm({ onDone }: { onDone: () => void }) {
             variant="secondary"
             label={t("filter.reset")}
             onPress={resetFilter}
-            className="grow"
+            className="min-w-20 grow"
           />
           <Button
             label={

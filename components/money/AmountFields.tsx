@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { TextField } from "@/components/ui/TextField"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { DIRECTIONS, MAX_NOTE_LENGTH } from "@/lib/database/schema"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { toDecimalText, type Money } from "@/lib/money/amounts"
@@ -23,6 +24,7 @@ interface AmountFieldsProps {
 
 export function AmountFields({ values, defaultDate, suggestions, onChange }: AmountFieldsProps) {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   return (
     <>
       <SegmentedControl
@@ -58,7 +60,7 @@ export function AmountFields({ values, defaultDate, suggestions, onChange }: Amo
           characterLimit={MAX_NOTE_LENGTH}
           enterKeyHint="done"
           onChangeText={note => onChange({ note })}
-          className="grow basis-1/2"
+          className={isLargeText ? "w-full" : "grow basis-1/2"}
         />
       </View>
     </>

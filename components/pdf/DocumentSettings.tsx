@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { mergeClassNames } from "@/components/ui/classNames"
 import { ListGroup } from "@/components/ui/ListGroup"
 import { ListRow } from "@/components/ui/ListRow"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { Text } from "@/components/ui/Text"
 import { TextField } from "@/components/ui/TextField"
+import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { MAX_TITLE_LENGTH } from "@/lib/database/schema"
 
 import type { PdfDocumentState } from "./usePdfDocument"
@@ -17,10 +19,16 @@ interface DocumentSettingsProps {
 
 export function DocumentSettings({ state, onOpenPicker }: DocumentSettingsProps) {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   const memoCount = state.memoKeys.length
   return (
     <ListGroup>
-      <View className="min-h-13 flex-row items-center gap-3 px-3.5 py-1">
+      <View
+        className={mergeClassNames(
+          "min-h-13 px-3.5 py-1",
+          !isLargeText && "flex-row items-center gap-3",
+        )}
+      >
         <Text aria-hidden>{t("editor.title")}</Text>
         <TextField
           isBorderless
@@ -30,8 +38,8 @@ export function DocumentSettings({ state, onOpenPicker }: DocumentSettingsProps)
           characterLimit={MAX_TITLE_LENGTH}
           enterKeyHint="done"
           onChangeText={state.setTitle}
-          className="flex-1"
-          style={{ minHeight: 44, textAlign: "right" }}
+          className={isLargeText ? undefined : "flex-1"}
+          style={{ minHeight: 44, textAlign: isLargeText ? "left" : "right" }}
         />
       </View>
       <ListRow

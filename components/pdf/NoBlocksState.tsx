@@ -16,12 +16,19 @@ export function NoBlocksState({ onOpenPicker }: { onOpenPicker: () => void }) {
   const { t } = useTranslation()
   const { height } = useSafeAreaFrame()
   const { fontScale } = useWindowDimensions()
-  const button = <Button variant="inverse" label={t("pdf.chooseMemos")} onPress={onOpenPicker} />
+  const button = (
+    <Button
+      variant="inverse"
+      label={t("pdf.chooseMemos")}
+      onPress={onOpenPicker}
+      className="min-w-56"
+    />
+  )
 
   if (height / fontScale < MIN_ILLUSTRATED_HEIGHT) {
     return (
-      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-3 pt-4">
-        <Text color="secondary" className="shrink text-center">
+      <View className="grow items-center justify-center gap-3 pt-4">
+        <Text color="secondary" className="text-center">
           {t("errors.pdfEmpty")}
         </Text>
         {button}

@@ -60,6 +60,8 @@ export function TranscriptPanel({ draft, audioUri, onClose }: TranscriptPanelPro
   )
   const text = [...transcript.insertedSegments, transcript.partialText].join(" ").trim()
   const progressId = getProgressId(status, text !== "")
+  // A retry starts from the beginning, so it would repeat any text that is already in Content.
+  const canRetry = text === "" && status !== "unsupportedFormat"
 
   const startIfIdle = useEffectEvent(() => {
     if (status === "idle") startTranscription()
@@ -86,7 +88,11 @@ export function TranscriptPanel({ draft, audioUri, onClose }: TranscriptPanelPro
         )
       }
     >
-      {hint ? <Banner icon={MicOff} {...hint} /> : <TranscriptionFailure status={status} />}
+      {hint ? (
+        <Banner icon={MicOff} {...hint} />
+      ) : (
+        <TranscriptionFailure status={status} onRetry={canRetry ? startTranscription : undefined} />
+      )}
       {(text !== "" || status === "running") && (
         <Card className="min-h-28 p-4">
           <Text selectable>{text}</Text>

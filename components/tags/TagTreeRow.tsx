@@ -60,7 +60,11 @@ export function TagTreeRow({
         className="min-h-12 flex-1 flex-row items-center gap-2.5 py-1.5 pr-3.5 opacity-100"
       >
         <Icon icon={TagIcon} size={18} color={`${node.hue}-solid`} />
-        <Text weight={node.parentId ? "normal" : "semibold"} numberOfLines={2} className="flex-1">
+        <Text
+          weight={node.parentId ? "normal" : "semibold"}
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >
           {name}
         </Text>
         {memoCount !== undefined && (

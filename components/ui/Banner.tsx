@@ -14,10 +14,11 @@ interface BannerProps {
   message: string
   isError?: boolean
   action?: LabeledAction
+  maxFontScale?: number
   className?: string
 }
 
-export function Banner({ icon, message, isError, action, className }: BannerProps) {
+export function Banner({ icon, message, isError, action, maxFontScale, className }: BannerProps) {
   const hue = isError ? "red" : "brand"
   const backgroundColor = useThemeColors()[`${hue}-tint`]
   useAnnouncement(message)
@@ -36,11 +37,12 @@ export function Banner({ icon, message, isError, action, className }: BannerProp
           variant="label"
           weight="semibold"
           color={`${hue}-text`}
+          maxFontSizeMultiplier={maxFontScale}
           className="grow basis-1/2 py-2.5"
         >
           {message}
         </Text>
-        {action && <InlineAction {...action} color={`${hue}-text`} />}
+        {action && <InlineAction {...action} maxFontScale={maxFontScale} color={`${hue}-text`} />}
       </View>
     </View>
   )

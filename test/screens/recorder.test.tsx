@@ -133,3 +133,15 @@ it("retries when the microphone is busy", async () => {
 
   await expectText("Recording")
 })
+
+it("gives the reason for a failed save before it offers the retry", async () => {
+  const { database, services } = await startRecording()
+  services.setSqlFault(/^insert into "attachments"/)
+
+  await pressControl("Save")
+  await expectText(/storage is full/)
+  services.setSqlFault(null)
+  await pressButtons("Got it", "Retry")
+
+  await expectStoredDurations(database, [42_000])
+})

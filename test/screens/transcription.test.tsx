@@ -4,7 +4,7 @@ import { expect, it } from "vitest"
 import type { SpeechAvailability } from "@/lib/services/transcriber"
 
 import { insertAttachment } from "../attachmentBuilders"
-import { expectText, findField, pressButtons, pressControl } from "../interactions"
+import { expectNoText, expectText, findField, pressButtons, pressControl } from "../interactions"
 import { renderApp } from "../renderApp"
 import { expectStoredContent } from "../storedContent"
 
@@ -75,4 +75,25 @@ it("starts once the missing model is downloaded", async () => {
   await pressControl("Download")
 
   await expectText(/^Transcribing/)
+})
+
+it("starts again on Retry after a failure", async () => {
+  const { transcriber } = await openMemo()
+  await startTranscription()
+  await act(() => transcriber.endTranscription("failed"))
+
+  await pressControl("Retry")
+
+  await expectText(/^Transcribing/)
+})
+
+it("offers no Retry once part of the text is in Content", async () => {
+  const { transcriber } = await openMemo()
+  await startTranscription()
+  await act(() => transcriber.emitResult({ text: "Hello.", isFinal: true }))
+
+  await act(() => transcriber.endTranscription("failed"))
+
+  await expectText(/stopped unexpectedly/)
+  await expectNoText("Retry")
 })
