@@ -11,7 +11,7 @@ interface CardFanIllustrationProps {
 function IllustrationCard({ appearance, side }: { appearance?: IconAppearance; side: -1 | 0 | 1 }) {
   return (
     <View
-      className="absolute h-30 w-23 gap-1.5 rounded-card border border-border bg-card p-3 shadow-lg"
+      className="absolute h-30 w-23 gap-1.5 rounded-card border border-border bg-card p-3 shadow-lg dark:border-thumb dark:bg-field"
       style={{
         transform: [
           { translateX: side * 52 },
@@ -23,9 +23,9 @@ function IllustrationCard({ appearance, side }: { appearance?: IconAppearance; s
       <View className={side === 1 ? "h-11 items-end" : "h-11"}>
         {appearance && <IconTile {...appearance} />}
       </View>
-      <View className="h-1.5 rounded-full bg-muted" />
-      <View className="h-1.5 rounded-full bg-muted" />
-      <View className="h-1.5 w-2/3 rounded-full bg-muted" />
+      <View className="h-1.5 rounded-full bg-muted dark:bg-thumb" />
+      <View className="h-1.5 rounded-full bg-muted dark:bg-thumb" />
+      <View className="h-1.5 w-2/3 rounded-full bg-muted dark:bg-thumb" />
     </View>
   )
 }

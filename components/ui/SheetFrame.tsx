@@ -37,7 +37,7 @@ const RetainedContent = memo(
 function SheetHandle() {
   return (
     <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
-      <View className="h-[5px] w-9 rounded-full bg-muted" />
+      <View className="h-[5px] w-9 rounded-full bg-muted dark:bg-thumb" />
     </View>
   )
 }

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { View, type ViewProps } from "react-native"
 
+import { mergeClassNames } from "./classNames"
 import { ListGroup } from "./ListGroup"
 
 /** A load that finishes sooner shows no skeleton, so that it does not flash. */
@@ -11,16 +12,25 @@ const LINE_WIDTHS = ["100%", "92%", "97%", "88%", "55%"] as const
 
 export type SkeletonShape = "list" | "text"
 
+function Placeholder({ className, ...props }: ViewProps) {
+  return (
+    <View
+      {...props}
+      className={mergeClassNames("rounded-full bg-muted dark:bg-thumb", className)}
+    />
+  )
+}
+
 function ListShape() {
   return (
     <ListGroup hasIconRows>
       {ROW_INDEXES.map(index => (
         <View key={index} className="flex-row gap-3 p-3.5">
-          <View className="size-9 rounded-control bg-muted" />
+          <Placeholder className="size-9 rounded-control" />
           <View className="flex-1 gap-2.5 py-1">
-            <View className="h-3.5 w-1/2 rounded-full bg-muted" />
-            <View className="h-2.5 rounded-full bg-muted" />
-            <View className="h-2.5 w-3/4 rounded-full bg-muted" />
+            <Placeholder className="h-3.5 w-1/2" />
+            <Placeholder className="h-2.5" />
+            <Placeholder className="h-2.5 w-3/4" />
           </View>
         </View>
       ))}
@@ -31,9 +41,9 @@ function ListShape() {
 function TextShape() {
   return (
     <View className="gap-3.5 px-1">
-      <View className="mb-3 h-6 w-3/5 rounded-chip bg-muted" />
+      <Placeholder className="mb-3 h-6 w-3/5 rounded-chip" />
       {LINE_WIDTHS.map(width => (
-        <View key={width} className="h-3 rounded-full bg-muted" style={{ width }} />
+        <Placeholder key={width} className="h-3" style={{ width }} />
       ))}
     </View>
   )
