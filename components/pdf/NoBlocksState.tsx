@@ -28,7 +28,7 @@ export function NoBlocksState({ onOpenPicker }: { onOpenPicker: () => void }) {
   if (height / fontScale < MIN_ILLUSTRATED_HEIGHT) {
     return (
       <View className="grow items-center justify-center gap-3 pt-4">
-        <Text color="secondary" className="text-center">
+        <Text variant="label" color="secondary" className="text-center">
           {t("errors.pdfEmpty")}
         </Text>
         {button}
