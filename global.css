@@ -22,7 +22,7 @@
   --text-caption: 12px;
   --text-caption--line-height: 16px;
 
-  --radius-chip: 8px;
+  --radius-badge: 8px;
   --radius-control: 12px;
   --radius-card: 20px;
   --radius-sheet: 28px;

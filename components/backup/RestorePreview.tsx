@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text"
 import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import type { UnlockedBackup } from "@/lib/backup/backupArchive"
 import { createEventTime } from "@/lib/dates/eventTime"
-import { sumByteCounts } from "@/lib/files/archives"
+import { sumByteCounts } from "@/lib/files/byteCounts"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
 import { DATA_APPEARANCES } from "./dataAppearance"

@@ -9,7 +9,11 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Statistic } from "@/components/ui/Statistic"
 import { parseEpochDay } from "@/lib/dates/epochDay"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { calculateStatistics, getStreakUnit, type HabitHistory } from "@/lib/habits/habitHistory"
+import {
+  calculateHabitStatistics,
+  getStreakUnit,
+  type HabitHistory,
+} from "@/lib/habits/habitHistory"
 import type { Memo } from "@/lib/memos/memoRepository"
 
 import { DayMark } from "./DayMark"
@@ -18,7 +22,10 @@ import { useMarkHabit } from "./useMarkHabit"
 function StatisticsRow({ history }: { history: HabitHistory }) {
   const { t } = useTranslation()
   const today = parseEpochDay(useCurrentDate())
-  const { currentStreak, bestStreak, doneCount, dueCount } = calculateStatistics(history, today)
+  const { currentStreak, bestStreak, doneCount, dueCount } = calculateHabitStatistics(
+    history,
+    today,
+  )
   const streakKey = `habits.streak.${getStreakUnit(history.schedules)}` as const
   // Rounding down keeps 100% for a habit that was never missed.
   const percent = Math.floor((100 * doneCount) / dueCount)

@@ -11,7 +11,7 @@ import { ProgressRing } from "@/components/ui/ProgressRing"
 import { Text } from "@/components/ui/Text"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { useCurrentDate } from "@/lib/dates/todayContext"
-import { calculateProgress } from "@/lib/habits/habitList"
+import { calculateTodayProgress } from "@/lib/habits/habitList"
 import type { HabitSummary } from "@/lib/habits/habitRepository"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 
@@ -23,7 +23,7 @@ export function TodayProgress({ habits }: { habits: HabitSummary[] }) {
   const today = useCurrentDate()
   const isLargeText = useIsLargeText()
   const isLarge = usePaneLayout().paneWidth >= MIN_LARGE_PANE_WIDTH
-  const { doneCount, totalCount } = calculateProgress(habits)
+  const { doneCount, totalCount } = calculateTodayProgress(habits)
 
   function describeProgress(): { title: string; icon?: IconComponent } {
     if (totalCount === 0) return { title: t("habits.nothingDue"), icon: Coffee }

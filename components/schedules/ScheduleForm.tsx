@@ -16,8 +16,8 @@ import {
   useRequestNotificationPermission,
 } from "@/lib/notifications/permissionQueries"
 import {
-  areFieldsEqual,
-  createInitialFields,
+  areScheduleFieldsEqual,
+  createInitialScheduleFields,
   findNextFireTime,
   findScheduleError,
   getStartTime,
@@ -52,11 +52,11 @@ export function ScheduleForm({ memo, schedule, isDoneToday, onDone }: ScheduleFo
   const [initialFields] = useState(() =>
     schedule
       ? toScheduleFields(schedule)
-      : createInitialFields(memo.template === "cycle" ? "daily" : "none", now),
+      : createInitialScheduleFields(memo.template === "cycle" ? "daily" : "none", now),
   )
   const [fields, setFields] = useState(initialFields)
 
-  const isDirty = !areFieldsEqual(fields, initialFields)
+  const isDirty = !areScheduleFieldsEqual(fields, initialFields)
   const fieldError = isDirty ? findScheduleError(fields, now) : null
   const error = fieldError ?? saveSchedule.error
   const timing = { ...fields, fireAt: getStartTime(fields) }

@@ -13,7 +13,7 @@ interface BadgeProps {
 export function Badge({ label, hue }: BadgeProps) {
   const backgroundColor = useThemeColors()[`${hue}-tint`]
   return (
-    <View className="shrink rounded-chip px-2 py-[3px]" style={{ backgroundColor }}>
+    <View className="shrink rounded-badge px-2 py-[3px]" style={{ backgroundColor }}>
       <Text variant="caption" weight="semibold" color={`${hue}-text`} numberOfLines={1}>
         {label}
       </Text>

@@ -32,7 +32,7 @@ export function Checkmark({ state, isRound, isDimmed }: CheckmarkProps) {
     <View
       className={mergeClassNames(
         "size-6 items-center justify-center",
-        isRound ? "rounded-full" : "rounded-chip",
+        isRound ? "rounded-full" : "rounded-badge",
         isMarked ? "bg-foreground" : "border-2 border-secondary opacity-75",
         isDimmed && "opacity-40",
       )}

@@ -41,7 +41,7 @@ function ListShape() {
 function TextShape() {
   return (
     <View className="gap-3.5 px-1">
-      <Placeholder className="mb-3 h-6 w-3/5 rounded-chip" />
+      <Placeholder className="mb-3 h-6 w-3/5 rounded-badge" />
       {LINE_WIDTHS.map(width => (
         <Placeholder key={width} className="h-3" style={{ width }} />
       ))}

@@ -6,7 +6,7 @@ const mergeTailwindClasses = extendTailwindMerge({
   extend: {
     theme: {
       text: ["display", "title", "heading", "body", "label", "caption"],
-      radius: ["chip", "control", "card", "sheet"],
+      radius: ["badge", "control", "card", "sheet"],
       container: ["readable"],
     },
   },

@@ -3,7 +3,7 @@ import { z } from "zod"
 
 import type { Database } from "@/lib/database/database"
 import { ATTACHMENT_KINDS, attachments, type AttachmentKind } from "@/lib/database/schema"
-import type { FlagStore } from "@/lib/services/attachmentServices"
+import type { FlagStore } from "@/lib/services/flagStore"
 
 import { createFilePath } from "./attachmentPaths"
 import { appendAttachments } from "./attachmentRepository"

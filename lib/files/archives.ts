@@ -7,6 +7,7 @@ import {
 } from "@/lib/services/archiver"
 import type { Services } from "@/lib/services/services"
 
+import { sumByteCounts } from "./byteCounts"
 import { assertFreeSpace } from "./freeSpace"
 
 type ArchiveServices = Pick<Services, "archiver" | "fileStore">
@@ -24,10 +25,6 @@ function rethrowArchiveError(error: unknown): never {
   throw error instanceof ArchiveError
     ? new ValidationError(ERROR_CODES[error.reason], error.message)
     : error
-}
-
-export function sumByteCounts(entries: { byteCount: number }[]): number {
-  return entries.reduce((sum, entry) => sum + entry.byteCount, 0)
 }
 
 /** Lists an untrusted archive. Refuses it if a path is unsafe or it expands past free space. */

@@ -51,7 +51,7 @@ function listScheduledDays(
 }
 
 /** Counts scheduled days only, from `firstDay` on. Today breaks no streak until it is over. */
-export function calculateStatistics(
+export function calculateHabitStatistics(
   history: HabitHistory,
   today: EpochDay,
   firstDay: EpochDay = -Infinity,

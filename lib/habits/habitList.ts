@@ -21,7 +21,7 @@ export function getTodayStatus(habit: HabitSummary): TodayStatus {
   return status === "done" || status === "due" ? status : "unscheduled"
 }
 
-export function calculateProgress(habits: HabitSummary[]): {
+export function calculateTodayProgress(habits: HabitSummary[]): {
   doneCount: number
   totalCount: number
 } {

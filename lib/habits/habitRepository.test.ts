@@ -7,7 +7,7 @@ import { createTestDatabase } from "@/test/database"
 import { createFakeClock } from "@/test/fakes/clock"
 import { buildSchedule, insertHabit } from "@/test/reminderBuilders"
 
-import { calculateStatistics } from "./habitHistory"
+import { calculateHabitStatistics } from "./habitHistory"
 import { getHabitHistory, listHabits, setCompletion } from "./habitRepository"
 
 /** A Wednesday. */
@@ -24,7 +24,7 @@ async function createFixture(schedules: (typeof DAILY)[], doneDaysOfApril: numbe
   const [schedule] = await listSchedules(database, memoKey)
   clock.setTime(`${TODAY}T12:00`)
   const getStatistics = async (date = TODAY) =>
-    calculateStatistics(await getHabitHistory(database, memoKey), parseEpochDay(date))
+    calculateHabitStatistics(await getHabitHistory(database, memoKey), parseEpochDay(date))
   return { clock, database, memoKey, schedule: schedule!, getStatistics }
 }
 

@@ -16,7 +16,7 @@ import type { Schedule } from "@/lib/schedules/schedule"
 import { selectLastDoneOn } from "@/lib/schedules/scheduleRepository"
 
 import {
-  calculateStatistics,
+  calculateHabitStatistics,
   listHabitDays,
   type HabitDay,
   type HabitHistory,
@@ -105,7 +105,7 @@ export async function listHabits(database: Database, date: IsoDate): Promise<Hab
 
   const getRecentHistory = await readHistories(database, memoKeys, formatEpochDay(firstRecentDay))
   const unbrokenKeys = memoKeys.filter(memoKey => {
-    const recent = calculateStatistics(getRecentHistory(memoKey), today, firstRecentDay)
+    const recent = calculateHabitStatistics(getRecentHistory(memoKey), today, firstRecentDay)
     return recent.doneCount === recent.dueCount
   })
   const getFullHistory = await readHistories(database, unbrokenKeys)
@@ -119,7 +119,7 @@ export async function listHabits(database: Database, date: IsoDate): Promise<Hab
       return {
         memo,
         schedules: history.schedules,
-        currentStreak: calculateStatistics(history, today, firstDay).currentStreak,
+        currentStreak: calculateHabitStatistics(history, today, firstDay).currentStreak,
         recentDays: listHabitDays(history, lastSevenDays, today),
       }
     })

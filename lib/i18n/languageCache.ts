@@ -1,6 +1,6 @@
 // A copy of the language setting outside the database, for when the database cannot be opened.
 import { logError } from "@/lib/errors/logError"
-import type { FlagStore } from "@/lib/services/attachmentServices"
+import type { FlagStore } from "@/lib/services/flagStore"
 
 const LANGUAGE_KEY = "language"
 

@@ -6,9 +6,9 @@ import { createTestDatabase } from "@/test/database"
 import { createFakeClock } from "@/test/fakes/clock"
 
 import { listRevisions } from "./revisionRepository"
-import { createTextWriter, VISIT_TIMEOUT_MS } from "./textWriter"
+import { createTextWriter, SESSION_TIMEOUT_MS } from "./textWriter"
 
-async function startVisit() {
+async function startSession() {
   const clock = createFakeClock()
   const database = await createTestDatabase(clock)
   const memoKey = (await insertMemo(database, { content: "one" })).key
@@ -17,8 +17,8 @@ async function startVisit() {
   return { clock, database, memoKey, listContents, saveText: createTextWriter(database, memoKey) }
 }
 
-it("stores one revision for a visit with several saves", async () => {
-  const { saveText, listContents } = await startVisit()
+it("stores one revision for a session with several saves", async () => {
+  const { saveText, listContents } = await startSession()
 
   await saveText({ content: "one two" })
   await saveText({ content: "one two three" })
@@ -27,7 +27,7 @@ it("stores one revision for a visit with several saves", async () => {
 })
 
 it("stores no further revisions while the draft holds pasted null characters", async () => {
-  const { database, memoKey, saveText, listContents } = await startVisit()
+  const { database, memoKey, saveText, listContents } = await startSession()
 
   await saveText({ content: "\0one two\0" })
   await saveText({ content: "\0one two\0!" })
@@ -36,8 +36,8 @@ it("stores no further revisions while the draft holds pasted null characters", a
   expect(await listContents()).toEqual(["one"])
 })
 
-it("stores another revision in the next visit", async () => {
-  const { database, memoKey, saveText, listContents } = await startVisit()
+it("stores another revision in the next session", async () => {
+  const { database, memoKey, saveText, listContents } = await startSession()
   await saveText({ content: "one two" })
 
   await createTextWriter(database, memoKey)({ content: "one two three" })
@@ -45,18 +45,18 @@ it("stores another revision in the next visit", async () => {
   expect(await listContents()).toEqual(["one two", "one"])
 })
 
-it("starts a new visit after the timeout", async () => {
-  const { clock, saveText, listContents } = await startVisit()
+it("starts a new session after the timeout", async () => {
+  const { clock, saveText, listContents } = await startSession()
   await saveText({ content: "one two" })
 
-  clock.advanceTime(VISIT_TIMEOUT_MS)
+  clock.advanceTime(SESSION_TIMEOUT_MS)
   await saveText({ content: "one two three" })
 
   expect(await listContents()).toEqual(["one two", "one"])
 })
 
 it("stores a revision before a save that removes most of the Content", async () => {
-  const { saveText, listContents } = await startVisit()
+  const { saveText, listContents } = await startSession()
   await saveText({ content: "one two three" })
 
   await saveText({ content: "o" })
@@ -65,7 +65,7 @@ it("stores a revision before a save that removes most of the Content", async () 
 })
 
 it("stores no revision until the Content changes", async () => {
-  const { saveText, listContents } = await startVisit()
+  const { saveText, listContents } = await startSession()
   await saveText({ title: "Title" })
   await saveText({ content: "one" })
   expect(await listContents()).toEqual([])
@@ -75,8 +75,8 @@ it("stores no revision until the Content changes", async () => {
   expect(await listContents()).toEqual(["one"])
 })
 
-it("stores the visit's revision when the first save is retried after a failure", async () => {
-  const { saveText, listContents } = await startVisit()
+it("stores the session's revision when the first save is retried after a failure", async () => {
+  const { saveText, listContents } = await startSession()
   await expect(saveText({ title: "x".repeat(201), content: "one two" })).rejects.toThrow()
 
   await saveText({ content: "one two" })

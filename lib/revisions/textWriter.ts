@@ -5,12 +5,12 @@ import { removeNullCharacters } from "@/lib/text/characters"
 import { removesMostContent } from "./contentChange"
 import { saveRevision } from "./revisionRepository"
 
-/** An editor can stay open for days, so a pause of this length also starts a new visit. */
-export const VISIT_TIMEOUT_MS = 30 * 60_000
+/** An editor can stay open for days, so a pause of this length also starts a new session. */
+export const SESSION_TIMEOUT_MS = 30 * 60_000
 
 /**
  * Returns the save function of one draft. In the transaction that replaces the Content, it stores
- * the previous Content as a revision on a visit's first change, or if most of it is removed.
+ * the previous Content as a revision on a session's first change, or if most of it is removed.
  */
 export function createTextWriter(
   database: Database,
@@ -20,7 +20,7 @@ export function createTextWriter(
 
   return async changes => {
     const now = database.clock.getCurrentTime()
-    const isNewVisit = now - contentChangedAt >= VISIT_TIMEOUT_MS
+    const isNewSession = now - contentChangedAt >= SESSION_TIMEOUT_MS
     // U+0000 is never stored, so every save would otherwise look like a replacement.
     const nextContent = changes.content && removeNullCharacters(changes.content)
 
@@ -31,7 +31,7 @@ export function createTextWriter(
       const { content } = storedText
       await updateMemoText(transaction, memoKey, { ...changes, content: nextContent })
       if (nextContent === undefined || nextContent === content) return false
-      if (isNewVisit || removesMostContent(content, nextContent)) {
+      if (isNewSession || removesMostContent(content, nextContent)) {
         await saveRevision(transaction, { memoKey, content })
       }
       return true

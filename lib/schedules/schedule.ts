@@ -40,7 +40,7 @@ export function toScheduleFields(schedule: ScheduleTiming): ScheduleFields {
 }
 
 /** Returns the fields that a new schedule starts with: the next full hour. */
-export function createInitialFields(repeat: "none" | "daily", now: number): ScheduleFields {
+export function createInitialScheduleFields(repeat: "none" | "daily", now: number): ScheduleFields {
   return { repeat, weekdays: null, ...toWallClockFields(addHours(startOfHour(now), 1)) }
 }
 
@@ -64,7 +64,7 @@ export function changeRepeat(fields: ScheduleFields, repeat: Repeat, now: number
   }
 }
 
-export function areFieldsEqual(left: ScheduleFields, right: ScheduleFields): boolean {
+export function areScheduleFieldsEqual(left: ScheduleFields, right: ScheduleFields): boolean {
   return (
     left.repeat === right.repeat &&
     left.startDate === right.startDate &&

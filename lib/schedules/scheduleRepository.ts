@@ -6,7 +6,7 @@ import { toIsoDate, type IsoDate } from "@/lib/dates/isoDate"
 import { getMemo, touchMemos } from "@/lib/memos/memoRepository"
 
 import {
-  areFieldsEqual,
+  areScheduleFieldsEqual,
   findScheduleError,
   getStartTime,
   toScheduleFields,
@@ -88,7 +88,7 @@ export function saveSchedule(
   return database.runTransaction(async transaction => {
     const stored = (await listSchedules(transaction, memoKey)).find(({ id }) => id === scheduleId)
     // A one-off that has fired stays valid as long as it is not changed.
-    if (stored && areFieldsEqual(toScheduleFields(stored), fields)) return
+    if (stored && areScheduleFieldsEqual(toScheduleFields(stored), fields)) return
     const error = findScheduleError(fields, transaction.clock.getCurrentTime())
     if (error) throw error
 

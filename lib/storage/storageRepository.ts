@@ -2,7 +2,7 @@ import { count, eq, sql } from "drizzle-orm"
 
 import type { Database } from "@/lib/database/database"
 import { ATTACHMENT_KINDS, attachments, type AttachmentKind } from "@/lib/database/schema"
-import { sumByteCounts } from "@/lib/files/archives"
+import { sumByteCounts } from "@/lib/files/byteCounts"
 
 export interface KindUsage {
   kind: AttachmentKind

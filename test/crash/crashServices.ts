@@ -3,8 +3,8 @@ import { mkdirSync } from "node:fs"
 import { readFile } from "node:fs/promises"
 import path from "node:path"
 
-import type { FlagStore } from "@/lib/services/attachmentServices"
 import type { FileStore } from "@/lib/services/fileServices"
+import type { FlagStore } from "@/lib/services/flagStore"
 import type { Services } from "@/lib/services/services"
 import type { SqlConnection } from "@/lib/services/sqlConnection"
 

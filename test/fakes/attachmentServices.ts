@@ -1,8 +1,9 @@
 import { createElement } from "react"
 import { vi } from "vitest"
 
-import type { AttachmentServices, FlagStore } from "@/lib/services/attachmentServices"
+import type { AttachmentServices } from "@/lib/services/attachmentServices"
 import type { FileServices } from "@/lib/services/fileServices"
+import type { FlagStore } from "@/lib/services/flagStore"
 import type { MediaPicker } from "@/lib/services/mediaPicker"
 import type {
   AudioPlaybackStatus,

@@ -24,7 +24,7 @@ export function MapLegend({ camera }: { camera: Camera }) {
   const city = zoomLevel >= MIN_NEARBY_CITY_ZOOM_LEVEL && findNearbyCity(unprojectPoint(camera))
   return (
     <View
-      className="absolute bottom-4 left-4 rounded-chip bg-card px-2 py-1"
+      className="absolute bottom-4 left-4 rounded-badge bg-card px-2 py-1"
       style={{ pointerEvents: "none" }}
     >
       {city && (
