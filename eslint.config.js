@@ -2,7 +2,7 @@ const { defineConfig } = require("eslint/config")
 const expoConfig = require("eslint-config-expo/flat")
 const typescriptEslint = require("typescript-eslint")
 
-const SHIPPED_FILES = ["index.ts", "{app,components,lib,platform,modules}/**/*.{ts,tsx}"]
+const SHIPPED_FILES = ["index.tsx", "{app,components,lib,platform,modules}/**/*.{ts,tsx}"]
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"]
 
 const IMPORT_ZONES = [
@@ -14,7 +14,7 @@ const IMPORT_ZONES = [
   { target: "./platform", from: "./lib", except: ["./services"] },
   { target: "./lib/!(workflows)/**", from: "./lib/workflows" },
   {
-    target: ["./index.ts", "./app", "./components", "./lib", "./platform", "./modules"],
+    target: ["./index.tsx", "./app", "./components", "./lib", "./platform", "./modules"],
     from: ["./dev", "./test", "./e2e", "./benchmarks", "./scripts"],
   },
 ]
