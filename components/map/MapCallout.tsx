@@ -14,7 +14,7 @@ import { Text } from "@/components/ui/Text"
 import { useAndroidBack } from "@/components/ui/useAndroidBack"
 import { useAnnouncement } from "@/components/ui/useAnnouncement"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
-import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
+import { useLoadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
 import { useMemoCountInBounds, useMemosInBounds } from "@/lib/map/mapQueries"
 import { useIsScreenFocused } from "@/lib/react/screenFocusContext"
@@ -36,6 +36,7 @@ export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
   const navigation = useRootNavigation()
   const isLargeText = useIsLargeText()
   const query = useMemosInBounds(filter, bounds)
+  const loadNextPage = useLoadNextPage(query)
   const memoCount = useMemoCountInBounds(filter, bounds).data ?? 0
   const memos = query.data ?? []
   const title = t("map.memoCount", { count: memoCount })
@@ -66,7 +67,7 @@ export function MapCallout({ filter, bounds, onClose }: MapCalloutProps) {
           keyExtractor={memo => String(memo.key)}
           alwaysBounceVertical={false}
           ItemSeparatorComponent={RowDivider}
-          onEndReached={query.hasNextPage ? () => void loadNextPage(query) : undefined}
+          onEndReached={loadNextPage}
           renderItem={({ item: memo }) => (
             <MemoRow
               memo={memo}

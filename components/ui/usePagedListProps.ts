@@ -3,7 +3,7 @@ import type { FlashListProps, FlashListRef } from "@shopify/flash-list"
 import type { UseInfiniteQueryResult } from "@tanstack/react-query"
 import { useEffect, useRef, type Ref } from "react"
 
-import { loadNextPage } from "@/lib/database/usePagedDatabaseQuery"
+import { useLoadNextPage } from "@/lib/database/usePagedDatabaseQuery"
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
   ref: Ref<FlashListRef<Item>>
@@ -15,6 +15,7 @@ export function usePagedListProps<Item>(
   scrollResetKey: string | null,
 ): PagedListProps<Item> {
   const listRef = useRef<FlashListRef<Item>>(null)
+  const loadNextPage = useLoadNextPage(query)
   useScrollToTop(listRef)
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey])
 
@@ -25,6 +26,6 @@ export function usePagedListProps<Item>(
     // The default on a phone. A browser's is 500.
     drawDistance: 250,
     onEndReachedThreshold: 2,
-    onEndReached: query.hasNextPage ? () => void loadNextPage(query) : undefined,
+    onEndReached: loadNextPage,
   }
 }

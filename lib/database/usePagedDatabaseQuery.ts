@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -10,7 +11,7 @@ import { useScreenFocusGetter } from "@/lib/react/screenFocusContext"
 
 import type { Database } from "./database"
 import { useDatabase } from "./databaseContext"
-import { createDatabaseQueryKey } from "./queryKeys"
+import { createDatabaseQueryKey, invalidateDatabaseQueries } from "./queryKeys"
 
 export interface Page<Item, Cursor> {
   items: Item[]
@@ -39,10 +40,27 @@ export function usePagedDatabaseQuery<Item, Cursor>(
   })
 }
 
-export async function loadNextPage<Item>(query: UseInfiniteQueryResult<Item[]>): Promise<void> {
+async function loadNextPage<Item>(query: UseInfiniteQueryResult<Item[]>): Promise<void> {
   // A running refetch must finish first: replacing it would leave the earlier pages stale.
   const result = await query.fetchNextPage({ cancelRefetch: false })
   if (result.data?.length === query.data?.length && result.hasNextPage && !result.isError) {
     await query.fetchNextPage({ cancelRefetch: false })
   }
+}
+
+/** Returns the function that loads the next page of `query`, or undefined after its last page. */
+export function useLoadNextPage<Item>(
+  query: UseInfiniteQueryResult<Item[]>,
+): (() => void) | undefined {
+  const queryClient = useQueryClient()
+  const getIsScreenFocused = useScreenFocusGetter()
+
+  async function loadPage(): Promise<void> {
+    const wasCovered = !getIsScreenFocused()
+    await loadNextPage(query)
+    // The fetch marks the earlier pages as fresh, although a covered screen skips their refetches.
+    if (wasCovered) await invalidateDatabaseQueries(queryClient)
+  }
+
+  return query.hasNextPage ? () => void loadPage() : undefined
 }

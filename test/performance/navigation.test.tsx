@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 import { afterEach, expect, it, vi } from "vitest"
 
 import { MemoRow } from "@/components/memos/MemoRow"
 import { MoneyEntryRow } from "@/components/money/MoneyEntryRow"
+import { MEMO_PAGE_SIZE } from "@/lib/memos/memoListRepository"
 
 import { createFakeServices } from "../fakes/services"
 import {
@@ -58,6 +59,24 @@ it("shows in the list an edit that was made while the calendar hid it", async ()
   await findControl(/^Voyage/)
 
   await pressControl("List", "radio")
+
+  await expectText("Voyage")
+})
+
+it("shows an edit after the covered list has loaded another page", async () => {
+  const olderMemos = Array.from({ length: MEMO_PAGE_SIZE }, () => ({ title: "Older" }))
+  await renderApp({ memos: [{ title: "Oldest" }, ...olderMemos, TRIP_MEMO] })
+  const row = await findControl(/^Trip/)
+  const scrollList = (y: number) =>
+    fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y } } })
+  await pressControl(/^Trip/)
+  await fillField("Title", "Voyage")
+  await expectText("Saved")
+
+  await scrollList(3000)
+  await screen.findByText("Oldest", { includeHiddenElements: true })
+  await pressControl("Back")
+  await scrollList(0)
 
   await expectText("Voyage")
 })
