@@ -5,6 +5,7 @@ import {
   encodeSourceUri,
   resolveStoredPath,
 } from "@/lib/attachments/attachmentPaths"
+import { logError } from "@/lib/errors/logError"
 import { getFileName } from "@/lib/files/uris"
 import type { FileStore } from "@/lib/services/fileServices"
 
@@ -23,7 +24,7 @@ function getEntryUri(fileStore: FileStore, recordingUri: string): string {
 export async function writeJournalEntry(fileStore: FileStore, entry: JournalEntry): Promise<void> {
   const json = JSON.stringify({ ...entry, uri: encodeSourceUri(fileStore, entry.uri) })
   const temporaryUri = `${fileStore.cacheDirectory}recording-journal.json`
-  // The move makes the entry appear whole or not at all.
+  // After a kill, the entry is whole or absent.
   await fileStore.writeFile(temporaryUri, json)
   await fileStore.moveFile(temporaryUri, getEntryUri(fileStore, entry.uri))
 }
@@ -40,5 +41,9 @@ async function readJournalEntry(fileStore: FileStore, entryUri: string): Promise
 
 export async function listJournalEntries(fileStore: FileStore): Promise<JournalEntry[]> {
   const files = await fileStore.listEntries(resolveStoredPath(fileStore, JOURNAL_DIRECTORY))
-  return Promise.all(files.map(file => readJournalEntry(fileStore, file.uri)))
+  // A power cut can leave an entry empty, which must not hide the others.
+  const entries = await Promise.all(
+    files.map(file => readJournalEntry(fileStore, file.uri).catch(logError)),
+  )
+  return entries.flatMap(entry => entry ?? [])
 }

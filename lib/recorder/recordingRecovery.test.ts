@@ -1,5 +1,6 @@
 import { expect, it, vi } from "vitest"
 
+import { resolveStoredPath } from "@/lib/attachments/attachmentPaths"
 import { failInterruptedWrites, listAttachments } from "@/lib/attachments/attachmentRepository"
 import { attachments, memos } from "@/lib/database/schema"
 import { createAttachmentFixture } from "@/test/attachmentFixture"
@@ -84,6 +85,14 @@ it("attaches to a new memo when the recording's memo was discarded", async () =>
   await runRecovery()
 
   expect(await database.select().from(attachments)).toMatchObject([{ status: "ready" }])
+})
+
+it("attaches a recording although another journal entry is empty", async () => {
+  const { fileStore, runRecovery } = await startRecording()
+  vi.spyOn(console, "warn").mockReturnValueOnce()
+  await fileStore.writeFile(resolveStoredPath(fileStore, "recording-journal/a.m4a.json"), "")
+
+  expect(await runRecovery()).toMatchObject([{ status: "ready" }])
 })
 
 it("leaves no journal entry after a save", async () => {
