@@ -17,7 +17,11 @@ export function SplitLayout({ overview, renderList }: SplitLayoutProps) {
   return (
     <Panes
       startPane={
-        <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="pb-2">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="pb-2"
+        >
           {overview}
         </ScrollView>
       }

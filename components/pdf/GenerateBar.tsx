@@ -48,7 +48,11 @@ export function GenerateBar({ pdfDocument }: { pdfDocument: PdfDocument }) {
   return (
     <View
       className="items-center border-t border-border pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      style={{
+        paddingBottom: Math.max(insets.bottom, 12),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       <View className="w-full max-w-readable gap-2 px-4">
         {error && <Banner isError icon={TriangleAlert} message={getErrorMessage(error, t)} />}

@@ -19,7 +19,11 @@ export function BottomBar({ children }: PropsWithChildren) {
   return (
     <View
       className="items-center border-t border-border bg-card"
-      style={{ paddingBottom: Math.max(insets.bottom - 6, 4) }}
+      style={{
+        paddingBottom: Math.max(insets.bottom - 6, 4),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       <View
         className={mergeClassNames(
