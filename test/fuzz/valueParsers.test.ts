@@ -2,6 +2,7 @@ import * as fc from "fast-check"
 import { expect, it } from "vitest"
 import { z } from "zod"
 
+import { detectFileFormat } from "@/lib/attachments/fileFormats"
 import { parsePhotoMetadata } from "@/lib/attachments/photoMetadata"
 import { MAX_AMOUNT_MINOR } from "@/lib/database/schema"
 import { DATE_ORDERS, findWrittenDate } from "@/lib/dates/writtenDate"
@@ -14,6 +15,7 @@ import { listRowTexts } from "@/lib/recognition/textRows"
 import { splitByMatches } from "@/lib/search/highlighting"
 import { parseSearchTerms } from "@/lib/search/normalization"
 
+import { FILE_HEADERS } from "../attachmentBuilders"
 import { insertMemo, listMemos } from "../builders"
 import { createTestDatabase } from "../database"
 import { buildPageLines } from "../recognizedLines"
@@ -155,6 +157,14 @@ it("keeps only valid EXIF values", async () => {
   await assertForInputs(exif, 300, tags => {
     const metadata = parsePhotoMetadata(tags as Record<string, unknown>)
     expect(metadata).toEqual(expect.schemaMatching(schema))
+  })
+})
+
+it("detects only a format whose signature the header has", async () => {
+  await assertForInputs(mutateText(...Object.values(FILE_HEADERS)), 300, text => {
+    const header = Buffer.from(text, "latin1")
+    const format = detectFileFormat(header, "file.pdf")
+    if (format) expect(header.toString("latin1")).toMatch(format.signature)
   })
 })
 
