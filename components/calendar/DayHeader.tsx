@@ -31,7 +31,7 @@ export function DayHeader({ date }: { date: IsoDate }) {
   return (
     <View className="flex-row items-center pt-1 pr-3 pl-5">
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 py-3">
-        <Text role="heading" variant="label" weight="semibold" className="shrink grow">
+        <Text role="heading" variant="label" weight="semibold" className="max-w-full grow">
           {formatDateHeading(date, "weekdayMonthDay")}
         </Text>
         {sumByCurrency(netAmounts, settings.currency).map(net => (
