@@ -2,19 +2,11 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 import { useSafeAreaFrame } from "react-native-safe-area-context"
 
-import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { WeekdayHeader } from "@/components/periods/WeekdayHeader"
 import { Card } from "@/components/ui/Card"
 import { mergeClassNames } from "@/components/ui/classNames"
-import { QueryErrorBanner } from "@/components/ui/QueryErrorBanner"
 import { useIsTablet } from "@/components/ui/useIsTablet"
-import {
-  getGridPeriod,
-  getPagePeriod,
-  listGridRows,
-  type CalendarPage,
-} from "@/lib/calendar/calendarGrid"
-import { useDayMarkers } from "@/lib/calendar/calendarQueries"
+import { getPagePeriod, listGridRows, type CalendarPage } from "@/lib/calendar/calendarGrid"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { isInPeriod } from "@/lib/dates/period"
 import { useCurrentDate } from "@/lib/dates/todayContext"
@@ -24,6 +16,7 @@ import { useDeferredMemoFilter } from "@/lib/filter/useDeferredMemoFilter"
 import { DayCell, type DayCellSize } from "./DayCell"
 import { NoMatchesBanner } from "./NoMatchesBanner"
 import { SwipeArea } from "./SwipeArea"
+import { useCalendarGrid } from "./useCalendarGrid"
 
 /** In a shorter window, regular rows would push the selected day's memos out of view. */
 const MIN_REGULAR_WINDOW_HEIGHT = 750
@@ -45,9 +38,7 @@ export function CalendarCard({ page, header, onSelectDate, onSwipe }: CalendarCa
   const today = useCurrentDate()
   const cellSize = useDayCellSize()
   const filter = useDeferredMemoFilter()
-  // A pane of its own has room to show a week inside its month.
-  const gridPage: CalendarPage = usePaneLayout().isSplit ? { ...page, unit: "month" } : page
-  const markersQuery = useDayMarkers(getGridPeriod(gridPage), filter)
+  const { gridPage, markersQuery } = useCalendarGrid(page)
   const markersByDate = markersQuery.data
   const period = getPagePeriod(page)
   const rows = listGridRows(gridPage)
@@ -85,7 +76,6 @@ export function CalendarCard({ page, header, onSelectDate, onSwipe }: CalendarCa
           ))}
         </SwipeArea>
       </Card>
-      <QueryErrorBanner query={markersQuery} />
       {isPeriodEmpty && isFilterActive(filter) && (
         <NoMatchesBanner unit={page.unit} onSelectDate={onSelectDate} />
       )}

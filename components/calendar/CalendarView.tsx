@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { SplitLayout } from "@/components/layout/SplitLayout"
 import { usePaneLayout } from "@/components/layout/usePaneLayout"
 import { PeriodNavigator } from "@/components/periods/PeriodNavigator"
+import { QueryErrorState } from "@/components/ui/QueryErrorState"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
 import { useIsShortWindow } from "@/components/ui/useIsShortWindow"
 import { CALENDAR_UNITS, getAdjacentPageDate, getPagePeriod } from "@/lib/calendar/calendarGrid"
@@ -16,6 +17,7 @@ import { useSettings } from "@/lib/settings/settingsQueries"
 import { CalendarCard } from "./CalendarCard"
 import { DayAgenda } from "./DayAgenda"
 import { TodayButton } from "./TodayButton"
+import { useCalendarGrid } from "./useCalendarGrid"
 import { WeekAgenda } from "./WeekAgenda"
 
 export function CalendarView() {
@@ -28,6 +30,7 @@ export function CalendarView() {
   // On a phone in landscape, a month needs the whole height of its pane.
   const isNavigatorAboveAgenda = useIsShortWindow() && isSplit && !isLargeText
   const page = { date, unit, weekStart }
+  const { markersQuery } = useCalendarGrid(page)
 
   function changePage(pageOffset: number): void {
     selectDate(getAdjacentPageDate(page, pageOffset, today))
@@ -37,6 +40,8 @@ export function CalendarView() {
     selectDate(openedDate)
     setUnit("month")
   }
+
+  if (markersQuery.error) return <QueryErrorState query={markersQuery} />
 
   const periodNavigator = (
     <PeriodNavigator

@@ -1,9 +1,6 @@
 import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 
-import { getErrorMessage } from "@/lib/errors/errorMessage"
-
-import { ErrorState } from "./ErrorState"
+import { QueryErrorState } from "./QueryErrorState"
 import { Skeleton, type SkeletonShape } from "./Skeleton"
 
 interface QueryBoundaryProps<Data> {
@@ -18,14 +15,7 @@ export function QueryBoundary<Data>({
   skeletonShape,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
-  const { t } = useTranslation()
   if (query.data !== undefined) return children(query.data)
   if (!query.error) return <Skeleton shape={skeletonShape} />
-  return (
-    <ErrorState
-      title={t("common.loadFailed")}
-      message={getErrorMessage(query.error, t)}
-      onRetry={() => query.refetch()}
-    />
-  )
+  return <QueryErrorState query={query} />
 }

@@ -175,3 +175,17 @@ it("reports a failed read of the day's reminders", async () => {
   await expectText("This couldn’t be loaded")
   expect(await findControl("Reminders", "heading")).toBeOnTheScreen()
 })
+
+it("loads the grid and the day with one Retry after every read failed", async () => {
+  const { services } = await renderApp({ memos: [{ title: "Standup" }] })
+  await expectText("Standup")
+  services.setSqlFault(/select/)
+  await pressControl("Calendar", "radio")
+  await screen.findByRole("heading", { name: "This couldn’t be loaded" })
+  services.setSqlFault(null)
+
+  await pressControl("Retry")
+
+  expect(await findControl(/^Today, .*1 memo$/)).toBeOnTheScreen()
+  expect(await findControl(/^Standup/)).toBeOnTheScreen()
+})
