@@ -1,5 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { useWindowDimensions } from "react-native"
+import { useSafeAreaFrame } from "react-native-safe-area-context"
 
 import { TipsButton } from "@/components/tips/TipsButton"
 import { Button } from "@/components/ui/Button"
@@ -14,6 +16,9 @@ import { useDeleteMoneyEntry, useSaveMoneyEntry } from "@/lib/money/moneyEntryQu
 import { AmountFields } from "./AmountFields"
 import { KeypadLayout } from "./KeypadLayout"
 import { useAmountForm } from "./useAmountForm"
+
+/** At 100% text size. In a shorter window, an error in the footer would cover the last keys. */
+const MIN_HEIGHT_FOR_FOOTER_ERROR = 660
 
 interface AmountFormProps {
   memo: Pick<Memo, "key" | "eventDate">
@@ -38,6 +43,8 @@ export function AmountForm({
   const { t } = useTranslation()
   const form = useAmountForm(initialFields)
   const { values, isDirty, updateValues, errorMessage, submitFields } = form
+  const { fontScale } = useWindowDimensions()
+  const isErrorInFooter = useSafeAreaFrame().height / fontScale >= MIN_HEIGHT_FOR_FOOTER_ERROR
   const saveMoneyEntry = useSaveMoneyEntry()
   const deleteMoneyEntry = useDeleteMoneyEntry()
 
@@ -49,6 +56,7 @@ export function AmountForm({
   return (
     <SheetBody
       title={t("money.amount")}
+      titleErrorMessage={isErrorInFooter ? null : errorMessage}
       titleAction={
         <>
           {entryId !== undefined && (
@@ -64,7 +72,7 @@ export function AmountForm({
       hasUnsavedInput={isDirty && values.decimalText + values.note !== ""}
       footer={
         <>
-          <FieldError message={errorMessage} />
+          {isErrorInFooter && <FieldError message={errorMessage} />}
           <Button
             label={entryId ? t("common.save") : t(`money.add.${values.direction}`)}
             disabled={saveMoneyEntry.isPending}

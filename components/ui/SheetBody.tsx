@@ -16,6 +16,8 @@ const ESTIMATED_FOOTER_HEIGHT = 64
 
 interface SheetBodyProps extends PropsWithChildren {
   title: string
+  /** Replaces the title, in a sheet that has no height to spare for an error. */
+  titleErrorMessage?: string | null
   /** Shown beside the title, usually a `TipsButton`. */
   titleAction?: ReactNode
   /** Stays below the title, or beside it in a short window. */
@@ -30,6 +32,7 @@ interface SheetBodyProps extends PropsWithChildren {
 
 export function SheetBody({
   title,
+  titleErrorMessage,
   titleAction,
   searchField,
   header,
@@ -59,7 +62,12 @@ export function SheetBody({
         className="absolute inset-x-0 top-0 z-10 gap-2 rounded-t-card bg-card px-4 pb-2"
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
       >
-        <SheetTitleBar title={title} action={titleAction} searchField={searchField} />
+        <SheetTitleBar
+          title={title}
+          errorMessage={titleErrorMessage}
+          action={titleAction}
+          searchField={searchField}
+        />
         {header}
       </View>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
