@@ -6,6 +6,9 @@ import { LANGUAGE_NAMES, LANGUAGES, type Language } from "@/lib/i18n/languages"
 import { defineScene } from "./scene"
 import { getControl, longPressControl, pressButtons, pressControl } from "../preview"
 
+/** The day's net is the last part of the calendar to load. */
+const DAY_NET_NAME = /^Saldo |^Solde |の収支：/
+
 async function selectLanguage(page: Page, language: Language) {
   await pressButtons(page, "More", "Settings", /^Language/)
   await pressControl(page, LANGUAGE_NAMES[language], "radio")
@@ -29,6 +32,7 @@ function defineTabScene(language: Language, isMain: boolean) {
     await captureScreenshot(`money-${language}`)
     await pressControl(page, common.tabs.Memos)
     await pressControl(page, memos.views.calendar, "radio")
+    await getControl(page, DAY_NET_NAME).waitFor()
     await captureScreenshot(`calendar-${language}`)
     await pressButtons(page, /^Fushimi Inari/, editor.addReminder)
     await pressControl(page, reminders.repeats.weekly, "radio")

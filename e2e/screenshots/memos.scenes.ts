@@ -1,4 +1,6 @@
-import { fillField, longPressControl, pressButtons, pressControl } from "../preview"
+import { expect } from "@playwright/test"
+
+import { fillField, getControl, longPressControl, pressButtons, pressControl } from "../preview"
 import { defineScene } from "./scene"
 
 defineScene("capture", { isMain: true }, async (page, captureScreenshot) => {
@@ -26,6 +28,7 @@ defineScene("editor sheets", { isMain: true }, async (page, captureScreenshot) =
   await pressButtons(page, "Cancel", "Add amount", "Add expense")
   await captureScreenshot("amount-error")
   await pressControl(page, /^Currency/)
+  await expect(getControl(page, "Currency", "heading")).toBeInViewport()
   await captureScreenshot("currency-picker")
 })
 
