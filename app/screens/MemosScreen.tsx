@@ -10,19 +10,17 @@ import { MemosHeader } from "@/components/memos/MemosHeader"
 import { SelectionBar } from "@/components/selection/SelectionBar"
 import { SelectionHeader } from "@/components/selection/SelectionHeader"
 import { Screen } from "@/components/ui/Screen"
-import { useIsTablet } from "@/components/ui/useIsTablet"
 import { isSelectionModeAtom } from "@/lib/memos/selectionState"
 import { memoViewAtom } from "@/lib/memos/viewState"
 
 import { RetainedView } from "../navigation/RetainedView"
 
 export function MemosScreen() {
-  const isTablet = useIsTablet()
   const isSelectionMode = useAtomValue(isSelectionModeAtom)
   // The view control responds first, and the view follows.
   const view = useDeferredValue(useAtomValue(memoViewAtom))
   return (
-    <Screen isWide={isTablet || view !== "list"} bottomBar={isSelectionMode && <SelectionBar />}>
+    <Screen isWide bottomBar={isSelectionMode && <SelectionBar />}>
       {isSelectionMode ? <SelectionHeader /> : <MemosHeader />}
       <View className="flex-1">
         <RetainedView isVisible={view === "list"}>

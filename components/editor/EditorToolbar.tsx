@@ -13,7 +13,7 @@ const MAX_FLOATING_WIDTH = 420
 const HEADER_POSITION = { top: 2, left: 96, right: 190 }
 
 const CLASS_NAMES: Record<ToolbarPlacement, string> = {
-  floating: "rounded-card border border-border bg-card shadow-lg dark:bg-field",
+  floating: "rounded-card border border-border bg-card shadow-lg dark:border-thumb dark:bg-field",
   docked: "border-t border-border bg-card",
   header: "w-full max-w-90 self-center",
 }

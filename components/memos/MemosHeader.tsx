@@ -38,7 +38,7 @@ export function MemosHeader() {
     <View
       className={mergeClassNames(
         "flex-row items-center gap-2",
-        isSingleRow ? "flex-2 pr-2" : "px-4 pb-1",
+        isSingleRow ? "max-w-96 flex-2 pr-2" : "px-4 pb-1",
       )}
     >
       <SearchButton />

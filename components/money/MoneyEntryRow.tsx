@@ -6,6 +6,7 @@ import { IconTile } from "@/components/ui/IconTile"
 import { Text } from "@/components/ui/Text"
 import { Touchable } from "@/components/ui/Touchable"
 import { useIsLargeText } from "@/components/ui/useIsLargeText"
+import { useIsNarrowWindow } from "@/components/ui/useIsNarrowWindow"
 import { useFormatter } from "@/lib/i18n/formatterContext"
 import { toSignedMoney } from "@/lib/money/amounts"
 import type { MoneyEntry } from "@/lib/money/moneyEntry"
@@ -23,6 +24,7 @@ interface MoneyEntryRowProps {
 export function MoneyEntryRow({ entry, title, subtitle, onPress }: MoneyEntryRowProps) {
   const { t } = useTranslation()
   const isLargeText = useIsLargeText()
+  const isNarrowWindow = useIsNarrowWindow()
   const amountText = useFormatter().formatSignedMoney(toSignedMoney(entry))
   const titleText = title ?? (entry.category || t(`money.directions.${entry.direction}`))
 
@@ -35,7 +37,7 @@ export function MoneyEntryRow({ entry, title, subtitle, onPress }: MoneyEntryRow
       <IconTile isRound {...getCategoryAppearance(entry.category)} />
       <View className={mergeClassNames("flex-1", !isLargeText && "flex-row items-center gap-3")}>
         <View className={isLargeText ? undefined : "flex-1"}>
-          <Text weight="semibold" numberOfLines={isLargeText ? 2 : 1}>
+          <Text weight="semibold" numberOfLines={isLargeText || isNarrowWindow ? 2 : 1}>
             {titleText}
           </Text>
           {subtitle !== "" && (

@@ -32,6 +32,8 @@ export function DocumentSettings({ state, onOpenPicker }: DocumentSettingsProps)
         <Text aria-hidden>{t("editor.title")}</Text>
         <TextField
           isBorderless
+          multiline={isLargeText}
+          submitBehavior="blurAndSubmit"
           label={t("editor.title")}
           placeholder={state.defaultTitle}
           initialText={state.typedTitle}

@@ -36,7 +36,8 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
     >
       <View
         className={mergeClassNames(
-          "items-center justify-center gap-x-12 gap-y-2",
+          "items-center justify-center gap-x-12",
+          hasIllustration ? "gap-y-2" : "gap-y-4",
           isSideBySide && "flex-row",
         )}
       >

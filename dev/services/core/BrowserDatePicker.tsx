@@ -26,8 +26,9 @@ export function BrowserDatePicker({
         const date = parse(event.target.value, pattern, value)
         if (!Number.isNaN(date.getTime())) onChange(date)
       }}
-      className="w-full rounded-control bg-field p-4 font-sans text-heading text-foreground"
-      style={{ colorScheme }}
+      className="w-full rounded-control bg-field p-4 font-sans text-foreground"
+      // The input cannot wrap, so scaled text would be clipped.
+      style={{ colorScheme, fontSize: 20 }}
     />
   )
 }
