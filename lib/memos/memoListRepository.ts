@@ -6,7 +6,7 @@ import type { Page } from "@/lib/database/usePagedDatabaseQuery"
 import type { IsoDate } from "@/lib/dates/isoDate"
 import { resolveMemoFilter } from "@/lib/filter/filterSql"
 import type { MemoFilter } from "@/lib/filter/memoFilter"
-import { parseSearchTerms } from "@/lib/search/normalization"
+import { parseSearchTerms, selectLookupTerms } from "@/lib/search/normalization"
 import { findPassage } from "@/lib/search/passage"
 import { readSearchableFields } from "@/lib/search/searchableFields"
 
@@ -36,6 +36,7 @@ async function addPassages(
   const fieldsByKey = await readSearchableFields(
     database,
     summaries.map(summary => summary.key),
+    selectLookupTerms(terms)[0],
   )
   return summaries.map(summary => {
     const fields = fieldsByKey.get(summary.key)
