@@ -16,6 +16,7 @@ export async function saveVerifiedFile(
   sourceUri: string,
   signal: AbortSignal,
 ): Promise<void> {
+  signal.throwIfAborted()
   // A cloud provider can stall, and the user must still be able to cancel.
   const savedFile = await withAbortSignal(directory.saveFile(sourceUri), signal, lateFile =>
     lateFile.deleteFile(),
