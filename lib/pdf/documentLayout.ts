@@ -10,7 +10,7 @@ const ATTACHED_LINE_COUNT = 3
 /** Absorbs rounding, by which an image of exactly the page's height would overflow it. */
 const HEIGHT_TOLERANCE = 6
 /** An image moves to the next page rather than shrink below this fraction of the page's height. */
-const MIN_IMAGE_HEIGHT_FRACTION = 0.5
+const MIN_IMAGE_HEIGHT_FRACTION = 1 / 8
 
 export interface PdfDocument {
   title: string
@@ -92,6 +92,8 @@ export function calculateImageWidthPercent(
     (sum, header) => sum + estimateTextHeight(header, printableWidth),
     0,
   )
-  const availableHeight = Math.max(maxHeight - headersHeight, maxHeight * MIN_IMAGE_HEIGHT_FRACTION)
+  const remainingHeight = maxHeight - headersHeight
+  const fitsBelowHeaders = remainingHeight >= maxHeight * MIN_IMAGE_HEIGHT_FRACTION
+  const availableHeight = fitsBelowHeaders ? remainingHeight : maxHeight
   return Math.min(100, (100 * availableHeight * width) / height / printableWidth)
 }
