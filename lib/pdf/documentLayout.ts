@@ -10,7 +10,7 @@ const ATTACHED_LINE_COUNT = 3
 /** Absorbs rounding, by which an image of exactly the page's height would overflow it. */
 const HEIGHT_TOLERANCE = 6
 /** An image moves to the next page rather than shrink below this fraction of the page's height. */
-const MIN_IMAGE_HEIGHT_FRACTION = 1 / 8
+const MIN_IMAGE_HEIGHT_FRACTION = 0.06
 
 export interface PdfDocument {
   title: string
